@@ -1,0 +1,58 @@
+// Jest runs CommonJS, so packages that ship only ES modules or Flow must be compiled too.
+const ES_MODULE_PACKAGES = [
+  'async-mutex',
+  'cookie',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'eld',
+  'entities',
+  'get-port',
+  'htmlparser2',
+  'n2words',
+  'nanoid',
+  'npyjs',
+  'fastify-type-provider-zod',
+];
+const REACT_NATIVE_PACKAGES = [
+  '@?react-native[^/]*',
+  '@?expo[^/]*',
+  '@react-navigation',
+  '@sentry',
+  '@shopify',
+  'standard-navigation',
+];
+
+function allPackagesBut(names) {
+  return [`^(?!.*/node_modules/(${names.join('|')})/).*/node_modules/`];
+}
+
+const underNode = {
+  testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
+  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: allPackagesBut(ES_MODULE_PACKAGES),
+  roots: ['<rootDir>/test'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...underNode,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/(server|e2e)/'],
+    },
+    { ...underNode, displayName: 'server', testMatch: ['<rootDir>/test/server/**/*.test.ts'] },
+    { ...underNode, displayName: 'journeys', testMatch: ['<rootDir>/test/e2e/**/*.test.ts'] },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver',
+      transformIgnorePatterns: allPackagesBut([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+    },
+  ],
+};

@@ -1,0 +1,55 @@
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import type { FontId, ThemeId } from '../types/settings';
+import { READING_FONTS } from './fonts';
+import { type Colors, type PaletteId, PALETTES } from './palettes';
+import { textStyles } from './textStyles';
+import { useSystemReducesMotion } from './useSystemReducesMotion';
+
+export interface Theme {
+  colors: Colors;
+  isDark: boolean;
+  /** The text of a book, in the face and size that the listener chose. */
+  reading: { fontFamily: string; fontSize: number; lineHeight: number };
+  reducedMotion: boolean;
+}
+
+interface ThemeProviderProps {
+  themeId: ThemeId;
+  fontId: FontId;
+  readingScale: number;
+  children: ReactNode;
+}
+
+function composeTheme(
+  paletteId: PaletteId,
+  fontId: FontId,
+  readingScale: number,
+  reducedMotion: boolean,
+): Theme {
+  const { colors, isDark } = PALETTES[paletteId];
+  const reading = {
+    fontFamily: READING_FONTS[fontId].family,
+    fontSize: Math.round(textStyles.reading.fontSize * readingScale),
+    lineHeight: Math.round(textStyles.reading.lineHeight * readingScale),
+  };
+  return { colors, isDark, reading, reducedMotion };
+}
+
+const CurrentTheme = createContext(composeTheme('light', 'newsreader', 1, false));
+
+export function ThemeProvider(props: ThemeProviderProps): ReactElement {
+  const { themeId, fontId, readingScale, children } = props;
+  const systemPaletteId = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const paletteId = themeId === 'system' ? systemPaletteId : themeId;
+  const reducedMotion = useSystemReducesMotion();
+  const theme = useMemo(
+    () => composeTheme(paletteId, fontId, readingScale, reducedMotion),
+    [paletteId, fontId, readingScale, reducedMotion],
+  );
+  return <CurrentTheme value={theme}>{children}</CurrentTheme>;
+}
+
+export function useTheme(): Theme {
+  return useContext(CurrentTheme);
+}
