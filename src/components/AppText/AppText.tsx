@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { type ColorName, textStyles, type TextVariant, useTheme } from '../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+}
+
+export function AppText(props: AppTextProps): ReactElement {
+  const { variant = 'body', color = 'ink', centered = false, style, ...textProps } = props;
+  const { colors } = useTheme();
+  return (
+    <Text
+      {...textProps}
+      style={[
+        textStyles[variant],
+        { color: colors[color] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { corner, space, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles((colors) => ({
+  target: { justifyContent: 'center', maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minHeight: 34,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.round,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+  selected: { backgroundColor: colors.accentWash, borderColor: colors.accent },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,13 @@
+import { corner, space, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles((colors) => ({
+  notice: { borderRadius: corner.control, backgroundColor: colors.well },
+  message: { flexDirection: 'row', gap: space.sm, padding: space.md },
+  text: { flex: 1 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    marginTop: -space.md,
+  },
+}));

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Announcement } from '../Announcement';
+import { AppText } from '../AppText';
+import { Button, type ButtonProps } from '../Button';
+import { Icon, type IconName } from '../Icon';
+import { useStyles } from './Notice.styles';
+
+interface NoticeProps {
+  text: string;
+  /** `alert` marks a failure. */
+  icon?: IconName;
+  actions?: ButtonProps[];
+}
+
+/** A message that sits in the page, with what can be done about it. */
+export function Notice({ text, icon = 'info', actions = [] }: NoticeProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <Announcement text={text} />
+      <View style={styles.message}>
+        <Icon name={icon} size={18} color={icon === 'alert' ? 'alert' : 'accent'} />
+        <AppText variant="supporting" style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} look="plain" size="compact" {...action} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Tappable } from '../Tappable';
+import { useStyles } from './Row.styles';
+
+export interface RowProps extends AccessibilityProps {
+  title: string;
+  detail?: string;
+  /** The current choice, shown after the title. */
+  value?: string;
+  icon?: IconName;
+  destructive?: boolean;
+  /** Takes the place of the chevron that a tappable row ends in. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+export function Row(props: RowProps): ReactElement {
+  const { title, detail, value, icon, destructive, trailing, onPress, ...accessibility } = props;
+  const styles = useStyles();
+  const chevron = onPress && <Icon name="forward" size={18} color="inkSoft" />;
+  const content = (
+    <>
+      {icon && (
+        <View style={[styles.badge, destructive && styles.quietBadge]}>
+          <Icon name={icon} size={20} color={destructive ? 'alert' : 'accent'} />
+        </View>
+      )}
+      <View style={styles.words}>
+        <View style={styles.titleLine}>
+          <AppText color={destructive ? 'alert' : 'ink'} style={styles.wrapping}>
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText color="inkSoft" style={styles.wrapping}>
+              {value}
+            </AppText>
+          )}
+        </View>
+        {detail !== undefined && (
+          <AppText variant="supporting" color="inkSoft">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Tappable {...accessibility} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Tappable>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { TextInput, View } from 'react-native';
+import { useTheme } from '../../theme';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { useStyles } from './SearchField.styles';
+
+const MAX_QUERY_LENGTH = 200;
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange(value: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <View style={styles.field}>
+      <Icon name="search" size={20} color="inkSoft" />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChange}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
+        placeholderTextColor={colors.inkSoft}
+        cursorColor={colors.accent}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { useContext, useId, useLayoutEffect } from 'react';
+import { SheetPlacement } from '../SheetHost';
+import { SheetPanel, type SheetPanelProps } from '../SheetPanel';
+
+/**
+ * Open for as long as it is mounted. `SheetHost` draws its children, outside any navigator and a
+ * render later, so a text field's state belongs in a component inside the sheet.
+ */
+export function Sheet(props: SheetPanelProps): null {
+  const id = useId();
+  const place = useContext(SheetPlacement);
+  useLayoutEffect(() => {
+    place(id, { content: <SheetPanel {...props} />, onClose: () => props.onClose() });
+  }, [id, place, props]);
+  useLayoutEffect(() => () => place(id, null), [id, place]);
+  return null;
+}

@@ -1,0 +1,61 @@
+import {
+  createContext,
+  Fragment,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from 'react';
+import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { styles } from './SheetHost.styles';
+
+interface HostedSheet {
+  content: ReactNode;
+  onClose(): void;
+}
+
+/** Shows or updates the sheet with this id; null takes it away. */
+type PlaceSheet = (id: string, sheet: HostedSheet | null) => void;
+
+export const SheetPlacement = createContext<PlaceSheet>(() => {
+  throw new Error('A Sheet needs a SheetHost above it');
+});
+
+/**
+ * Draws the newest open sheet in the app's only Modal. iOS drops a Modal that opens while another
+ * is up or closing, and the player may need to speak up at any moment.
+ */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [sheets, setSheets] = useState(new Map<string, HostedSheet>());
+  const place = useCallback<PlaceSheet>((id, sheet) => {
+    setSheets((current) => {
+      const next = new Map(current);
+      if (sheet) next.set(id, sheet);
+      else next.delete(id);
+      return next;
+    });
+  }, []);
+
+  const [newestId, newest] = Array.from(sheets).at(-1) ?? [];
+  return (
+    <SheetPlacement value={place}>
+      {children}
+      {newest && (
+        <Modal
+          transparent
+          statusBarTranslucent
+          navigationBarTranslucent
+          onRequestClose={newest.onClose}
+        >
+          <GestureHandlerRootView>
+            <Pressable aria-hidden tabIndex={-1} onPress={newest.onClose} style={styles.scrim} />
+            <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+              <Fragment key={newestId}>{newest.content}</Fragment>
+            </KeyboardAvoidingView>
+          </GestureHandlerRootView>
+        </Modal>
+      )}
+    </SheetPlacement>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { useTheme } from '../../theme';
+import { Announcement } from '../Announcement';
+import { AppText } from '../AppText';
+import { useStyles } from './TextField.styles';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  error?: string;
+}
+
+export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <View style={styles.field}>
+      <AppText variant="control" color="inkSoft" aria-hidden>
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.inkSoft}
+        cursorColor={colors.accent}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputProps}
+        style={[styles.input, error !== undefined && styles.invalid]}
+      />
+      {error !== undefined && (
+        <AppText variant="supporting" color="alert">
+          {error}
+        </AppText>
+      )}
+      {error !== undefined && <Announcement text={error} />}
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+
+export const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 60,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  title: { flex: 1 },
+  tabTitle: { paddingLeft: space.sm, paddingTop: space.xs },
+});
