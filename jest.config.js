@@ -28,7 +28,13 @@ function allPackagesBut(names) {
   return [`^(?!.*/node_modules/(${names.join('|')})/).*/node_modules/`];
 }
 
+// eld exports this entry only to `import`, which Jest does not ask for.
+const moduleNameMapper = {
+  '^eld/extrasmall$': '<rootDir>/node_modules/eld/src/entries/static.extrasmall.js',
+};
+
 const underNode = {
+  moduleNameMapper,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: allPackagesBut(ES_MODULE_PACKAGES),
@@ -49,6 +55,9 @@ module.exports = {
     {
       displayName: 'screens',
       preset: 'jest-expo',
+      moduleNameMapper,
+      testEnvironment: '<rootDir>/test/support/screensEnvironment.js',
+      setupFilesAfterEnv: ['<rootDir>/test/support/screensSetup.js'],
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',

@@ -1,13 +1,12 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream, existsSync, statSync } from 'node:fs';
+import { createReadStream, existsSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { dirname, resolve, sep } from 'node:path';
-import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import axios from 'axios';
-import type { DownloadRequest, FileStore } from '../../src/types/files';
-import { RefusedError, stopIfCancelled } from '../../src/utils/errors';
+import type { FileStore } from '../../src/types/files';
+import { resumeDownload } from '../../src/utils/resumeDownload';
 
 /** Where a `FileStore` path lies on disk. */
 export function pathUnder(root: string, path: string): string {
@@ -29,6 +28,8 @@ export function createFolderFiles(root: string): FileStore {
     uri: (path) => pathToFileURL(locate(path)).href,
     size: async (path) => sizeOf(locate(path)),
     readBytes: async (path) => new Uint8Array(await fs.readFile(locate(path))),
+    readStart: async (path, byteCount) =>
+      new Uint8Array(await buffer(createReadStream(locate(path), { end: byteCount - 1 }))),
     readText: async (path) => fs.readFile(locate(path), 'utf8'),
     write: async (path, content) => fs.writeFile(await makeRoomFor(path), content),
     move: async (from, to) => fs.rename(locate(from), await makeRoomFor(to)),
@@ -44,44 +45,15 @@ export function createFolderFiles(root: string): FileStore {
       return bavail * bsize;
     },
     copyIn: async (file, path) => fs.copyFile(fileURLToPath(file.uri), await makeRoomFor(path)),
-    async download(request) {
-      try {
-        await downloadRest(request, await makeRoomFor(request.path));
-      } finally {
-        stopIfCancelled(request.signal);
-      }
-    },
+    download: (request) =>
+      resumeDownload(request, {
+        keptBytes: sizeOf(locate(request.path)) ?? 0,
+        empty: async () => fs.writeFile(await makeRoomFor(request.path), ''),
+        append: (bytes) => fs.appendFile(locate(request.path), bytes),
+      }),
   };
 }
 
 function sizeOf(fullPath: string): number | null {
   return statSync(fullPath, { throwIfNoEntry: false })?.size ?? null;
-}
-
-async function downloadRest(request: DownloadRequest, fullPath: string): Promise<void> {
-  const keptBytes = sizeOf(fullPath) ?? 0;
-  const response = await axios.get<Readable>(request.url, {
-    headers: { ...request.headers, ...(keptBytes > 0 && { range: `bytes=${keptBytes}-` }) },
-    responseType: 'stream',
-    signal: request.signal,
-    validateStatus: null,
-  });
-  if (response.status >= 400) {
-    response.data.destroy();
-    throw new RefusedError(response.status);
-  }
-
-  const resumed = response.status === 206;
-  let receivedBytes = resumed ? keptBytes : 0;
-  const length = response.headers['content-length'];
-  const totalBytes = length ? receivedBytes + Number(length) : null;
-  const saved = pipeline(
-    response.data,
-    createWriteStream(fullPath, { flags: resumed ? 'a' : 'w' }),
-  );
-  response.data.on('data', (chunk: Uint8Array) => {
-    receivedBytes += chunk.length;
-    request.onProgress(receivedBytes, totalBytes);
-  });
-  await saved;
 }

@@ -25,6 +25,7 @@ export interface FileStore {
   /** Null when there is no such file. */
   size(path: string): Promise<number | null>;
   readBytes(path: string): Promise<Uint8Array>;
+  readStart(path: string, byteCount: number): Promise<Uint8Array>;
   readText(path: string): Promise<string>;
   write(path: string, content: Uint8Array | string): Promise<void>;
   /** Moves a file, replacing any file at `to`. */
