@@ -1,5 +1,6 @@
 // Jest runs CommonJS, so packages that ship only ES modules or Flow must be compiled too.
 const ES_MODULE_PACKAGES = [
+  'any-ascii',
   'async-mutex',
   'cookie',
   'dom-serializer',
