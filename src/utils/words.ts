@@ -14,6 +14,11 @@ const PIECES =
   /(?=\S)[「『（《〈【]*(?:(?!--|\.\.\.)[^\s—―…，。、；：！？」』）》〉】「『（《〈【])*(?:(?:-{2,}|\.{3,}|[—―…，。、；：！？」』）》〉】])+(?:[”»)\],.;:!?]|["'’“«](?![\p{L}\p{N}]))*)?/gu;
 const LEADS_A_WORD = /^[“‘„«‹([{¿¡「『（《〈【§¶#№]+$/;
 
+/** False for text that is all punctuation, ornaments or emoji. */
+export function hasWords(text: string): boolean {
+  return LETTER_OR_DIGIT.test(text);
+}
+
 /**
  * The words of a text as read-along shows them. Punctuation clings to its word, even across a
  * space. Chinese and Japanese come out as runs between punctuation.
@@ -25,7 +30,7 @@ export function splitWords(text: string): PrintedWord[] {
   for (const { 0: piece, index } of text.matchAll(PIECES)) {
     const end = index + piece.length;
     const previous = spans[spans.length - 1];
-    if (LETTER_OR_DIGIT.test(piece)) {
+    if (hasWords(piece)) {
       spans.push({ start: leadStart ?? index, end });
       leadStart = null;
     } else if (!previous || LEADS_A_WORD.test(piece) || text[index - 1] === '\n') {

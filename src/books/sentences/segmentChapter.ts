@@ -1,39 +1,80 @@
-import type { Segment } from '../../types/book';
+import type { Segment, SegmentEnding } from '../../types/book';
+import { hasWords } from '../../utils/words';
 import type { Block } from '../manuscript';
+import { findClauseEnd } from './clauseEnd';
+import { findSentenceEnd } from './sentenceEnd';
+
+const CHARACTERS_PER_BREATH = 8000;
+const BLOCK_SEPARATOR = '\n\n';
+const GAP = /\s*/y;
+
+type ChapterSegment = Omit<Segment, 'id' | 'chapterId'>;
 
 interface SegmentedChapter {
+  /** The chapter's stored text, which the segments' offsets point into. */
   text: string;
-  segments: Omit<Segment, 'id' | 'chapterId'>[];
+  segments: ChapterSegment[];
 }
 
-const SENTENCES = /\S[^]*?(?:[.!?][”’"')]*(?=\s)|[。！？]|$)/g;
-
+/**
+ * Cuts a chapter into segments that hold all of its text but the white space between them. A block
+ * with no words, such as `* * *`, stays on the page as a skipped segment and is heard as a pause.
+ */
 export async function segmentChapter(
   blocks: Block[],
   language: string,
   breathe: () => Promise<void>,
 ): Promise<SegmentedChapter> {
-  const segments: SegmentedChapter['segments'] = [];
-  let text = '';
+  const texts: string[] = [];
+  const segments: ChapterSegment[] = [];
+  let lastNarrated: ChapterSegment | undefined;
+  let blockStart = 0;
+  let nextBreath = CHARACTERS_PER_BREATH;
+
   for (const block of blocks) {
-    if (!block.text) continue;
-    if (text) text += '\n\n';
+    const text = block.text.trim();
+    const isPause = !hasWords(text);
+    if (isPause && !block.skipped && lastNarrated?.kind === 'body') lastNarrated.ending = 'scene';
+    if (!text) continue;
+
     const kind = block.kind === 'heading' ? 'heading' : 'body';
-    for (const { 0: sentence, index } of block.text.matchAll(SENTENCES)) {
-      const charStart = text.length + index;
-      const isLast = index + sentence.length === block.text.length;
-      segments.push({
+    const blockEnding = kind === 'heading' ? 'heading' : 'paragraph';
+    let sentenceEnd = kind === 'heading' ? text.length : 0;
+    let start = 0;
+    while (start < text.length) {
+      if (start >= sentenceEnd) sentenceEnd = findSentenceEnd(text, start, language);
+      const end = findClauseEnd(text, start, sentenceEnd);
+      const gap = gapAt(text, end);
+      const segment: ChapterSegment = {
         index: segments.length,
-        text: sentence,
-        charStart,
-        charEnd: charStart + sentence.length,
+        text: text.slice(start, end),
+        charStart: blockStart + start,
+        charEnd: blockStart + end,
         kind,
-        ending: !isLast ? 'sentence' : kind === 'heading' ? 'heading' : 'paragraph',
-        skipped: block.skipped,
-      });
+        ending: end === text.length ? blockEnding : innerEnding(gap, end === sentenceEnd),
+        skipped: block.skipped || isPause,
+      };
+      segments.push(segment);
+      if (!segment.skipped) lastNarrated = segment;
+      start = end + gap.length;
+
+      if (segment.charEnd >= nextBreath) {
+        nextBreath = segment.charEnd + CHARACTERS_PER_BREATH;
+        await breathe();
+      }
     }
-    text += block.text;
+    texts.push(text);
+    blockStart += text.length + BLOCK_SEPARATOR.length;
   }
-  await breathe();
-  return { text, segments };
+  return { text: texts.join(BLOCK_SEPARATOR), segments };
+}
+
+function gapAt(text: string, position: number): string {
+  GAP.lastIndex = position;
+  return GAP.exec(text)?.[0] ?? '';
+}
+
+function innerEnding(gap: string, endsSentence: boolean): SegmentEnding {
+  if (gap.includes('\n')) return 'line';
+  return endsSentence ? 'sentence' : 'clause';
 }

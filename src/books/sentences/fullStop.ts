@@ -1,0 +1,76 @@
+import { ABBREVIATIONS, COMMON_ABBREVIATIONS } from './abbreviations';
+import {
+  AFTER_GERMAN_ORDINAL,
+  BEFORE_GERMAN_ORDINAL,
+  LETTER_LABELS,
+  SAINTS,
+  SENTENCE_OPENERS,
+} from './telltaleWords';
+
+const UP_TO_WORD = /^[^]*[\s"“‘„«»([¿¡—–]|^'/;
+const LIST_MARKER = /^(?:\d{1,2}(?:\.\d+)*|[IVX]+|[a-z])$/;
+const NUMBER = /^(?:\d|[IVXL]{2,}$|[VX]$)/;
+const GERMAN_ORDINAL = /^(?:\d{1,3}|\d\d?\.\d\d?|[IVX]{2,})$/;
+const INITIALS = /^(?:[A-Za-zÀ-žΑ-я]{1,2}\.-?)*[A-Za-zÀ-žΑ-я]$/;
+const STREET = /\S (?:[A-Z][a-z]+|\d+(?:st|nd|rd|th)) St$|\b(?:on|at|\d+)(?: [A-Z][a-z]+)+ Dr$/;
+const DAY_THEN_TITLE = /day (?:St|Dr)$/;
+const TIME_OF_DAY = /^[\d:.]*[ap]\.m$/;
+const OPENING_TIME = /^\W*(?:At|By|Around|About|Before|After|From|Until|Since)(?: \S+){2,3}$/;
+const DAY_OR_ZONE =
+  /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|[A-Z]{1,2}T|UTC|Eastern|Pacific|Central)$/;
+
+interface Dot {
+  /** The sentence up to the dot. */
+  before: string;
+  /** The word after the dot, which is not in lower case. An initial keeps its own dot. */
+  nextWord: string;
+  language: string;
+}
+
+/** Whether a dot ends its sentence, and not just an abbreviation, an initial or an ordinal. */
+export function isFullStop(dot: Dot): boolean {
+  const { before, nextWord, language } = dot;
+  const { leading, numbering, trailing } = ABBREVIATIONS[language] ?? COMMON_ABBREVIATIONS;
+  const word = lastWord(before);
+  const key = word.toLowerCase();
+
+  if (leading.has(key)) return false;
+  if (numbering.has(key) && NUMBER.test(nextWord)) return false;
+  if (trailing.has(key)) return opensSentence(dot) || endsStreetName(dot);
+  if (word === before && LIST_MARKER.test(word)) return false;
+  if (language === 'de' && GERMAN_ORDINAL.test(word)) return !isGermanOrdinal(dot, word);
+  if (word.length > 1 && !word.includes('.')) return true;
+  if (TIME_OF_DAY.test(key)) return !OPENING_TIME.test(before) && !DAY_OR_ZONE.test(nextWord);
+  return !INITIALS.test(word) || opensSentence(dot) || isLoneLetter(dot, word);
+}
+
+function lastWord(text: string): string {
+  return text.slice(text.lastIndexOf(' ') + 1).replace(UP_TO_WORD, '');
+}
+
+function wordBefore(word: string, { before }: Dot): string {
+  return lastWord(before.slice(0, -word.length).trimEnd());
+}
+
+function opensSentence({ nextWord, language }: Dot): boolean {
+  return SENTENCE_OPENERS[language]?.has(nextWord.toLowerCase()) ?? false;
+}
+
+function endsStreetName({ before, nextWord, language }: Dot): boolean {
+  const isStreet = language === 'en' && STREET.test(before) && !DAY_THEN_TITLE.test(before);
+  return isStreet && !SAINTS.has(nextWord.toLowerCase());
+}
+
+function isGermanOrdinal(dot: Dot, number: string): boolean {
+  if (AFTER_GERMAN_ORDINAL.has(dot.nextWord.toLowerCase()) || NUMBER.test(dot.nextWord))
+    return true;
+  return BEFORE_GERMAN_ORDINAL.has(wordBefore(number, dot).toLowerCase()) && !opensSentence(dot);
+}
+
+/** A letter that is a word, a label or a unit: "than I", "plan B", "30 m". */
+function isLoneLetter(dot: Dot, letter: string): boolean {
+  if (letter.length > 1 || dot.nextWord.endsWith('.') || NUMBER.test(dot.nextWord)) return false;
+  const previous = wordBefore(letter, dot);
+  if (letter === 'I' && /^[a-z]+$/.test(previous)) return previous !== 'by';
+  return LETTER_LABELS.has(previous.toLowerCase()) || /\d [mglhsм]$/.test(`${previous} ${letter}`);
+}
