@@ -12,7 +12,8 @@ export const LIBRARY = `
     chapterCount INTEGER NOT NULL,
     addedAt INTEGER NOT NULL,
     lastOpenedAt INTEGER,
-    voiceId TEXT
+    voiceId TEXT,
+    checksum TEXT UNIQUE
   );
 
   CREATE TABLE chapters (
@@ -39,6 +40,19 @@ export const LIBRARY = `
     skipped INTEGER NOT NULL,
     PRIMARY KEY (chapterId, "index")
   ) WITHOUT ROWID;
+
+  CREATE TABLE searchTexts (
+    chapterId TEXT PRIMARY KEY REFERENCES chapters ON DELETE CASCADE,
+    text TEXT NOT NULL
+  );
+
+  CREATE TABLE bookmarks (
+    bookId TEXT NOT NULL REFERENCES books ON DELETE CASCADE,
+    chapterIndex INTEGER NOT NULL,
+    segmentIndex INTEGER NOT NULL,
+    createdAt INTEGER NOT NULL,
+    PRIMARY KEY (bookId, chapterIndex, segmentIndex)
+  );
 
   CREATE TABLE progress (
     bookId TEXT PRIMARY KEY REFERENCES books ON DELETE CASCADE,

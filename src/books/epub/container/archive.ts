@@ -1,0 +1,130 @@
+import JSZip from 'jszip';
+import { BYTES_PER_MB } from '../../fileFormat';
+import { ImportError } from '../../importError';
+import type { ImportJob } from '../../manuscript';
+import { damaged, LIMITS, notUtf8, unpacksTooLarge } from '../refusals';
+import { pathKey } from './addresses';
+import { readClaimedSizes } from './zipDirectory';
+
+declare module 'jszip' {
+  // In JSZip's manual, but missing from its types.
+  interface JSZipObject {
+    internalStream(type: 'uint8array'): JSZipStreamHelper<Uint8Array>;
+  }
+}
+
+const OTHER_ENCODING = /^\s*<\?xml[^>]+encoding=["'](?!utf-?8)|^\uFFFD\uFFFD\0?</i;
+
+/** The files of a zip, by `pathKey`. Reading one that is not there refuses the book as damaged. */
+export interface Archive {
+  paths: string[];
+  has(path: string): boolean;
+  /** What the zip says the file unpacks to; zero where it does not say. */
+  claimedBytes(path: string): number;
+  readBytes(path: string): Promise<Uint8Array>;
+  readText(path: string): Promise<string>;
+}
+
+export async function openArchive(bytes: Uint8Array, job: ImportJob): Promise<Archive> {
+  const { zip, claimedSizes } = await loadZip(bytes, job);
+  const entries = new Map<string, JSZip.JSZipObject>();
+  zip.forEach((name, entry) => entries.set(pathKey(name), entry));
+  let bytesLeft = LIMITS.unpackedMb * BYTES_PER_MB;
+
+  function claimOf(entry: JSZip.JSZipObject | undefined): number | undefined {
+    return entry && claimedSizes.get(entry.unsafeOriginalName ?? entry.name);
+  }
+
+  /** Claims can lie, so the bytes are counted as they come. */
+  async function unpack(path: string, onChunk: (chunk: Uint8Array) => void): Promise<number> {
+    const entry = entries.get(path);
+    if (!entry) throw damaged();
+    const claim = claimOf(entry);
+    const allowedBytes = Math.min(bytesLeft, LIMITS.entryMb * BYTES_PER_MB);
+    if ((claim ?? 0) > allowedBytes) throw unpacksTooLarge();
+
+    let unpackedBytes = 0;
+    await streamEntry(entry, job, (chunk) => {
+      unpackedBytes += chunk.length;
+      if (unpackedBytes > allowedBytes) throw unpacksTooLarge();
+      if (unpackedBytes > (claim ?? Infinity)) throw damaged();
+      onChunk(chunk);
+    });
+    bytesLeft -= unpackedBytes;
+    return unpackedBytes;
+  }
+
+  return {
+    paths: [...entries.keys()],
+    has: (path) => entries.has(path),
+    claimedBytes: (path) => claimOf(entries.get(path)) ?? 0,
+    async readBytes(path) {
+      const chunks: Uint8Array[] = [];
+      const whole = new Uint8Array(await unpack(path, (chunk) => chunks.push(chunk)));
+      let offset = 0;
+      for (const chunk of chunks) {
+        whole.set(chunk, offset);
+        offset += chunk.length;
+      }
+      return whole;
+    },
+    async readText(path) {
+      const decoder = new TextDecoder();
+      const parts: string[] = [];
+      await unpack(path, (chunk) => parts.push(decoder.decode(chunk, { stream: true })));
+      const text = parts.join('');
+      if (OTHER_ENCODING.test(parts[0] ?? '') && text.includes('\uFFFD')) throw notUtf8();
+      return text;
+    },
+  };
+}
+
+async function loadZip(
+  bytes: Uint8Array,
+  job: ImportJob,
+): Promise<{ zip: JSZip; claimedSizes: Map<string, number> }> {
+  const claimedSizes = await unlessDamaged(async () => readClaimedSizes(bytes));
+  await job.breathe();
+  const zip = await unlessDamaged(() => JSZip.loadAsync(bytes));
+  await job.breathe();
+  return { zip, claimedSizes };
+}
+
+async function unlessDamaged<Result>(read: () => Promise<Result>): Promise<Result> {
+  try {
+    return await read();
+  } catch (error) {
+    throw error instanceof ImportError ? error : damaged();
+  }
+}
+
+/** Left alone, JSZip unpacks a whole entry in microtasks, which hold React Native's JS thread. */
+function streamEntry(
+  entry: JSZip.JSZipObject,
+  job: ImportJob,
+  onChunk: (chunk: Uint8Array) => void,
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const stream = entry.internalStream('uint8array');
+    let handled = Promise.resolve();
+    let waitingChunks = 0;
+
+    async function handle(chunk: Uint8Array): Promise<void> {
+      onChunk(chunk);
+      await job.breathe();
+      waitingChunks -= 1;
+      if (waitingChunks === 0) stream.resume();
+    }
+
+    stream
+      .on('data', (chunk) => {
+        stream.pause();
+        waitingChunks += 1;
+        handled = handled.then(() => handle(chunk));
+        handled.catch(reject);
+      })
+      .on('error', () => reject(damaged()))
+      .on('end', () => resolve(handled))
+      .resume();
+  });
+}

@@ -1,0 +1,31 @@
+import { type PageBlock, skipBlocks } from '../page/pageBlock';
+import { isNotesName } from '../sectionNames';
+import { isHeading, isNamed, type Labels, sectionAt } from './sections';
+
+/** Most of a section must be known notes before its title and the rest go with them. */
+const NOTE_SHARE = 0.5;
+
+/** The title over a list of notes, and the later paragraphs of notes, which nothing points at. */
+export function skipNoteSections(blocks: PageBlock[], labels: Labels): void {
+  const pathsWithNotes = new Set(blocks.filter(isNote).map((block) => block.path));
+
+  blocks.forEach((title, index) => {
+    if (!pathsWithNotes.has(title.path) || !isNamed(title, labels, isNotesName)) return;
+
+    const section = sectionAt(
+      blocks,
+      labels,
+      index,
+      (block) =>
+        isHeading(block) && !block.skipped && block.headingRank <= (title.headingRank || Infinity),
+    );
+    const notes = section
+      .slice(0, section.findLastIndex(isNote) + 1)
+      .filter((block) => block.text !== '');
+    if (notes.filter(isNote).length >= notes.length * NOTE_SHARE) skipBlocks(notes, 'note');
+  });
+}
+
+function isNote(block: PageBlock): boolean {
+  return block.matter === 'note';
+}

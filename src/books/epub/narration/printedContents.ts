@@ -1,0 +1,94 @@
+import { type PageBlock, skipBlocks, STYLED_RANK } from '../page/pageBlock';
+import { isChapterLine, isContentsName, looksLikeHeading } from '../sectionNames';
+import { isHeading, isNamed, type Labels, sectionAt } from './sections';
+
+const SHORTEST_LIST_LINKS = 3;
+const LONGEST_ENTRY_CHARS = 150;
+const LONGEST_TERSE_ENTRY_WORDS = 4;
+const NUMBERED_ENTRY = /^(\d+|[IVXLC]+\b[.:\n])|\b(\d+|[ivx]+)\.?$/;
+
+/** A contents list, a list of pictures or an index, as printed among the pages. */
+export function skipPrintedContents(blocks: PageBlock[], labels: Labels): void {
+  let linkRun: PageBlock[] = [];
+
+  function endLinkRun(): void {
+    const targets = new Set(linkRun.flatMap((block) => block.links));
+    if (targets.size >= SHORTEST_LIST_LINKS) skipBlocks(linkRun, 'contents');
+    linkRun = [];
+  }
+
+  blocks.forEach((block, index) => {
+    if (isNamed(block, labels, isContentsName))
+      skipBlocks(namedListAt(blocks, labels, index), 'contents');
+    if (isLinkedEntry(block) && !(isHeading(block) && labels.has(block))) linkRun.push(block);
+    else if (linkRun.length > 0) endLinkRun();
+  });
+  endLinkRun();
+}
+
+function isLinkedEntry({ isLink, isListed, links, text }: PageBlock): boolean {
+  // In a table, often only the page number is a link.
+  const isLinkedRow =
+    isListed && links.length > 0 && text.includes('\n') && text.length <= LONGEST_ENTRY_CHARS;
+  return isLink || (isLinkedRow && NUMBERED_ENTRY.test(text));
+}
+
+function looksLikeEntry(block: PageBlock): boolean {
+  const { text } = block;
+  if (block.skipped || block.isListed || block.links.length > 0 || text === '') return true;
+  if (/^[“"‘«—–-]/.test(text) && !NUMBERED_ENTRY.test(text)) return false;
+  return text.split('\n').every(isEntryLine);
+}
+
+function isEntryLine(line: string): boolean {
+  if (line.length > LONGEST_ENTRY_CHARS) return false;
+  const lowerCaseWords = line.match(/ \p{Ll}/gu)?.length ?? 0;
+  return (
+    looksLikeHeading(line) ||
+    NUMBERED_ENTRY.test(line) ||
+    lowerCaseWords <= LONGEST_TERSE_ENTRY_WORDS
+  );
+}
+
+/** The list's title and entries; nothing when no list follows the title. */
+function namedListAt(blocks: PageBlock[], labels: Labels, start: number): PageBlock[] {
+  const linkedTo = new Set<string>();
+  let firstEntry: string | undefined;
+  let endsAtProse = false;
+
+  const list = sectionAt(blocks, labels, start, (block) => {
+    const isTrueHeading =
+      isHeading(block) && block.headingRank < STYLED_RANK.large && !block.isLink;
+    const repeatsFirstEntry = block.links.length === 0 && block.text.toLowerCase() === firstEntry;
+    const isListedPlace = block.anchors.some((anchor) => linkedTo.has(anchor));
+    if (
+      isListedPlace ||
+      repeatsFirstEntry ||
+      (isTrueHeading && !headsMoreEntries(blocks, block, start))
+    )
+      return true;
+
+    block.links.forEach((link) => linkedTo.add(link));
+    if (block.text !== '' && !block.isListed) firstEntry ??= block.text.toLowerCase();
+    endsAtProse = !looksLikeEntry(block);
+    return endsAtProse;
+  });
+
+  // The short lines just before the prose are its heading, not entries.
+  if (endsAtProse) dropOpeningOfProse(list);
+  return list.length > 1 ? list : [];
+}
+
+/** A part's name can stand between the entries, as a heading. */
+function headsMoreEntries(blocks: PageBlock[], heading: PageBlock, from: number): boolean {
+  const next = blocks[blocks.indexOf(heading, from) + 1];
+  return next !== undefined && (isLinkedEntry(next) || next.matter === 'contents');
+}
+
+function dropOpeningOfProse(list: PageBlock[]): void {
+  const isSureEntry = (block: PageBlock): boolean => block.isListed || block.links.length > 0;
+  const lastSure = list.findLastIndex(isSureEntry);
+  const lastTitle = list.findLastIndex((block) => isHeading(block) || isChapterLine(block.text));
+  if (lastSure > 0) list.length = lastSure + 1;
+  else list.length = lastTitle > 0 ? lastTitle : list.length - 1;
+}

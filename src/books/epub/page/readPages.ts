@@ -1,0 +1,89 @@
+import { Parser } from 'htmlparser2';
+import { BYTES_PER_MB } from '../../fileFormat';
+import type { ImportJob } from '../../manuscript';
+import type { Archive } from '../container/archive';
+import type { ManifestItem, PackageFile } from '../container/packageFile';
+import { readEncryptedPaths } from '../container/protection';
+import { damaged, LIMITS, locked, unpacksTooLarge } from '../refusals';
+import { createRoleFinder } from './elementRoles';
+import { Looks } from './looks';
+import type { BookMarkup } from './openElement';
+import type { Page } from './pageBlock';
+import { PageReader } from './pageReader';
+
+const CHARS_PER_BREATH = 16_000;
+/** Larger stylesheets hold embedded fonts rather than rules. */
+const MAX_STYLESHEET_BYTES = 100_000;
+const SNIFFED_CHARS = 200;
+
+export function isTextItem({ mediaType, path }: ManifestItem): boolean {
+  return /html|xml|oeb1-document/.test(mediaType) || /\.x?html?$/.test(path);
+}
+
+/** Every file of the spine that can hold text, in order. */
+export async function readPages(
+  archive: Archive,
+  { spine, manifest }: PackageFile,
+  job: ImportJob,
+): Promise<Page[]> {
+  const encryptedPaths = await readEncryptedPaths(archive);
+  if (spine.some((item) => encryptedPaths.has(item.path))) throw locked();
+
+  const paths = spine
+    .filter(isTextItem)
+    .map((item) => item.path)
+    .filter(archive.has);
+  const totalBytes = paths.reduce((sum, path) => sum + archive.claimedBytes(path), 0);
+  if (totalBytes > LIMITS.unpackedMb * BYTES_PER_MB) throw unpacksTooLarge();
+
+  const book: BookMarkup = {
+    roleOf: createRoleFinder(),
+    looks: new Looks(),
+    noteAddresses: new Set(),
+  };
+  for (const { path } of manifest.filter((item) => item.mediaType === 'text/css')) {
+    if (
+      archive.has(path) &&
+      !encryptedPaths.has(path) &&
+      archive.claimedBytes(path) <= MAX_STYLESHEET_BYTES
+    ) {
+      book.looks.addStylesheet(await archive.readText(path));
+    }
+  }
+
+  const pages: Page[] = [];
+  let readBytes = 0;
+  for (const path of paths) {
+    pages.push(await parsePage(book, path, await archive.readText(path), job));
+    readBytes += archive.claimedBytes(path);
+    job.report(readBytes / Math.max(1, totalBytes));
+  }
+  return pages;
+}
+
+async function parsePage(
+  book: BookMarkup,
+  path: string,
+  markup: string,
+  job: ImportJob,
+): Promise<Page> {
+  if (isGibberish(markup)) throw damaged();
+
+  const page: Page = { path, title: '', blocks: [], trailingAnchors: [], firstPicturePath: null };
+  const parser = new Parser(new PageReader(book, page), {
+    recognizeSelfClosing: true,
+    recognizeCDATA: true,
+  });
+  for (let start = 0; start < markup.length; start += CHARS_PER_BREATH) {
+    parser.write(markup.slice(start, start + CHARS_PER_BREATH));
+    await job.breathe();
+  }
+  parser.end();
+  return page;
+}
+
+/** Of random bytes, such as encrypted ones, about four in ten are not UTF-8. */
+function isGibberish(markup: string): boolean {
+  const start = markup.slice(0, SNIFFED_CHARS);
+  return start.split('\uFFFD').length - 1 > start.length / 5;
+}
