@@ -1,26 +1,44 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { Pool } from 'pg';
-import type { Clock } from '../../src/types/system';
-import { databaseOn } from './db/database';
-import { addInstallRoute, requireInstall } from './installs/routes';
-import { addVoiceRoutes } from './voices/routes';
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { migrate } from './db/database';
+import { startJobs } from './jobs';
+import type { Mailer } from './mail/mailer';
+import { addRoutes, type RouteParts } from './routes';
 
-export interface AppParts {
-  pool: Pool;
-  clock: Clock;
-  voicesDir: string;
-  publicUrlFor(request: FastifyRequest): string;
+interface AppParts extends Omit<RouteParts, 'publicUrlFor'> {
+  mailer: Mailer;
+  reloadCatalog(signal: AbortSignal): Promise<unknown>;
+  host: string;
+  port: number;
+  /** Null answers each caller with the address that it used, which only suits a private network. */
+  publicUrl: string | null;
 }
 
-export async function backendApp(app: FastifyInstance, parts: AppParts): Promise<void> {
-  const db = databaseOn(parts.pool);
-  app.get('/health', async () => {
-    await parts.pool.query('SELECT 1');
-    return { status: 'ok' };
+export interface RunningApp {
+  loopbackUrl: string;
+  /** Settles when the job queue ends, whether it was stopped or gave up. */
+  jobsEnded: Promise<void>;
+  /** Lets requests and jobs finish. The pool stays its owner's to end. */
+  stop(): Promise<void>;
+}
+
+/** Migrates, serves the routes on `server` and works on the job queue. */
+export async function startApp(server: FastifyInstance, parts: AppParts): Promise<RunningApp> {
+  await migrate(parts.pool);
+  await addRoutes(server, {
+    ...parts,
+    publicUrlFor: (request) => parts.publicUrl ?? `${request.protocol}://${request.host}`,
   });
-  addInstallRoute(app, db, parts.clock);
-  app.register(async (scope) => {
-    requireInstall(scope, db);
-    addVoiceRoutes(scope, parts);
-  });
+  await server.listen({ host: parts.host, port: parts.port });
+
+  const loopbackUrl = `http://127.0.0.1:${(server.server.address() as AddressInfo).port}`;
+  const jobs = await startJobs({ ...parts, publicUrl: parts.publicUrl ?? loopbackUrl }, server.log);
+
+  return {
+    loopbackUrl,
+    jobsEnded: jobs.promise,
+    async stop() {
+      await Promise.all([server.close(), jobs.stop()]);
+    },
+  };
 }

@@ -19,6 +19,7 @@ import { createTransport, type Send } from './transport';
 import { watchedDownload } from './watchedDownload';
 
 const TIMEOUT_MS = 15_000;
+const noContent = z.literal('');
 
 /** Every call may reject with `UnreachableError`, `TimedOutError` or `RefusedError`. */
 export interface Api {
@@ -61,13 +62,13 @@ export function createApi({ baseUrl, storage, files, timeoutMs = TIMEOUT_MS }: A
     epubUrl: (catalogId) => `${baseUrl.replace(/\/$/, '')}/catalog/${catalogId}/epub`,
     async saveEmail({ email, trialReminder, newsletter }) {
       const data = { email, trialReminder, newsletter };
-      await send({ method: 'POST', url: '/email', data }, z.unknown());
+      await send({ method: 'POST', url: '/email', data }, noContent);
     },
     async deleteEmail() {
-      await send({ method: 'DELETE', url: '/email' }, z.unknown());
+      await send({ method: 'DELETE', url: '/email' }, noContent);
     },
     async sendEvent({ name, ts }) {
-      await send({ method: 'POST', url: '/events', data: { name, ts } }, z.unknown());
+      await send({ method: 'POST', url: '/events', data: { name, ts } }, noContent);
     },
     verifyPurchase: ({ store, proof }) =>
       send({ method: 'POST', url: '/entitlement', data: { store, proof } }, verdictSchema),

@@ -1,3 +1,4 @@
+import { runMigrations } from 'graphile-worker';
 import { Kysely, Migrator, PostgresDialect, sql, type Migration } from 'kysely';
 import { Pool } from 'pg';
 import { MIGRATIONS } from './migrations';
@@ -24,7 +25,7 @@ export function databaseOn(pool: Pool): Database {
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
-/** Kysely holds an advisory lock meanwhile, so processes that start together take turns. */
+/** Updates our tables and the job queue's. Processes that start together take turns. */
 export async function migrate(pool: Pool): Promise<void> {
   const migrations: Record<string, Migration> = {};
   for (const [name, statements] of Object.entries(MIGRATIONS)) {
@@ -37,4 +38,5 @@ export async function migrate(pool: Pool): Promise<void> {
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db: databaseOn(pool), provider }).migrateToLatest();
   if (error) throw error;
+  await runMigrations({ pgPool: pool });
 }

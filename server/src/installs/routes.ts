@@ -1,8 +1,9 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import type { Clock } from '../../../src/types/system';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
+import type { RouteLimits } from '../http/rateLimits';
+import { randomToken, sha256 } from '../secrets';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -11,15 +12,21 @@ declare module 'fastify' {
   }
 }
 
-// A token is 256 random bits, so a plain digest is as safe as a slow one.
-const hashOf = (token: string): Buffer => createHash('sha256').update(token).digest();
+interface InstallRouteParts {
+  db: Database;
+  clock: Clock;
+  limits: RouteLimits;
+}
 
-export function addInstallRoute(app: FastifyInstance, db: Database, clock: Clock): void {
-  app.post('/installs', async (_request, reply) => {
-    const token = randomBytes(32).toString('base64url');
+export function addInstallRoute(
+  app: FastifyInstance,
+  { db, clock, limits }: InstallRouteParts,
+): void {
+  app.post('/installs', { config: limits.seldom }, async (_request, reply) => {
+    const token = randomToken();
     await db
       .insertInto('installs')
-      .values({ token_hash: hashOf(token), created_at: new Date(clock.now()) })
+      .values({ token_hash: sha256(token), created_at: new Date(clock.now()) })
       .execute();
     return reply.code(201).send({ installId: token });
   });
@@ -28,14 +35,15 @@ export function addInstallRoute(app: FastifyInstance, db: Database, clock: Clock
 /** Refuses every request to this scope that does not carry an install id we issued. */
 export function requireInstall(scope: FastifyInstance, db: Database): void {
   scope.decorateRequest('installId', '');
-  scope.addHook('onRequest', async (request, reply) => {
+  // Not `onRequest`, which would run ahead of the rate limit and leave wrong tokens uncounted.
+  scope.addHook('preParsing', async (request, reply) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const install =
       token &&
       (await db
         .selectFrom('installs')
         .select('id')
-        .where('token_hash', '=', hashOf(token))
+        .where('token_hash', '=', sha256(token))
         .executeTakeFirst());
     if (!install) {
       reply.header('www-authenticate', 'Bearer');
