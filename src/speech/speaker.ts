@@ -2,6 +2,9 @@ import type { Segment } from '../types/book';
 import type { PrintedWord, WordTiming } from '../types/speech';
 import type { InstalledVoice } from '../types/voice';
 
+/** A second thread saves a quarter of the time for half as much CPU again, which iOS rations. */
+export const RENDER_THREADS = 1;
+
 export interface SpeechRequest extends Pick<Segment, 'text' | 'kind' | 'ending'> {
   /** How the listener wants words said, keyed by `wordKey`. */
   respellings: ReadonlyMap<string, string>;

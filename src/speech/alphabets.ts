@@ -1,0 +1,72 @@
+import type { VoiceConfig } from './voiceConfig';
+
+type Respelling = [pattern: RegExp, replacement: string];
+
+const TIE = /\u0361/g;
+
+/** Piper learned from eSpeak's clauses: the only mark it has seen is one at each clause's end. */
+const PIPER: Respelling[] = [
+  [TIE, ''],
+  [/["“”«»¿¡]/g, ''],
+  [/^[\s(—…,.;:!?]+/g, ''],
+  [/\s*[()—…]+/g, ','],
+  [/[,.;:!?]*([.!?])[,;:]*|([,;:])[,;:]*/g, '$1$2 '],
+];
+
+/** misaki, the phonemizer of Kokoro and Kitten, has one symbol for each of these tied pairs. */
+const SINGLE_SYMBOLS: Respelling[] = [
+  [/a͡ɪ/g, 'I'],
+  [/a͡ʊ/g, 'W'],
+  [/e͡ɪ/g, 'A'],
+  [/o͡ʊ/g, 'O'],
+  [/ə͡ʊ/g, 'Q'],
+  [/ɔ͡ɪ/g, 'Y'],
+  [/d͡ʒ/g, 'ʤ'],
+  [/t͡ʃ/g, 'ʧ'],
+];
+
+const MISAKI: Respelling[] = [
+  ...SINGLE_SYMBOLS,
+  [/d͡z/g, 'ʣ'],
+  [/t͡s/g, 'ʦ'],
+  [/s͡s/g, 'S'],
+  [TIE, ''],
+  [/[ɭɫ]/g, 'l'],
+  [/ɵ/g, 'ø'],
+];
+
+/** misaki's English comes from its own dictionaries, which use fewer sounds than eSpeak. */
+const MISAKI_ENGLISH: Respelling[] = [
+  ...SINGLE_SYMBOLS,
+  [/ə͡l/g, 'ᵊl'],
+  [/e͡ə/g, 'ɛː'],
+  [TIE, ''],
+  [/ʔˌ?n\u0329/g, 'tn'],
+  [/(\S)\u0329/g, 'ᵊ$1'],
+  [/ʲ(?=[oOə])/g, 'j'],
+  [/ʲ|\u0303/g, ''],
+  [/ɚɹ?/g, 'əɹ'],
+  [/r/g, 'ɹ'],
+  [/[xç]/g, 'k'],
+  [/ɬ/g, 'l'],
+  [/e/g, 'A'],
+  [/o/g, 'ɔ'],
+  [/ɾ/g, 'T'],
+  [/ʔ/g, 't'],
+];
+
+const ALPHABETS: Record<VoiceConfig['alphabet'], Respelling[]> = {
+  piper: PIPER,
+  misaki: MISAKI,
+  'misaki-american': [...MISAKI_ENGLISH, [/ɜːɹ?/g, 'ɜɹ'], [/ɪə/g, 'iə'], [/ː/g, '']],
+  'misaki-british': [...MISAKI_ENGLISH, [/iə/g, 'ɪə']],
+};
+
+/** A pack's phonemes as the symbols that a model was trained on. */
+export function inAlphabet(phonemes: string, alphabet: VoiceConfig['alphabet']): string {
+  let symbols = alphabet === 'piper' ? phonemes.normalize('NFD') : phonemes;
+  for (const [pattern, replacement] of ALPHABETS[alphabet]) {
+    symbols = symbols.replace(pattern, replacement);
+  }
+  return symbols;
+}

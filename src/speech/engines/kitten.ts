@@ -1,0 +1,17 @@
+import type { Engine } from './engine';
+import { styledInputs } from './styledInputs';
+
+const BOUNDARY = 0;
+const END = 10;
+const TOKENS_AROUND_TEXT = 3;
+
+export const kitten: Engine = {
+  startTokens: [BOUNDARY],
+  tokensAfterSymbol: [],
+  endTokens: [END, BOUNDARY],
+  maxSymbols: 300,
+  openingSilenceFrames: 6,
+  wordLeadMs: 50,
+  openingShare: 0.15,
+  inputs: (request) => styledInputs(request, request.segmentSymbols + TOKENS_AROUND_TEXT - 1),
+};

@@ -1,0 +1,15 @@
+import type { Engine } from './engine';
+import { styledInputs } from './styledInputs';
+
+const BOUNDARY = 0;
+
+export const kokoro: Engine = {
+  startTokens: [BOUNDARY],
+  tokensAfterSymbol: [],
+  endTokens: [BOUNDARY],
+  maxSymbols: 180,
+  openingSilenceFrames: 6,
+  wordLeadMs: 75,
+  openingShare: 0.3,
+  inputs: (request) => styledInputs(request, request.segmentSymbols - 1),
+};

@@ -1,0 +1,21 @@
+import { floatTensor, integerTensor, type Engine } from './engine';
+
+const PADDING = 0;
+const BEGINNING = 1;
+const END = 2;
+
+export const piper: Engine = {
+  startTokens: [BEGINNING, PADDING],
+  tokensAfterSymbol: [PADDING],
+  endTokens: [END],
+  maxSymbols: 300,
+  openingSilenceFrames: 4,
+  wordLeadMs: 0,
+  openingShare: 0.15,
+  inputs: ({ tokens, config: { scales, speakerId } }) => ({
+    input: integerTensor(tokens, [1, tokens.length]),
+    input_lengths: integerTensor([tokens.length]),
+    ...(scales && { scales: floatTensor(scales) }),
+    ...(speakerId !== undefined && { sid: integerTensor([speakerId]) }),
+  }),
+};

@@ -1,0 +1,37 @@
+import type { Credit, VoiceFacts } from './voiceFacts';
+
+const SIZE_MB = 165;
+const MODEL: Credit = { work: 'Kokoro-82M by hexgrad', licence: 'Apache 2.0' };
+
+/** Kokoro names a voice by a letter for its language, one for its sex, and a name. */
+const GROUPS: [prefix: string, language: string, accent: string, names: string][] = [
+  ['af', 'en', 'American', 'Heart Bella Nicole Aoede Kore Sarah Alloy Nova Sky Jessica River'],
+  ['am', 'en', 'American', 'Michael Fenrir Puck Echo Eric Liam Onyx Santa Adam'],
+  ['bf', 'en', 'British', 'Emma Isabella Alice Lily'],
+  ['bm', 'en', 'British', 'George Fable Lewis Daniel'],
+  ['ef', 'es', 'Spanish', 'Dora'],
+  ['em', 'es', 'Spanish', 'Alex Santa'],
+  ['ff', 'fr', 'French', 'Siwis'],
+  ['if', 'it', 'Italian', 'Sara'],
+  ['im', 'it', 'Italian', 'Nicola'],
+  ['pf', 'pt', 'Brazilian', 'Dora'],
+  ['pm', 'pt', 'Brazilian', 'Alex Santa'],
+  ['hf', 'hi', 'Indian', 'Alpha Beta'],
+  ['hm', 'hi', 'Indian', 'Omega Psi'],
+  ['zf', 'zh', 'Mandarin', 'Xiaoxiao Xiaobei Xiaoni Xiaoyi'],
+  ['zm', 'zh', 'Mandarin', 'Yunjian Yunxi Yunxia Yunyang'],
+  ['jf', 'ja', 'Japanese', 'Alpha Gongitsune Nezumi Tebukuro'],
+  ['jm', 'ja', 'Japanese', 'Kumo'],
+];
+
+export const KOKORO_VOICES = GROUPS.flatMap(([prefix, language, accent, names]) =>
+  names.split(' ').map((name): VoiceFacts => ({
+    id: `kokoro-${prefix}-${name.toLowerCase()}`,
+    engine: 'kokoro',
+    name,
+    language,
+    accent,
+    sizeMb: SIZE_MB,
+    credits: [MODEL],
+  })),
+);
