@@ -14,9 +14,13 @@ function withCommonOnes(leading: string, numbering: string, trailing: string): A
   return {
     leading: wordSet(`mr mrs prof mme mlle e.g i.e cf vs viz ${leading}`),
     numbering: wordSet(`no nr p pp fig vol art cap op ca tel tab ${numbering}`),
-    trailing: wordSet(`dr st jr co inc ltd al ibid ${trailing}`),
+    trailing: wordSet(`dr st al ${trailing}`),
   };
 }
+
+/** These come last in a name, a date or a time, so a capital after them starts a new sentence. */
+export const CLOSING_ABBREVIATIONS = wordSet(`
+  jr sr esq ph.d m.d co inc ltd corp bros d.c u.s.a u.s.s.r a.m p.m a.d b.c b.c.e c.e j.-c chr`);
 
 export const COMMON_ABBREVIATIONS = withCommonOnes('', '', '');
 
@@ -26,8 +30,8 @@ export const ABBREVIATIONS: Partial<Record<string, Abbreviations>> = {
     `nos figs vols ch chap chaps sec sect secs para par eq eqs pt bk ed ver rev ref ex ext apt ste
      rm est approx pg pl ll fl viz rs jan feb mar apr jun jul aug sep sept oct nov dec mon tue
      tues wed thu thur thurs fri sat sun matt ps cor rom isa deut exod stat app reg supp cl`,
-    `ms sr esq bros corp dept univ assn govt mt ft fr gen col maj brig gov sen rep pres hon rev det
-     atty asst assoc wm geo chas thos jas eds trans approx esp incl cir ct fed supp misc natl intl`,
+    `ms dept univ assn govt mt ft fr gen col maj brig gov sen rep pres hon rev det
+     atty asst assoc wm geo chas thos jas eds trans approx esp incl cir ct fed misc natl intl`,
   ),
   es: withCommonOnes(
     'sr sra srta sres sras dra dña lic ing arq profa gral sto sta avda av excmo ilmo ej',
@@ -37,12 +41,12 @@ export const ABBREVIATIONS: Partial<Record<string, Abbreviations>> = {
   fr: withCommonOnes(
     'mmes mlles mgr pr ste ex av apr',
     'chap éd env janv févr avr juil sept oct nov déc',
-    'mm cie bd boul j.-c c.-à-d',
+    'mm cie bd boul c.-à-d',
   ),
   de: withCommonOnes(
     'hr hrn fr frl bzw vgl ggf evtl inkl exkl sog bspw zzgl geb gest hl dipl ing ca',
     'abb abs bd kap anm aufl jan feb aug sept okt nov dez',
-    'usw str jh jhd mio mrd chr hrsg med std min tsd allg bzgl',
+    'usw str jh jhd mio mrd hrsg med std min tsd allg bzgl',
   ),
   it: withCommonOnes(
     'sig sigg dott avv ing arch geom rag on mons egr gent cfr es',

@@ -1,8 +1,10 @@
-import { ABBREVIATIONS, COMMON_ABBREVIATIONS } from './abbreviations';
+import { ABBREVIATIONS, CLOSING_ABBREVIATIONS, COMMON_ABBREVIATIONS } from './abbreviations';
 import {
   AFTER_GERMAN_ORDINAL,
   BEFORE_GERMAN_ORDINAL,
   LETTER_LABELS,
+  NAME_CONTINUATIONS,
+  RULERS,
   SAINTS,
   SENTENCE_OPENERS,
 } from './telltaleWords';
@@ -14,10 +16,12 @@ const GERMAN_ORDINAL = /^(?:\d{1,3}|\d\d?\.\d\d?|[IVX]{2,})$/;
 const INITIALS = /^(?:[A-Za-zÀ-žΑ-я]{1,2}\.-?)*[A-Za-zÀ-žΑ-я]$/;
 const STREET = /\S (?:[A-Z][a-z]+|\d+(?:st|nd|rd|th)) St$|\b(?:on|at|\d+)(?: [A-Z][a-z]+)+ Dr$/;
 const DAY_THEN_TITLE = /day (?:St|Dr)$/;
-const TIME_OF_DAY = /^[\d:.]*[ap]\.m$/;
-const OPENING_TIME = /^\W*(?:At|By|Around|About|Before|After|From|Until|Since)(?: \S+){2,3}$/;
-const DAY_OR_ZONE =
-  /^(?:(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day|[A-Z]{1,2}T|UTC|Eastern|Pacific|Central)$/;
+const CLOCK_TIME = /^[\d:.]+[ap]\.m$/;
+const FEET = /\d ft$/;
+const SAID_NO = /\b(?:say|says|said|was|is|voted) no$/;
+/** Too little to be a sentence: a short opening phrase such as "At 6 a.m", or only a name. */
+const UNFINISHED =
+  /^\W*(?:At|By|In|Around|About|Before|After|From|Until|Since)(?: \S+){1,3}$|^(?!.* [a-z]{2})/;
 
 interface Dot {
   /** The sentence up to the dot. */
@@ -35,12 +39,13 @@ export function isFullStop(dot: Dot): boolean {
   const key = word.toLowerCase();
 
   if (leading.has(key)) return false;
-  if (numbering.has(key) && NUMBER.test(nextWord)) return false;
-  if (trailing.has(key)) return opensSentence(dot) || endsStreetName(dot);
+  if (numbering.has(key) && NUMBER.test(nextWord)) return SAID_NO.test(before);
+  if (CLOSING_ABBREVIATIONS.has(key)) return endsAfterClosingAbbreviation(dot);
+  if (trailing.has(key)) return opensSentence(dot) || endsStreetName(dot) || FEET.test(before);
   if (word === before && LIST_MARKER.test(word)) return false;
   if (language === 'de' && GERMAN_ORDINAL.test(word)) return !isGermanOrdinal(dot, word);
   if (word.length > 1 && !word.includes('.')) return true;
-  if (TIME_OF_DAY.test(key)) return !OPENING_TIME.test(before) && !DAY_OR_ZONE.test(nextWord);
+  if (CLOCK_TIME.test(key)) return endsAfterClosingAbbreviation(dot);
   return !INITIALS.test(word) || opensSentence(dot) || isLoneLetter(dot, word);
 }
 
@@ -54,6 +59,12 @@ function wordBefore(word: string, { before }: Dot): string {
 
 function opensSentence({ nextWord, language }: Dot): boolean {
   return SENTENCE_OPENERS[language]?.has(nextWord.toLowerCase()) ?? false;
+}
+
+function endsAfterClosingAbbreviation(dot: Dot): boolean {
+  const carriesOn = NAME_CONTINUATIONS.has(dot.nextWord.toLowerCase()) || NUMBER.test(dot.nextWord);
+  if (UNFINISHED.test(dot.before)) return dot.nextWord !== 'I' && opensSentence(dot);
+  return !carriesOn;
 }
 
 function endsStreetName({ before, nextWord, language }: Dot): boolean {
@@ -71,6 +82,7 @@ function isGermanOrdinal(dot: Dot, number: string): boolean {
 function isLoneLetter(dot: Dot, letter: string): boolean {
   if (letter.length > 1 || dot.nextWord.endsWith('.') || NUMBER.test(dot.nextWord)) return false;
   const previous = wordBefore(letter, dot);
+  if ('IVX'.includes(letter) && RULERS.has(previous.toLowerCase())) return true;
   if (letter === 'I' && /^[a-z]+$/.test(previous)) return previous !== 'by';
   return LETTER_LABELS.has(previous.toLowerCase()) || /\d [mglhsм]$/.test(`${previous} ${letter}`);
 }

@@ -4,10 +4,10 @@ import { SENTENCE_OPENERS, SPEECH_VERBS } from './telltaleWords';
 
 const LOOK_AHEAD_CHARACTERS = 48;
 
-// A run of stops, then the quotes, brackets and note marks that close with it. German closes with
-// the quotes that open elsewhere, and French sets its closing one after a space.
+// A run of stops or a dash that breaks speech off, then the quotes, brackets and note marks that
+// close with it. German closes with quotes that open elsewhere, and French puts a space first.
 const STOPS =
-  /([.!?…。！？؟۔।॥։።\u037e](?:\s?[.…]|[!?。！？])*)(?:[”’"'»›)\]」』）》】*_¹²³⁰⁴-⁹]|\[\d+\]|(?:[“‘«‹]|\s[»›])(?![^\s,.]))*/g;
+  /([.!?…。！？؟۔।॥։።\u037e](?:\s?[.…]|[!?。！？])*|—(?=[”’"]\s))(?:[”’"'»›)\]」』）》】*_¹²³⁰⁴-⁹]|\[\d+\]|\d\d?(?=\s)(?<=[a-z]{5}\W{1,2}\d+)|(?:[“‘«‹]|\s[»›])(?![^\s,.]))*/g;
 /** Greek is mostly typed with a semicolon for its question mark. */
 const GREEK_STOPS = new RegExp(STOPS.source.replace('[', '[;'), 'g');
 

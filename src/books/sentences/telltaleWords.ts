@@ -48,7 +48,18 @@ export const SENTENCE_OPENERS: Partial<Record<string, ReadonlySet<string>>> = {
 /** After these a single letter is a label, not somebody's initial. */
 export const LETTER_LABELS = wordSet(`
   plan vitamin appendix exhibit grade class type group option section part block wing row gate
-  platform figure table letter point model team hepatitis annex schedule`);
+  platform figure table letter point model team hepatitis annex schedule an a`);
+
+/** After these I, V and X are numerals, not somebody's initial. */
+export const RULERS = wordSet(`
+  alexander charles edward elizabeth francis george henry james leo louis malcolm napoleon nicholas
+  philip pius richard`);
+
+/** These carry a name or a time on past an abbreviation: "Acme Co. Ltd.", "6 p.m. Friday". */
+export const NAME_CONTINUATIONS = wordSet(`
+  co inc ltd corp ceo chairman president chief day boulevard avenue street drive memorial pictures
+  monday tuesday wednesday thursday friday saturday sunday eastern central pacific utc gmt bst cet
+  et est edt cst cdt mst pt pst pdt`);
 
 export const SPEECH_VERBS = wordSet(`
   added agreed announced answered asked asks barked began begged bellowed blurted breathed called

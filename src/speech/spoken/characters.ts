@@ -1,9 +1,12 @@
 const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufe00-\ufe0f\ufeff\u20e3ℹ]/g;
-/** Arabic, Persian and Devanagari digits, whose code points end in their values. */
-const NATIVE_DIGITS = /[٠-٩۰-۹०-९]/g;
+/** Devanagari, Arabic and Persian, each from zero to nine. */
+const NATIVE_DIGITS = '०१२३४५६७८९٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹';
+const NATIVE_DIGIT = new RegExp(`[${NATIVE_DIGITS}]`, 'g');
 /** Subscripts, Roman and circled numerals, ligatures, unit signs, and wide or styled letters. */
 const COMPATIBILITY_FORMS = /[₀-₉Ⅰ-ⅿ①-⑳ﬀ-ﬆ℃℉０-９Ａ-Ｚａ-ｚ％＄￥＆＋＝．]|\ud835[\udc00-\udfff]/g;
-const NOTE_MARK = /\[\d+\]$/;
+/** A note mark that was typed into the text: `fell.[3]`, `fell.”3`. */
+const NOTE_MARK =
+  /(?<=\S)\[\d+\](?=[.,;:]?$)|(?<=[a-zà-ÿ]{4}[.,;:!?”’")]{1,3}|[.,!?][”’"])\d{1,3}$/;
 const UNSPEAKABLE = /[^\p{L}\p{M}' ,.;:!?—…"“”„‘«»‹›()[\]¿¡，。、；：！？「」『』（）《》-]/gu;
 const FOREIGN_STOPS: Record<string, string> = { '।': '.', '॥': '.', '۔': '.', '؟': '?', '،': ',' };
 
@@ -12,8 +15,8 @@ export function plainCharacters(printed: string): string {
   return printed
     .normalize('NFC')
     .replace(INVISIBLE, '')
-    .replace(NOTE_MARK, (mark, offset) => (offset > 0 ? '' : mark))
-    .replace(NATIVE_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(NOTE_MARK, '')
+    .replace(NATIVE_DIGIT, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10))
     .replace(COMPATIBILITY_FORMS, (form) => form.normalize('NFKC'))
     .replace(/〇/g, '零')
     .replace(/⁄/g, '/')

@@ -1,3 +1,4 @@
+import { hasWords } from '../../utils/words';
 import type { Reading, Rule } from './language';
 import { sayAbbreviation } from './rules/abbreviations';
 import { addressParts } from './rules/addresses';
@@ -33,7 +34,10 @@ const NUMBER_RULES: Rule[] = [
 const HAS_NUMBER = /[\d¼-¾⅐-⅞]/;
 const PLAIN_WORD = /^\p{L}[\p{Ll}\p{Lo}\p{Lm}\p{M}']*$|^(?:Ma?c|[OD]'|De|Di|La|Le)\p{Lu}\p{Ll}+$/u;
 const RUNS = /\d+(?:[.,]\d+)*|\p{Lu}+(?!\p{Ll})|\p{L}[\p{Ll}\p{Lo}\p{Lm}\p{M}']*|([^])\1*/gu;
-const NOTE_MARK = /(?<=[^\d\s]{3}|[.,;:!?”"])[¹²³⁰⁴-⁹]+$/;
+const DIGITS_AND_MARKS = /^\d+(?:[.,]\d+)+$/;
+const SILENT_INSIDE_WORD = /^[.()[\]<>"“”]+$/;
+const HASHTAG = /^#\D/;
+const NOTE_MARK = /(?<=\S{3}|[.,;:!?”"])[¹²³⁰⁴-⁹]+$/;
 
 export function sayToken(token: Token, reading: Reading): string {
   if (!token.core) return '';
@@ -56,15 +60,16 @@ function sayInParts({ core, isShouted }: Token, reading: Reading): string {
   const sayPart = (part: string): string =>
     sayToken({ ...createToken(part), isShouted }, { ...reading, kind: 'body' });
 
+  if (HASHTAG.test(core) && hasWords(core)) return `hashtag ${sayPart(core.replace(/^#+/, ''))}`;
   const address = addressParts(core);
   if (address) return address.map(sayPart).join(' ');
   if (core.includes('-')) return joinCompound(core.split('-').map(sayPart));
   if (/[/–]/.test(core)) return core.split(/[/–]/).map(sayPart).join(' ');
+  if (DIGITS_AND_MARKS.test(core)) return core.split(/[.,]/).map(sayPart).join(', ');
 
   const runs = core.replace(NOTE_MARK, '').match(RUNS) ?? [];
-  const parts = runs[0] === core ? core.split(/([.,])/) : runs;
-  if (parts[0] === core) return core.toLowerCase();
-  return parts.map((part) => (part === '.' ? '' : sayPart(part))).join(' ');
+  if (runs[0] === core) return core.toLowerCase();
+  return runs.map((run) => (SILENT_INSIDE_WORD.test(run) ? '' : sayPart(run))).join(' ');
 }
 
 /** A letter to be spelled must stand between spaces. */

@@ -10,7 +10,7 @@ const CORE = new RegExp(
 );
 const POSSESSIVE = /\.?'s$/i;
 const UNSPACED_RUN = /([\u3001-\u30ff\u3400-\u9fff，；：！？（）]+)/;
-const NUMBER_THEN_SUFFIX = /^([-−–+~]?[\d.,:/–-]*[\d¼-¾⅐-⅞])-?(\D.*)$/;
+const NUMBER_THEN_SUFFIX = /^([-−–+~]?[\d.,:/–-]*[\d¼-¾⅐-⅞])(?:-(?=[a-z]))?(\D.*)$/;
 const MERIDIEM = /^[ap]\.?m$/i;
 
 /** The tokens of each printed word. Those with something to say are linked to their neighbours. */
@@ -24,6 +24,7 @@ export function tokenize(words: string[], language: Language): Token[][] {
     token.previous = tokens[index - 1];
     token.next = tokens[index + 1];
     token.isShouted = shoutTogether(token, token.previous) || shoutTogether(token, token.next);
+    if (opensSpacedRange(token)) token.trail = ` ${language.signs.get('–')}`;
   });
   return tokensByWord;
 }
@@ -46,7 +47,7 @@ function tokensOf(word: string, language: Language): Token[] {
       tokens.push(...splitOffUnit(createToken(core, lead, trail), language));
       lead = '';
     } else if (tokens.length > 0) {
-      tokens[tokens.length - 1].trail += /^[-–]$/.test(piece) ? '—' : piece;
+      tokens[tokens.length - 1].trail += piece === '-' ? '–' : piece;
     } else {
       lead += piece;
     }
@@ -79,6 +80,11 @@ function joinDigitGroups(tokens: Token[], { decimalMark }: Language): Token[] {
     }
   }
   return joined;
+}
+
+/** `1914 – 1918`. */
+function opensSpacedRange({ core, trail, next }: Token): boolean {
+  return trail === '–' && Number(core) < Number(next?.core);
 }
 
 function shoutTogether(token: Token, neighbour?: Token): boolean {

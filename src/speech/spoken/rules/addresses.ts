@@ -5,7 +5,7 @@ const WEB_ADDRESS = /^<?([a-z]+:\/\/)?([\w-]+(?:\.[\w-]+)*)(?::\d+)?(\/[^?#>]*)?
 const KNOWN_HOST =
   /^www\.|\.(?:com|org|net|edu|gov|info|io|app|dev|co|uk|us|ca|au|eu|de|fr|es|nl|pl|ru|br|pt|jp|cn|tv|ai)$/;
 const READABLE_PATH = /^(?:[/._-]+(?:[A-Za-z][a-z]*|\d{1,4}))*$/;
-const SPELLED_LABEL = /^(?:[^aeiouy]+|io|uk|us|ca|au|eu|ai|ac|edu)$/;
+const SPELLED_LABEL = /^(?:[b-df-hj-np-tv-xz]+|io|uk|us|ca|au|eu|ai|ac|edu)$/;
 
 /**
  * The parts of a web or mail address that a narrator would say, or nothing if the text is no

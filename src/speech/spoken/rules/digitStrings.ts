@@ -5,10 +5,10 @@ import { isOneOf, matches, wordAfter, type Token } from '../token';
 
 const MOST_GROUPS = 6;
 
-const DIGIT_GROUPS = /^\+?\d+(?:-\d+)*$|^\d{3}\.\d{3}\.\d{4}$/;
+const DIGIT_GROUPS = /^\+?\d+(?:[-–]\d+)*$|^\d{3}\.\d{3}\.\d{4}$/;
 /** A leading zero, three groups, a local phone number, or a long number that is not round. */
 const NO_QUANTITY =
-  /^0\d|^\+\d{7}|^(?=.*\d{3})\+?\d+(?:[-.]\d+){2,}$|^(?!\d\d0-\d+0$)\d{3}-\d{4}$|^\d{8,}(?<!000)$/;
+  /^0\d|^\+\d{7}|^(?=.*\d{3})\+?\d+(?:[-–.]\d+){2,}$|^(?!\d\d0-\d+0$)\d{3}-\d{4}$|^\d{8,}(?<!000)$/;
 const CUES = wordSet(`
   call called dial dialed dialled phone phoned telephone tel fax ext extension zip code pin isbn`);
 

@@ -6,7 +6,7 @@ const SIGN_FIRST =
   /^([-−–+~]?)([A-Z]{0,2}\p{Sc})([\d.,]*\d(?:[-–]\p{Sc}?[\d.,]*\d)?)([a-zA-Z]{0,2})$/u;
 const CURRENCY = /^(?:[A-Z]{0,2}\p{Sc}|USD|EUR|GBP|JPY|CHF|INR|Rs|रु)$/u;
 const SCALE_WORD =
-  /^(?:thousand|lakh|crore|mil|mille|mila|(?:m|b|tr)il[lhij]\S*[nosde]|लाख|करोड़|हज़ार|[万亿億])$/i;
+  /^(?:thousand|lakh|crore|mil|mille|mila|(?:m|b|tr)il[lhij]+(?:[oóõã]|ard)(?:n|ne|ni|nen|nes|en|es|o|i)?|लाख|करोड़|हज़ार|[万亿億])$/i;
 
 interface Price {
   amount: string;

@@ -5,7 +5,7 @@ import { KINGS_AND_POPES, QUEENS } from './rulers';
 const NUMERAL = /^(?=.)M{0,3}(?:C[MD]|D?C{0,3})(?:X[CL]|L?X{0,3})(?:I[XV]|V?I{0,3})$/;
 const VALUES: Record<string, number> = { I: 1, V: 5, X: 10, L: 50, C: 100, D: 500, M: 1000 };
 /** Numerals that are neither a word nor a common acronym, and so need no other sign. */
-const UNMISTAKABLE = /^(?!IV$|XXX?$)(?:[IVX]{2,}|[IVXLCDM]{4,})$/;
+const UNMISTAKABLE = /^(?!IV$|XXX?$)(?:[IVX]{2,}|L?X[IVXL]{2,}|[IVXLCDM]{4,})$/;
 
 export function romanValue(numeral: string): number | undefined {
   if (!NUMERAL.test(numeral)) return undefined;
@@ -62,7 +62,8 @@ function opensItem(token: Token, { kind }: Reading): boolean {
   const { core, lead, trail, previous, next } = token;
   if (/^[ivx]+$/.test(core)) return trail.startsWith(')') && (lead === '(' || !previous);
   if (previous || !/^[IVXLC]+$/.test(core)) return false;
-  if (core.length > 1) return !next ? kind === 'heading' || trail === '.' : /^[.:)—]/.test(trail);
+  if (core.length > 1)
+    return !next ? kind === 'heading' || /^[IVXL]+$/.test(core) : /^[.:)—]/.test(trail);
 
   const isInitial = next && (/[LC]/.test(core) || (next.core.length === 1 && hasDot(next)));
   return kind === 'heading' && !isInitial && (!next || /^[.:)—]/.test(trail));

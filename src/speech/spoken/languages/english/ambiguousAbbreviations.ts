@@ -49,6 +49,8 @@ function meaningOf(token: Token, before?: Token): string | undefined {
       return matches(NUMBER, before) ? 'cubic' : undefined;
     case 'fl':
       return matches(NUMBER, before) ? 'fluid' : undefined;
+    case '©':
+      return before?.key === 'copyright' || token.next?.key === 'copyright' ? '' : undefined;
     case 'ed':
       return matches(ORDINAL, before) ? 'edition' : undefined;
     default:

@@ -17,6 +17,7 @@ import {
   sayIdiom,
   sayOrdinal,
   sayPairedNumber,
+  sayPower,
   sayShorthand,
 } from './numbers';
 import { cardinal, decimal, fraction, ordinal, year } from './numberWords';
@@ -49,6 +50,7 @@ export const english: Language = {
     sayPartOfUnit,
     sayDimensions,
     sayShorthand,
+    sayPower,
     sayPairedNumber,
     sayCount,
   ],

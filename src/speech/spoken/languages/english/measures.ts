@@ -9,7 +9,10 @@ import { UNITS } from './units';
 const MEASURED_THINGS = wordSet(`
   bill bills note notes coin coins fine fee ticket tickets check cheque loan grant prize reward
   budget deal contract deposit bet tip voucher question race run walk bag sack bottle tank limit`);
-const NO_NOUNS = wordSet('a an and or of in on at to for from per each away long wide tall high');
+const NO_NOUNS = wordSet(`
+  and but for from per each away back long wide tall high with into between that which she they you
+  the his her was were are had has will would could came went left spent paid lost`);
+const DETERMINERS = wordSet('a an the this my your his her its our their every');
 const MEASURES = wordSet(`
   cup teaspoon tablespoon pint quart gallon liter litre pound ounce inch foot yard mile acre hour`);
 const ANGLE_UNITS = wordTable(`°=degree, ′=minute, '=minute, ″=second, "=second`);
@@ -17,9 +20,10 @@ const FRACTION = /^(?:[¼-¾⅐-⅞]|\d\d?\/\d\d?)$/;
 
 /** A measure that describes a noun is singular: "a twenty dollar bill", "a five mile walk". */
 export function unitForm(value: number, token: Token, following?: Token): number {
-  const followsArticle = matches(/^an?$/i, wordBefore(token));
-  const isBeforeNoun = following !== undefined && !isOneOf(NO_NOUNS, following);
-  const describes = isOneOf(MEASURED_THINGS, following) || (followsArticle && isBeforeNoun);
+  const followsDeterminer = isOneOf(DETERMINERS, wordBefore(token));
+  const isBeforeNoun =
+    matches(/^[a-z-]{3,}(?<!ed|ly)$/, following) && !isOneOf(NO_NOUNS, following);
+  const describes = isOneOf(MEASURED_THINGS, following) || (followsDeterminer && isBeforeNoun);
   return value === 1 || describes ? 0 : 1;
 }
 

@@ -80,3 +80,14 @@ export const sayShorthand: Rule = ({ core, next }, { language }) => {
   const [, amount, scale] = /^(\d+(?:\.\d+)?)(k|M|bn)$/.exec(core) ?? [];
   return scale && `${sayAmount(amount, language)} ${SIGNS.get(`$${scale.toLowerCase()}`)}`;
 };
+
+/** `10²` and `10⁻⁸`. Past a cube, a raised number after anything but 2 or 10 is a note mark. */
+export const sayPower: Rule = ({ core }) => {
+  const [, base, minus, raised] = /^(\d\d?)(⁻?)([¹²³⁰⁴-⁹]{1,3})$/.exec(core) ?? [];
+  if (!base) return undefined;
+  const exponent = Number(raised.normalize('NFKC'));
+  const shortName = minus ? undefined : SIGNS.get(raised);
+  if (!shortName && base !== '2' && base !== '10') return undefined;
+  const power = shortName ?? `to the ${minus && 'minus '}${ordinal(exponent)}`;
+  return `${cardinal(Number(base))} ${power}`;
+};

@@ -25,4 +25,4 @@ export const SHORT_WORDS = wordSet(`
   sue sum sun tab tag tan tap tar tax tea ten the thy tie tin tip toe ton too top tow toy try tub
   tug two ugh urn use van vat vet via vow wag war was wax way web wed wee wet who why wig win wit
   woe won woo wow yak yam yay yea yep yes yet yew you zap zen zip zoo ada amy ann ben bob dan don
-  eva ian jan jim joe jon kim lee leo liz max meg ned roy sam ted tim tom zoe gif rom sim lan`);
+  eva ian jan jim joe jon kim lee leo liz max meg ned roy sam ted tim tom zoe gif rom sim lan dos gnu`);
