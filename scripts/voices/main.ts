@@ -4,6 +4,7 @@ import { buildVoices } from './buildVoices';
 import { defaultFolders } from './folders';
 import { readManifest } from './manifest';
 import { printProgress } from './printProgress';
+import { writePreviews } from './writePreviews';
 
 /** With no voice named: the default one, and those already built, to bring them up to date. */
 async function chooseVoices(named: string[], all: boolean): Promise<string[]> {
@@ -20,7 +21,7 @@ function fail(message: string): void {
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { all: { type: 'boolean', default: false } },
+    options: { all: { type: 'boolean', default: false }, previews: { type: 'boolean' } },
     allowPositionals: true,
   });
   const built = await buildVoices(await chooseVoices(positionals, values.all), {
@@ -28,6 +29,7 @@ async function main(): Promise<void> {
     onFailure: (id, { message, cause }) => fail(`${id}: not built. ${message} ${cause ?? ''}`),
   });
   for (const { id, sizeMb } of built) console.log(`${id}: ready, ${sizeMb} MB`);
+  if (values.previews) await writePreviews(built, defaultFolders().voicesDir);
 }
 
 main().catch((error: Error) => fail(error.message));
