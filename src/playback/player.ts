@@ -37,6 +37,7 @@ export interface PlayerParts {
   /** Null if the voice is not downloaded, or one of its files is missing. */
   locateVoice(voiceId: string): Promise<InstalledVoice | null>;
   rememberVoice(bookId: string, voiceId: string): Promise<void>;
+  markOpened(bookId: string): Promise<void>;
   /** 2 GB unless given. */
   cacheLimitBytes?: number;
 }

@@ -94,3 +94,7 @@ export function createPlayerStore(): PlayerStore {
     cacheRevision: 0,
   }));
 }
+
+export function noteCacheChanged(store: PlayerStore): void {
+  store.setState((state) => ({ cacheRevision: state.cacheRevision + 1 }));
+}

@@ -1,0 +1,53 @@
+import type { AudioSource } from 'expo-audio';
+import type { SampleOutput } from '../../types/audio';
+import type { AudioLibrary } from './library';
+
+export function createSampleOutput(
+  library: AudioLibrary,
+  previewOf: (voiceId: string) => AudioSource | undefined,
+): SampleOutput {
+  let stopCurrent: (() => void) | null = null;
+
+  function playToEnd(source: AudioSource): Promise<void> {
+    return new Promise((resolve, reject) => {
+      const player = library.createAudioPlayer(source);
+      let hasStarted = false;
+
+      const subscription = player.addListener('playbackStatusUpdate', (status) => {
+        if (status.error) reject(new Error(status.error));
+        // One that stops short has been interrupted, and is not resumed.
+        const hasStopped = hasStarted && !status.playing && player.paused;
+        if (status.error || status.didJustFinish || hasStopped) stop();
+        hasStarted ||= status.playing;
+      });
+
+      function stop(): void {
+        stopCurrent = null;
+        subscription.remove();
+        player.pause();
+        player.remove();
+        // A player that is only removed lives on, and captures the headset's buttons.
+        player.release();
+        resolve();
+      }
+
+      stopCurrent = stop;
+      try {
+        player.play();
+      } catch {
+        // iOS throws when it will not give us the audio, as during a call.
+        stop();
+      }
+    });
+  }
+
+  return {
+    async play(sample) {
+      stopCurrent?.();
+      const source = sample.kind === 'file' ? { uri: sample.uri } : previewOf(sample.voiceId);
+      if (!source) throw new Error('The voice has no bundled preview');
+      await playToEnd(source);
+    },
+    stop: () => stopCurrent?.(),
+  };
+}

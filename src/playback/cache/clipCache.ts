@@ -1,0 +1,155 @@
+import { Mutex } from 'async-mutex';
+import { nanoid } from 'nanoid/non-secure';
+import {
+  type Chunk,
+  deleteRecording,
+  findChunk,
+  listRecordings,
+  type Recording,
+  saveChunk,
+} from '../../db/chunks';
+import { encodeWav } from '../../speech/encodeWav';
+import type { Speech } from '../../speech/speaker';
+import { noteCacheChanged, type PlayerStore } from '../../stores/player';
+import type { Segment } from '../../types/book';
+import type { Passage } from '../narration/timedChapter';
+import type { PlayerParts } from '../player';
+
+const CLIPS_FOLDER = 'cache/clips';
+const DEFAULT_LIMIT_BYTES = 2_000_000_000;
+
+/** One render of a segment. It is discarded if its book or its words change meanwhile. */
+export interface Take {
+  passage: Passage;
+  voiceId: string;
+  discarded: boolean;
+}
+
+/** One clip for each segment and voice, reused at any speed. */
+export interface ClipCache {
+  limitBytes: number;
+  /** A clip whose file has been purged or cut short is not found. */
+  find(segment: Segment, voiceId: string): Promise<Chunk | null>;
+  /** Null if the take has been discarded by its turn. */
+  store(take: Take, speech: Speech): Promise<Chunk | null>;
+  /** Evicts until that much more fits. False if only chapters in use are left, and it does not. */
+  makeRoom(bytes: number): Promise<boolean>;
+  remove(isUnwanted: (recording: Recording) => boolean): Promise<void>;
+  /** Forgets what the system has purged, and removes what a crash left behind. */
+  reconcile(): Promise<void>;
+  /** No clip is stored or removed while `work` runs. */
+  betweenChanges(work: () => Promise<void>): Promise<void>;
+}
+
+interface CacheUsers {
+  isChapterInUse(chapterId: string): boolean;
+  onStored(chunk: Chunk): void;
+}
+
+type Parts = Pick<PlayerParts, 'db' | 'files' | 'clock' | 'cacheLimitBytes'> & {
+  store: PlayerStore;
+};
+
+function folderNameOf(recording: Pick<Recording, 'bookId' | 'chapterIndex' | 'voiceId'>): string {
+  return `${recording.bookId}.${recording.chapterIndex}.${recording.voiceId}`;
+}
+
+export function totalBytes(recordings: Recording[]): number {
+  return recordings.reduce((total, { bytes }) => total + bytes, 0);
+}
+
+export function createClipCache(parts: Parts, users: CacheUsers): ClipCache {
+  const { db, files, clock, store, cacheLimitBytes: limitBytes = DEFAULT_LIMIT_BYTES } = parts;
+  const changes = new Mutex();
+  // Never below the truth, so the real total is only read when the limit may have been reached.
+  let atMostBytes = Infinity;
+
+  async function removeRecording(recording: Recording): Promise<void> {
+    // Files first: on a full disk the database cannot even delete until there is room.
+    await files.remove(`${CLIPS_FOLDER}/${folderNameOf(recording)}`);
+    await deleteRecording(db, recording);
+  }
+
+  async function makeRoom(bytes: number): Promise<boolean> {
+    const fits = (): boolean => atMostBytes + bytes <= limitBytes;
+    if (fits()) return true;
+
+    const recordings = await listRecordings(db);
+    atMostBytes = totalBytes(recordings);
+    for (const recording of recordings) {
+      if (fits()) break;
+      if (users.isChapterInUse(recording.chapterId)) continue;
+      await removeRecording(recording);
+      atMostBytes -= recording.bytes;
+    }
+    return fits();
+  }
+
+  async function storeClip({ passage, voiceId }: Take, speech: Speech): Promise<Chunk> {
+    const { chapter, segment } = passage;
+    const wav = encodeWav(speech);
+    const id = nanoid();
+    const folder = folderNameOf({ bookId: chapter.bookId, chapterIndex: chapter.index, voiceId });
+    const chunk: Chunk = {
+      id,
+      segmentId: segment.id,
+      chapterId: chapter.id,
+      voiceId,
+      state: 'ready',
+      narrated: !segment.skipped,
+      // Nothing knows this name until the row is saved, so half a file is never played.
+      filePath: `${CLIPS_FOLDER}/${folder}/${id}.wav`,
+      format: 'wav',
+      bytes: wav.length,
+      durationMs: speech.durationMs,
+      leadInMs: 0,
+      createdAt: clock.now(),
+      wordTimings: speech.wordTimings,
+    };
+
+    await makeRoom(chunk.bytes);
+    const replaced = await findChunk(db, segment.id, voiceId);
+    try {
+      await files.write(chunk.filePath, wav);
+      await saveChunk(db, chunk);
+    } catch (error) {
+      await files.remove(chunk.filePath);
+      throw error;
+    }
+    atMostBytes += chunk.bytes;
+    if (replaced) await files.remove(replaced.filePath);
+    users.onStored(chunk);
+    noteCacheChanged(store);
+    return chunk;
+  }
+
+  async function remove(isUnwanted: (recording: Recording) => boolean): Promise<void> {
+    for (const recording of await listRecordings(db)) {
+      if (isUnwanted(recording)) await removeRecording(recording);
+    }
+    noteCacheChanged(store);
+  }
+
+  async function reconcile(): Promise<void> {
+    const unclaimed = new Set(await files.list(CLIPS_FOLDER));
+    await remove((recording) => {
+      const hasFolder = unclaimed.delete(folderNameOf(recording));
+      return !hasFolder;
+    });
+    for (const name of unclaimed) await files.remove(`${CLIPS_FOLDER}/${name}`);
+  }
+
+  return {
+    limitBytes,
+    async find(segment, voiceId) {
+      const chunk = await findChunk(db, segment.id, voiceId);
+      return chunk && (await files.size(chunk.filePath)) === chunk.bytes ? chunk : null;
+    },
+    store: (take, speech) =>
+      changes.runExclusive(async () => (take.discarded ? null : storeClip(take, speech))),
+    makeRoom: (bytes) => changes.runExclusive(() => makeRoom(bytes)),
+    remove: (isUnwanted) => changes.runExclusive(() => remove(isUnwanted)),
+    reconcile: () => changes.runExclusive(reconcile),
+    betweenChanges: (work) => changes.runExclusive(work),
+  };
+}

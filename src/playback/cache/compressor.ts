@@ -1,0 +1,96 @@
+import { type ChunkFile, findOldestWav, switchChunkToAac } from '../../db/chunks';
+import { noteCacheChanged, type PlayerStore } from '../../stores/player';
+import type { ClipEncoder } from '../../types/audio';
+import type { Deck } from '../deck';
+import type { PlayerParts } from '../player';
+import { problemFrom } from '../problems';
+import type { CpuBudget } from '../rendering/cpuBudget';
+import { createWorker } from '../worker';
+
+/** Files round their length. Anything more is lost speech. */
+const LENGTH_TOLERANCE_MS = 5;
+/** After this many the encoder is taken to be broken, and is left alone until the next launch. */
+const FAILURES_IN_A_ROW = 3;
+
+type Parts = Pick<PlayerParts, 'db' | 'files' | 'clock' | 'reportError'> & {
+  store: PlayerStore;
+  deck: Deck;
+  budget: CpuBudget;
+};
+
+/** Swaps cached WAVs for AAC, one at a time. It leaves alone whatever is lined up to be heard. */
+export function compressClips(parts: Parts, encoder: ClipEncoder): void {
+  const { db, files, clock, reportError, store, deck, budget } = parts;
+  const failedSegmentIds: string[] = [];
+  let failuresInARow = 0;
+  let mayHaveWavs = false;
+  /** Compressed, but lined up as a WAV while that was under way. */
+  let leftovers: ChunkFile[] = [];
+
+  const segmentIdsInUse = (): string[] =>
+    (deck.reading()?.passagesInUse() ?? []).map(({ segment }) => segment.id);
+
+  async function compress(wav: ChunkFile, filePath: string): Promise<void> {
+    const startMs = clock.monotonicMs();
+    const { durationMs, leadInMs } = await encoder.encode(
+      files.uri(wav.filePath),
+      files.uri(filePath),
+    );
+    budget.spend(clock.monotonicMs() - startMs);
+
+    const bytes = await files.size(filePath);
+    if (!bytes || durationMs - leadInMs < wav.durationMs - LENGTH_TOLERANCE_MS) {
+      throw new Error('An encoded clip is shorter than its WAV');
+    }
+    if (await switchChunkToAac(db, { id: wav.id, filePath, bytes, leadInMs })) leftovers.push(wav);
+    else await files.remove(filePath);
+  }
+
+  async function tryToCompress(wav: ChunkFile): Promise<void> {
+    const filePath = wav.filePath.replace(/\.wav$/, '.m4a');
+    try {
+      await compress(wav, filePath);
+      failuresInARow = 0;
+    } catch (error) {
+      failedSegmentIds.push(wav.segmentId);
+      await files.remove(filePath);
+      const wasRemovedMeanwhile = (await files.size(wav.filePath)) === null;
+      if (!wasRemovedMeanwhile) throw error;
+    }
+  }
+
+  async function removeLeftovers(): Promise<void> {
+    const inUse = segmentIdsInUse();
+    const unused = leftovers.filter(({ segmentId }) => !inUse.includes(segmentId));
+    leftovers = leftovers.filter((wav) => !unused.includes(wav));
+    for (const { filePath } of unused) await files.remove(filePath);
+  }
+
+  async function compressOldest(): Promise<void> {
+    mayHaveWavs = false;
+    await removeLeftovers();
+    const wav = await findOldestWav(db, [...segmentIdsInUse(), ...failedSegmentIds]);
+    if (!wav) return;
+    mayHaveWavs = true;
+    await tryToCompress(wav);
+    noteCacheChanged(store);
+  }
+
+  const worker = createWorker({
+    hasWork: () =>
+      mayHaveWavs &&
+      failuresInARow < FAILURES_IN_A_ROW &&
+      !deck.reading()?.isPreparing() &&
+      budget.hasSpare(),
+    step: () =>
+      compressOldest().catch((error) => {
+        failuresInARow++;
+        problemFrom(error, reportError);
+      }),
+  });
+
+  store.subscribe((state, before) => {
+    mayHaveWavs ||= state.cacheRevision !== before.cacheRevision || state.place !== before.place;
+    worker.wake();
+  });
+}

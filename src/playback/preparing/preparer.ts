@@ -1,0 +1,188 @@
+import { touchChapters } from '../../db/chapterPlays';
+import { listCachedNarration } from '../../db/chunks';
+import {
+  deletePreparation,
+  findPreparation,
+  insertPreparation,
+  type PreparationOrder,
+} from '../../db/preparations';
+import type { PlayerStore, PreparationProblem, PreparationStatus } from '../../stores/player';
+import type { Chapter } from '../../types/book';
+import type { ClipCache } from '../cache/clipCache';
+import type { Deck } from '../deck';
+import { type Narration, type NarrationParts, openNarration } from '../narration/narration';
+import { chapterStart, segmentAfter } from '../narration/readingOrder';
+import type { Passage } from '../narration/timedChapter';
+import type { PlayerParts, PreparationScope } from '../player';
+import { inBackground, problemFrom } from '../problems';
+import type { CpuBudget } from '../rendering/cpuBudget';
+import type { Studio } from '../rendering/studio';
+import { createWorker } from '../worker';
+import { chaptersIn, chooseChapters, WAV_BYTES_PER_MS } from './plan';
+
+/** Renders whole chapters into the cache, a segment at a time, whenever playback needs nothing. */
+export interface Preparer {
+  start(bookId: string, scope: PreparationScope): Promise<void>;
+  /** Carries on with what the last launch left unfinished. */
+  resume(): Promise<void>;
+  stop(): Promise<void>;
+  isPreparing(chapterId: string): boolean;
+}
+
+interface Job {
+  narration: Narration;
+  voiceId: string;
+  chapters: Chapter[];
+  next: Passage;
+  segmentCount: number;
+  passedCount: number;
+  /** Those cached before it began. Progress starts here, though each is still checked. */
+  cachedCount: number;
+}
+
+type Parts = NarrationParts &
+  Pick<PlayerParts, 'clock' | 'foreground' | 'rules' | 'rememberVoice' | 'reportError'> & {
+    store: PlayerStore;
+    deck: Deck;
+    cache: ClipCache;
+    studio: Studio;
+    budget: CpuBudget;
+  };
+
+export function createPreparer(parts: Parts): Preparer {
+  const { db, clock, foreground, rules, reportError, store, deck, cache, studio, budget } = parts;
+  let job: Job | null = null;
+
+  function publish(current: Job, status: PreparationStatus): void {
+    const { narration, voiceId, segmentCount, passedCount, cachedCount } = current;
+    const fraction = Math.max(passedCount, cachedCount) / segmentCount;
+    const shown = store.getState().preparation;
+    if (shown?.fraction === fraction && shown.status.kind === status.kind) return;
+    store.setState({ preparation: { bookId: narration.book.id, voiceId, fraction, status } });
+  }
+
+  function mustWait({ voiceId, next }: Job): boolean {
+    const reading = store.getState().status.kind === 'playing' ? deck.reading() : null;
+    if (!reading) return !foreground.holds();
+    // Taking turns with another voice would reload a model for every sentence.
+    const { narration, feeder } = reading;
+    if (narration.voiceId !== voiceId && feeder.isRendering()) return true;
+    return !budget.allows('preparing', voiceId, next.chapter.durationOf(next.segment));
+  }
+
+  const markAsJustPlayed = ({ chapters }: Job): Promise<void> =>
+    touchChapters(
+      db,
+      chapters.map(({ id }) => id),
+      clock.now(),
+    );
+
+  async function retire(): Promise<void> {
+    const retired = job;
+    job = null;
+    await Promise.all([deletePreparation(db), retired && markAsJustPlayed(retired)]);
+  }
+
+  function end(current: Job, status: PreparationStatus): void {
+    if (job !== current) return;
+    inBackground(retire(), reportError);
+    publish(current, status);
+  }
+
+  async function obstacleTo({ narration, voiceId, next }: Job): Promise<PreparationProblem | null> {
+    if (!rules.mayRender(narration.book.id)) return 'readOnly';
+    if (rules.refusalFor(voiceId) === 'voiceLocked') return 'voiceLocked';
+    const bytes = next.chapter.durationOf(next.segment) * WAV_BYTES_PER_MS;
+    return (await cache.makeRoom(bytes)) ? null : 'cacheFull';
+  }
+
+  async function passageAfter({ narration, chapters, next }: Job): Promise<Passage | null> {
+    const following = await segmentAfter(narration, next);
+    if (following?.chapter.id === next.chapter.id) return following;
+    const chapter = chapters[chapters.findIndex(({ id }) => id === next.chapter.id) + 1];
+    return chapter ? chapterStart(narration, chapter.index) : null;
+  }
+
+  async function prepareNext(current: Job): Promise<void> {
+    const problem = await obstacleTo(current);
+    if (problem) return end(current, { kind: 'stopped', problem });
+
+    const isWanted = (): boolean => job === current && mayWork();
+    const chunk = await studio.record({
+      passage: current.next,
+      voiceId: current.voiceId,
+      isWanted,
+    });
+    if (!chunk || job !== current) return;
+
+    const following = await passageAfter(current);
+    current.passedCount++;
+    if (!following) return end(current, { kind: 'done' });
+    current.next = following;
+    carryOn();
+  }
+
+  function mayWork(): boolean {
+    return job !== null && !mustWait(job) && !deck.reading()?.feeder.isBusy();
+  }
+
+  const worker = createWorker({
+    hasWork: mayWork,
+    async step() {
+      const current = job;
+      if (!current) return;
+      await prepareNext(current).catch((error) =>
+        end(current, { kind: 'stopped', problem: problemFrom(error, reportError) }),
+      );
+    },
+  });
+
+  function carryOn(): void {
+    if (!job) return;
+    publish(job, { kind: mustWait(job) ? 'waiting' : 'working' });
+    worker.wake();
+  }
+
+  async function begin(order: PreparationOrder): Promise<void> {
+    const narration = await openNarration(parts, order.bookId);
+    const chapters = chaptersIn(narration, order);
+    const cached = await listCachedNarration(db, order.bookId, order.voiceId);
+    job = {
+      narration,
+      voiceId: order.voiceId,
+      chapters,
+      next: await chapterStart(narration, order.firstChapterIndex),
+      segmentCount: chapters.reduce((count, { narratedCount }) => count + narratedCount, 0),
+      passedCount: 0,
+      cachedCount: chapters.reduce((count, { index }) => count + cached[index].segmentCount, 0),
+    };
+    carryOn();
+  }
+
+  async function stop(): Promise<void> {
+    store.setState({ preparation: null });
+    await retire();
+  }
+
+  deck.subscribe(carryOn);
+  foreground.subscribe(carryOn);
+
+  return {
+    async start(bookId, scope) {
+      await stop();
+      const narration = await openNarration(parts, bookId);
+      const { voiceId } = narration;
+      if (voiceId === null) throw new Error('A book needs a voice before it can be prepared');
+      const order = { bookId, voiceId, ...(await chooseChapters(db, narration, scope)) };
+      await parts.rememberVoice(bookId, voiceId);
+      await insertPreparation(db, order);
+      await begin(order);
+    },
+    async resume() {
+      const order = await findPreparation(db);
+      if (order) await begin(order);
+    },
+    stop,
+    isPreparing: (chapterId) => job?.chapters.some(({ id }) => id === chapterId) ?? false,
+  };
+}
