@@ -34,10 +34,12 @@ const moduleNameMapper = {
   '^eld/extrasmall$': '<rootDir>/node_modules/eld/src/entries/static.extrasmall.js',
 };
 
+const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
 const underNode = {
   moduleNameMapper,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
-  transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.m?[jt]s$': swc },
   transformIgnorePatterns: allPackagesBut(ES_MODULE_PACKAGES),
   roots: ['<rootDir>/test'],
 };
@@ -57,10 +59,13 @@ module.exports = {
       displayName: 'screens',
       preset: 'jest-expo',
       moduleNameMapper,
+      globalSetup: '<rootDir>/test/support/startScreensBackend.js',
       testEnvironment: '<rootDir>/test/support/screensEnvironment.js',
       setupFilesAfterEnv: ['<rootDir>/test/support/screensSetup.js'],
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.tsx'],
+      // Babel takes many seconds over these packages' tables.
+      transform: { [`/node_modules/(${ES_MODULE_PACKAGES.join('|')})/.*js$`]: swc },
       resolver: 'react-native-worklets/jest/resolver',
       transformIgnorePatterns: allPackagesBut([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
     },

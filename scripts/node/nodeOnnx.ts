@@ -16,7 +16,11 @@ export function createNodeOnnx(root: string): OnnxRuntime {
           for (const [name, { type, data, dims }] of Object.entries(inputs)) {
             feeds[name] = new NativeTensor(type, data, dims);
           }
-          return (await session.run(feeds)) as Record<string, Tensor>;
+          const outputs: Record<string, Tensor> = {};
+          for (const [name, { type, data, dims }] of Object.entries(await session.run(feeds))) {
+            outputs[name] = { type, data, dims } as Tensor;
+          }
+          return outputs;
         },
         release: () => session.release(),
       };

@@ -1,0 +1,27 @@
+// The browser preview's entry point.
+import { registerRootComponent } from 'expo';
+import { createApp } from '../App';
+import { createPortableAdapters } from '../src/device/portableAdapters';
+import type { Device } from '../src/types/device';
+import { createHostedFiles, createHostedOnnx } from './standIns/hostedDevice';
+import { createFramePdf } from './standIns/pdfFrame';
+
+function required(address: string | undefined): string {
+  if (!address) throw new Error('Start the preview with `npm run dev`.');
+  return address;
+}
+
+const { pdfHost, HiddenView } = createFramePdf();
+
+const device: Device = {
+  ...createPortableAdapters(console.error),
+  files: createHostedFiles(required(process.env.EXPO_PUBLIC_FILES_URL)),
+  onnx: createHostedOnnx(required(process.env.EXPO_PUBLIC_MODELS_URL)),
+  clipEncoder: null,
+  pdfHost,
+  onBookOpened: () => () => undefined,
+  limitsBackgroundCpu: false,
+  backendUrl: required(process.env.EXPO_PUBLIC_BACKEND_URL),
+};
+
+registerRootComponent(createApp(device, [HiddenView]));

@@ -1,0 +1,33 @@
+import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
+import { join } from 'node:path';
+import { setTimeout as wait } from 'node:timers/promises';
+
+const POLL_MS = 250;
+
+export function startMetro(
+  args: string[],
+  { stdio, env }: { stdio: StdioOptions; env: Record<string, string> },
+): ChildProcess {
+  const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...args], {
+    cwd: join(__dirname, '../..'),
+    stdio,
+    env: {
+      ...process.env,
+      NODE_ENV: 'development',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      ...env,
+    },
+  });
+  process.once('exit', () => metro.kill());
+  return metro;
+}
+
+export async function untilMetroAnswers(metro: ChildProcess, url: string): Promise<void> {
+  while (metro.exitCode === null) {
+    const status = await fetch(`${url}/status`).catch(() => null);
+    if (status?.ok) return;
+    await wait(POLL_MS);
+  }
+  throw new Error('Metro stopped before it could serve the app.');
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Tappable } from '../Tappable';
+import { useStyles } from './TabBar.styles';
+
+interface TabBarProps {
+  tabs: { name: string; icon: IconName }[];
+  currentName: string;
+  onSelect(name: string): void;
+}
+
+export function TabBar({ tabs, currentName, onSelect }: TabBarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ name, icon }) => {
+        const isCurrent = name === currentName;
+        const color = isCurrent ? 'accent' : 'inkSoft';
+        return (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-selected={isCurrent}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, isCurrent && styles.currentPill]}>
+              <Icon name={icon} size={22} color={color} />
+            </View>
+            <AppText variant="caption" color={color} maxFontSizeMultiplier={2}>
+              {name}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

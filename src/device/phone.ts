@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
+import type { Device } from '../types/device';
+import { startCrashReports } from './crashReports';
+import { phoneFiles } from './files';
+import { phoneOnnx } from './onnx';
+import { onBookOpened } from './openedBooks';
+import { createWebViewPdf } from './pdf';
+import { createPortableAdapters } from './portableAdapters';
+
+/** `HiddenView` holds the WebView that reads PDFs, and must be mounted beside the screens. */
+export function createPhone(): { device: Device; HiddenView: ComponentType } {
+  const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL;
+  if (!backendUrl) throw new Error('This build was made without EXPO_PUBLIC_BACKEND_URL');
+
+  const reportError = startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+  const { pdfHost, HiddenView } = createWebViewPdf(phoneFiles);
+  const device: Device = {
+    ...createPortableAdapters(reportError),
+    files: phoneFiles,
+    onnx: phoneOnnx,
+    clipEncoder: null,
+    pdfHost,
+    onBookOpened,
+    limitsBackgroundCpu: Platform.OS === 'ios',
+    backendUrl,
+  };
+  return { device, HiddenView };
+}

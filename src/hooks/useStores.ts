@@ -1,0 +1,35 @@
+// A component renders again only when what its selector returns changes. A selector must return a
+// primitive or something already in the state, never a new object.
+import { useSyncExternalStore } from 'react';
+import { type ExtractState, useStore } from 'zustand';
+import type { Library } from '../books/library';
+import type { PlanState } from '../stores/plan';
+import type { PlayerState } from '../stores/player';
+import type { ShelfVoice } from '../stores/voices';
+import type { Settings } from '../types/settings';
+import { useServices } from './useServices';
+
+export function useSettings<Value>(select: (settings: Settings) => Value): Value {
+  return useStore(useServices().settings, select);
+}
+
+export function usePlan<Value>(select: (plan: PlanState) => Value): Value {
+  return useStore(useServices().plan.store, select);
+}
+
+export function usePlayer<Value>(select: (player: PlayerState) => Value): Value {
+  return useStore(useServices().player.store, select);
+}
+
+export function useLibrary<Value>(select: (state: ExtractState<Library['store']>) => Value): Value {
+  return useStore(useServices().library.store, select);
+}
+
+export function useVoices(): ShelfVoice[] {
+  return useStore(useServices().voices.store, (state) => state.voices);
+}
+
+export function useCondition(name: 'online' | 'foreground'): boolean {
+  const condition = useServices().device[name];
+  return useSyncExternalStore(condition.subscribe, condition.holds);
+}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { Toast } from '../components/Toast';
+import { useServices } from '../hooks/useServices';
+
+/** What may need the listener's attention on any screen. */
+export function Overlays(): ReactElement {
+  const { toasts } = useServices();
+  const toast = useStore(toasts.store, (state) => state.toast);
+  return <>{toast && <Toast toast={toast} onDismiss={toasts.dismiss} />}</>;
+}

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+
+export const styles = StyleSheet.create({
+  footer: { gap: space.xxl, padding: space.xxl, paddingTop: space.md },
+});

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { Announcement } from '../../components/Announcement';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Illustration, type IllustrationName } from '../../components/Illustration';
+import { Screen } from '../../components/Screen';
+import { StepDots } from '../../components/StepDots';
+import { TopBar } from '../../components/TopBar';
+import { useServices } from '../../hooks/useServices';
+import type { StackProps, StackRoutes } from '../../types/routes';
+import { styles } from './OnboardingScreen.styles';
+
+const STEPS: { picture: IllustrationName; headline: string; text: string }[] = [
+  {
+    picture: 'shelf',
+    headline: 'Import a book',
+    text: 'Add an EPUB or a PDF from your phone, or pick a free classic. Your books stay with you, and you need no account.',
+  },
+  {
+    picture: 'voice',
+    headline: 'Pick a voice',
+    text: 'Download a voice once. It lives on your phone, so it reads to you with or without a connection.',
+  },
+  {
+    picture: 'openBook',
+    headline: 'Press play',
+    text: 'Listen with the screen off, or tap the bolt to see each word as it is spoken.',
+  },
+];
+
+export function OnboardingScreen({ navigation }: StackProps<'Onboarding'>): ReactElement {
+  const { settings } = useServices();
+  const [stepIndex, setStepIndex] = useState(0);
+  const { picture, headline, text } = STEPS[stepIndex];
+
+  function leaveFor(names: (keyof StackRoutes)[]): void {
+    settings.setState({ welcomed: true });
+    navigation.reset({ index: names.length - 1, routes: names.map((name) => ({ name })) });
+  }
+
+  return (
+    <Screen>
+      <TopBar title="Inkhum">
+        <Button label="Skip" look="plain" size="compact" onPress={() => leaveFor(['Tabs'])} />
+      </TopBar>
+      <EmptyState picture={<Illustration name={picture} />} headline={headline} text={text} />
+      <Announcement text={`${headline}. ${text}`} />
+      <View style={styles.footer}>
+        <StepDots count={STEPS.length} current={stepIndex} />
+        {stepIndex < STEPS.length - 1 ? (
+          <Button label="Continue" size="large" onPress={() => setStepIndex(stepIndex + 1)} />
+        ) : (
+          <Button
+            label="Choose a voice"
+            size="large"
+            onPress={() => leaveFor(['Tabs', 'VoicePicker'])}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,105 @@
+import { type Api, createApi } from '../api/api';
+import { createLibrary, type Library } from '../books/library';
+import { openDatabase } from '../db/database';
+import { hasRoomForBook, hasRoomForVoice, lockOnVoice } from '../plan/gates';
+import { openPlan, type Plan } from '../plan/plan';
+import { createPlayer } from '../playback/createPlayer';
+import type { Player } from '../playback/player';
+import { createSpeaker } from '../speech/createSpeaker';
+import { openSettingsStore, type SettingsStore } from '../stores/settings';
+import { createToasts, type Toasts } from '../stores/toast';
+import type { Device } from '../types/device';
+import { DiskFullError } from '../utils/errors';
+import { openVoiceShelf, type VoiceShelf } from '../voices/shelf';
+
+/** The running app, without its screens. */
+export interface Services {
+  device: Device;
+  api: Api;
+  settings: SettingsStore;
+  plan: Plan;
+  library: Library;
+  voices: VoiceShelf;
+  player: Player;
+  toasts: Toasts;
+  /** Tells the listener that what they asked for was not done, and reports it if unexpected. */
+  showFailure(error: unknown): void;
+}
+
+export async function startServices(device: Device): Promise<Services> {
+  const { files, storage, clock, online, foreground, reportError } = device;
+  const toasts = createToasts();
+
+  function showFailure(error: unknown): void {
+    if (error instanceof DiskFullError) {
+      toasts.show('Your phone is out of space. Free some, then try again.');
+    } else {
+      reportError(error);
+      toasts.show("That didn't work. Please try again.");
+    }
+  }
+
+  const db = await openDatabase(await device.openSqlite());
+  const settings = await openSettingsStore(storage, showFailure);
+  const api = createApi({ baseUrl: device.backendUrl, storage, files });
+
+  const plan: Plan = await openPlan({
+    db,
+    clock,
+    foreground,
+    books: () => library.store.getState().books,
+  });
+
+  const library: Library = createLibrary({
+    db,
+    files,
+    clock,
+    reportError,
+    pdfHost: device.pdfHost,
+    hasRoom: (bookCount) => hasRoomForBook(plan.store.getState(), bookCount),
+    releaseBook: (bookId) => player.release(bookId),
+  });
+
+  const voices = await openVoiceShelf({
+    db,
+    files,
+    storage,
+    api,
+    online,
+    reportError,
+    refusalToAdd(voice, others) {
+      if (lockOnVoice(plan.store.getState(), voice)) return 'locked';
+      return hasRoomForVoice(plan.store.getState(), voice, others) ? null : 'voiceLimit';
+    },
+  });
+
+  const player: Player = createPlayer({
+    db,
+    files,
+    clock,
+    reportError,
+    settings,
+    foreground,
+    speaker: createSpeaker({ files, onnx: device.onnx }),
+    limitsBackgroundCpu: device.limitsBackgroundCpu,
+    output: device.audioOutput,
+    sampleOutput: device.sampleOutput,
+    encoder: device.clipEncoder,
+    rules: plan.listeningRules,
+    locateVoice: voices.locate,
+    rememberVoice: library.setVoice,
+    markOpened: library.markOpened,
+  });
+
+  await library.load();
+  await player.restore();
+
+  function catchUpWithBackend(): void {
+    if (online.holds() && foreground.holds()) voices.catchUp().catch(reportError);
+  }
+  online.subscribe(catchUpWithBackend);
+  foreground.subscribe(catchUpWithBackend);
+  catchUpWithBackend();
+
+  return { device, api, settings, plan, library, voices, player, toasts, showFailure };
+}

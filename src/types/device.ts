@@ -1,0 +1,28 @@
+import type { AudioOutput, ClipEncoder, SampleOutput } from './audio';
+import type { FileStore, IncomingFile } from './files';
+import type { OnnxRuntime } from './onnx';
+import type { PdfHost } from './pdf';
+import type { Sql } from './sqlite';
+import type { Clock, Condition, KeyValueStore, ReportError, Unsubscribe } from './system';
+
+/** Everything that touches the outside world. An entry point builds it and hands it to the app. */
+export interface Device {
+  openSqlite(): Promise<Sql>;
+  files: FileStore;
+  storage: KeyValueStore;
+  onnx: OnnxRuntime;
+  audioOutput: AudioOutput;
+  sampleOutput: SampleOutput;
+  /** Without one, clips stay as WAV. */
+  clipEncoder: ClipEncoder | null;
+  pdfHost: PdfHost;
+  /** Null when the listener closes the picker. */
+  pickBook(): Promise<IncomingFile | null>;
+  onBookOpened(listener: (file: IncomingFile) => void): Unsubscribe;
+  online: Condition;
+  foreground: Condition;
+  limitsBackgroundCpu: boolean;
+  clock: Clock;
+  reportError: ReportError;
+  backendUrl: string;
+}

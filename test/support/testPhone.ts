@@ -1,0 +1,68 @@
+import { createSimulatedPhone } from '../../dev/standIns/audio';
+import { openMemorySqlite } from '../../dev/standIns/memorySqlite';
+import { createNodePdfHost } from '../../dev/standIns/pdfNode';
+import { createFolderFiles } from '../../scripts/node/folderFiles';
+import { createCondition } from '../../src/utils/condition';
+import { memoryStorage } from './memoryStorage';
+import { createQuickOnnx } from './quickVoice';
+import { scratchFolder } from './scratch';
+
+/** A phone on a simulated clock. What it stores outlives each launch of the app. */
+export async function createTestPhone() {
+  const simulated = createSimulatedPhone();
+  const files = createFolderFiles(scratchFolder());
+  const sounds = [];
+  let subscriptions = [];
+  simulated.onSound((sound) => sounds.push(sound));
+
+  const untilNextLaunch = (condition) => ({
+    holds: condition.holds,
+    subscribe(listener) {
+      subscriptions.push(condition.subscribe(listener));
+      return subscriptions.at(-1);
+    },
+  });
+
+  const phone = {
+    ...simulated,
+    files,
+    sounds,
+    sqlite: await openMemorySqlite(),
+    storage: memoryStorage(),
+    onnx: createQuickOnnx(files),
+    online: createCondition(true),
+    reportedErrors: [],
+    fileToPick: null,
+    openWithInkhum: null,
+
+    /** The device of a new app process. The one before it hears nothing more. */
+    newDevice() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      subscriptions = [];
+      const reportError = (error) => phone.reportedErrors.push(error);
+      const { output, sampleOutput } = simulated.launchAudio(reportError);
+      return {
+        openSqlite: async () => phone.sqlite,
+        files: simulated.waitingFor(files),
+        storage: phone.storage,
+        onnx: simulated.waitingFor(phone.onnx),
+        audioOutput: output,
+        sampleOutput,
+        clipEncoder: null,
+        pdfHost: createNodePdfHost(),
+        pickBook: async () => phone.fileToPick,
+        onBookOpened(listener) {
+          phone.openWithInkhum = listener;
+          return () => {};
+        },
+        online: untilNextLaunch(phone.online),
+        foreground: untilNextLaunch(simulated.foreground),
+        limitsBackgroundCpu: false,
+        clock: simulated.clock,
+        reportError,
+        backendUrl: process.env.TEST_BACKEND_URL,
+      };
+    },
+  };
+  return phone;
+}
