@@ -17,6 +17,7 @@ import type { ReportError } from '../types/system';
 import { type AddResult, resultOfFailure } from './addResult';
 import { type Bookmarks, createBookmarks } from './bookmarks';
 import { bookFolder, BOOKS_FOLDER } from './bookPaths';
+import { cleanText } from './cleanText';
 import {
   type CatalogDetails,
   copyIntoLibrary,

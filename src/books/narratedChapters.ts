@@ -1,10 +1,5 @@
+import { hasWords } from '../utils/words';
 import type { Block, ManuscriptChapter } from './manuscript';
-
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
-
-export function hasWords(text: string): boolean {
-  return LETTER_OR_DIGIT.test(text);
-}
 
 export function isNarrated(block: Block): boolean {
   return !block.skipped && hasWords(block.text);

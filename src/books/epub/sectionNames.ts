@@ -35,9 +35,11 @@ export const isCoverName = oneOf(
   '(?:front )?cover(?: page| image)?|couverture|cubierta|copertina|umschlag|capa|обложка|表紙|封面|start',
 );
 
-const DIVISION =
-  '(?:chapter|chap\\.|book|part|volume|canto|act|stave|letter|chapitre|livre|partie|acte|chant|kapitel|buch|teil|' +
-  'cap[ií]tulo|capitolo|libro|livro|parte|hoofdstuk|deel|luku|rozdział|kapitola|fejezet|глава|часть|книга|розділ|الفصل)';
+const PART = 'book|part|volume|act|livre|partie|acte|buch|teil|libro|livro|parte|deel|часть|книга';
+const CHAPTER =
+  'chapter|chap\\.|canto|stave|letter|chapitre|chant|kapitel|cap[ií]tulo|capitolo|hoofdstuk|' +
+  'luku|rozdział|kapitola|fejezet|глава|розділ|الفصل';
+const DIVISION = `(?:${PART}|${CHAPTER})`;
 const NUMERAL = '(?:\\d{1,3}|(?=[ivxlc])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3}))';
 const NUMBER_WORD =
   '(?:the )?(?:one|two|three|four|five|six|seven|eigh|nin|ten|eleven|twel|twent|thir|fort|fif|first|second|last|premi|prim|\\S+ième)\\S*';
@@ -47,11 +49,17 @@ const NUMBERED_DIVISION =
   '第[\\d０-９一二三四五六七八九十百千零〇○]+[章回卷巻部篇話话幕]|제 ?\\d+ ?장)';
 
 const CHAPTER_NUMBER = new RegExp(`^(?:${NUMBERED_DIVISION}|${NUMERAL})[.:]?$`);
+const PART_WORD = new RegExp(`${PART}|[卷巻部篇幕]`, 'i');
 const CHAPTER_OPENING = new RegExp(`^${NUMBERED_DIVISION}(?:$|[\\s.:：—–-])`);
 
 /** `Chapter 4`, `Zweites Kapitel` or `IV.`, and nothing else. */
 export function isChapterNumber(text: string): boolean {
   return text.length <= LONGEST_NAME_CHARS && CHAPTER_NUMBER.test(text.toLowerCase());
+}
+
+/** Of a chapter number: whether it counts something larger, as `Book II` does. */
+export function isPartNumber(text: string): boolean {
+  return PART_WORD.test(text);
 }
 
 /** `Chapter 4`, with or without its name after it. */

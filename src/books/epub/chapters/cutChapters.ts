@@ -15,6 +15,7 @@ import { cutBefore, findOpenings, LARGEST_CHAPTER_SHARE } from './findOpenings';
 /** About an hour of speech. A shorter chapter is believed, however much of the book it is. */
 const LONGEST_BELIEVED_CHAPTER_CHARS = 50_000;
 const MOST_TITLE_LINES = 3;
+const OPENING_WORDS = /^.{1,40}(?=\s|$)|^.{20}/u;
 
 /** Cuts at the entries of the contents, and by headings where those leave the book in one piece. */
 export function cutChapters(
@@ -37,17 +38,23 @@ export function cutChapters(
     return cutBefore(piece, (block) => openings.has(block));
   });
 
-  let number = 0;
+  const firstNarrated = pieces.find((piece) => piece.some(isNarrated));
   return pieces.map((piece) => {
     const label = usableLabel(piece[0], labels);
     const heading = markOpeningLines(piece, label);
-    if (piece.some(isNarrated)) number += 1;
+
     // The one entry of useless contents names the book, not its first chapter.
     const title =
       usefulEntryCount <= 1 && pieces.length > listed.length ? heading || label : label || heading;
     // An opening without a name takes the book's title when it is stored.
-    return { title: title || (number > 1 ? `Section ${number}` : ''), blocks: piece };
+    return { title: title || (piece === firstNarrated ? '' : openingWords(piece)), blocks: piece };
   });
+}
+
+function openingWords(piece: PageBlock[]): string {
+  const text = piece.find(isNarrated)?.text ?? '';
+  const words = OPENING_WORDS.exec(text)?.[0] ?? '';
+  return words === text ? text : `${words}…`;
 }
 
 /** A label for matter that is not narrated does not name the text that happens to follow it. */
@@ -62,9 +69,17 @@ function usableLabel(first: PageBlock, labels: Labels): string {
 function markOpeningLines(piece: PageBlock[], label: string): string {
   const lines: string[] = [];
   for (const block of piece) {
-    if (!isNarrated(block)) continue;
-    const text = block.text.split('\n').join(' ');
     const followsNumber = lines.length > 0 && isChapterNumber(lines[lines.length - 1]);
+    // Some editions print the chapter's name in the margin, as a note.
+    const isNameInMargin =
+      followsNumber &&
+      block.matter === 'note' &&
+      /^\p{Lu}/u.test(block.text) &&
+      looksLikeHeading(block.text);
+    if (isNameInMargin) block.skipped = false;
+    if (!isNarrated(block)) continue;
+
+    const text = block.text.split('\n').join(' ');
     const isName =
       looksLikeHeading(block.text) &&
       (followsNumber || label.toLowerCase().includes(text.toLowerCase()));

@@ -29,11 +29,14 @@ export function findOpenings(blocks: PageBlock[], isFixedLayout: boolean): Set<P
 
   /** Headings in a row, such as a number and a name, open one chapter. */
   function openingsWhere(isTitle: (block: PageBlock) => boolean): Set<PageBlock> {
-    return new Set(
-      narrated.filter(
-        (block, index) => isTitle(block) && (index === 0 || !isTitle(narrated[index - 1])),
-      ),
-    );
+    const openings = new Set<PageBlock>();
+    let firstInRow: PageBlock | null = null;
+    for (const block of narrated) {
+      const opens = isTitle(block);
+      firstInRow = opens || block.kind === 'heading' ? (firstInRow ?? block) : null;
+      if (opens && firstInRow) openings.add(firstInRow);
+    }
+    return openings;
   }
 
   function upToRank(rank: number): Set<PageBlock> {

@@ -3,6 +3,7 @@ import { pathOf } from '../container/addresses';
 import type { ContentsEntry } from '../container/contents';
 import type { Labels } from '../narration/sections';
 import type { Page, PageBlock } from '../page/pageBlock';
+import { isChapterLine, isChapterNumber, isPartNumber } from '../sectionNames';
 
 const PAGE_MARK = /\{(\d+|[ivxlc]+)\}|\[Pg \w+\]/g;
 const CAPTIONS_IN_HEADING = 4;
@@ -25,7 +26,31 @@ export function placeLabels(pages: Page[], contents: ContentsEntry[]): Labels {
     const isInPart = earlier && earlier.depth < entry.depth && !label.includes(earlier.label);
     placed.set(block, { ...entry, label: isInPart ? `${earlier.label} · ${label}` : label });
   }
-  return new Map([...placed].map(([block, entry]) => [block, entry.label]));
+  const labels = new Map([...placed].map(([block, entry]) => [block, entry.label]));
+  joinNumbersToNames(
+    pages.flatMap((page) => page.blocks),
+    labels,
+  );
+  return labels;
+}
+
+/** Contents made from headings can point past a chapter's number, or list it apart from its name. */
+function joinNumbersToNames(blocks: PageBlock[], labels: Labels): void {
+  for (let index = 1; index < blocks.length; index++) {
+    const number = blocks[index - 1];
+    const name = labels.get(blocks[index]);
+    if (name === undefined || number.kind !== 'heading' || !isChapterNumber(number.text)) continue;
+    if (
+      isPartNumber(number.text) ||
+      isChapterNumber(name) ||
+      isChapterLine(name) ||
+      /^\d/.test(name)
+    )
+      continue;
+
+    labels.delete(blocks[index]);
+    labels.set(number, labels.has(number) ? `${labels.get(number)} ${name}` : name);
+  }
 }
 
 function placesByAddress(pages: Page[]): Map<string, { page: Page; block: PageBlock }> {

@@ -39,6 +39,7 @@ export async function chooseNarration(
   const steps = [
     () => attachDropCaps(blocks),
     () => skipUnlistedExtras(pages, labels, packageFile),
+    () => skipPictureLinks(pages),
     () => readTypedMarks(blocks),
     () => skipNoteSections(blocks, labels),
     () => skipPrintedContents(blocks, labels),
@@ -67,6 +68,14 @@ function skipUnlistedExtras(pages: Page[], labels: Labels, { spine }: PackageFil
   for (const { path, blocks } of pages) {
     if (extraPaths.has(path) && !blocks.some((block) => labels.has(block)))
       skipBlocks(blocks, 'note');
+  }
+}
+
+/** A picture on a page of its own has a link that leads back to the text. */
+function skipPictureLinks(pages: Page[]): void {
+  for (const { blocks, firstPicturePath } of pages) {
+    const isLoneLink = blocks.length === 1 && blocks[0].isLink && blocks[0].kind !== 'heading';
+    if (firstPicturePath && isLoneLink) skipBlocks(blocks, 'contents');
   }
 }
 

@@ -5,6 +5,10 @@ import { isHeading, isNamed, type Labels, sectionAt } from './sections';
 const SHORTEST_LIST_LINKS = 3;
 const LONGEST_ENTRY_CHARS = 150;
 const LONGEST_TERSE_ENTRY_WORDS = 4;
+const DIALOGUE = /^[“"‘«—–-][^]*[.!?…”"’»]$/;
+const COLUMN_TITLES = /^(chap(ter|\.)?\s)?(facing )?pages?\.?$/i;
+/** Converters of plain text can run a whole list together, as one heading. */
+const RUN_OF_NUMERALS = /\bI\b.*\bII\b.*\bIII\b/;
 const NUMBERED_ENTRY = /^(\d+|[IVXLC]+\b[.:\n])|\b(\d+|[ivx]+)\.?$/;
 
 /** A contents list, a list of pictures or an index, as printed among the pages. */
@@ -30,13 +34,15 @@ function isLinkedEntry({ isLink, isListed, links, text }: PageBlock): boolean {
   // In a table, often only the page number is a link.
   const isLinkedRow =
     isListed && links.length > 0 && text.includes('\n') && text.length <= LONGEST_ENTRY_CHARS;
-  return isLink || (isLinkedRow && NUMBERED_ENTRY.test(text));
+  return (
+    isLink || (isLinkedRow && NUMBERED_ENTRY.test(text)) || (isListed && COLUMN_TITLES.test(text))
+  );
 }
 
 function looksLikeEntry(block: PageBlock): boolean {
   const { text } = block;
   if (block.skipped || block.isListed || block.links.length > 0 || text === '') return true;
-  if (/^[“"‘«—–-]/.test(text) && !NUMBERED_ENTRY.test(text)) return false;
+  if (DIALOGUE.test(text) && !NUMBERED_ENTRY.test(text)) return false;
   return text.split('\n').every(isEntryLine);
 }
 
@@ -57,6 +63,7 @@ function namedListAt(blocks: PageBlock[], labels: Labels, start: number): PageBl
   let endsAtProse = false;
 
   const list = sectionAt(blocks, labels, start, (block) => {
+    if (isHeading(block) && RUN_OF_NUMERALS.test(block.text)) return false;
     const isTrueHeading =
       isHeading(block) && block.headingRank < STYLED_RANK.large && !block.isLink;
     const repeatsFirstEntry = block.links.length === 0 && block.text.toLowerCase() === firstEntry;

@@ -1,4 +1,4 @@
-import { hasWords } from '../../narratedChapters';
+import { hasWords } from '../../../utils/words';
 import { isChapterNumber, looksLikeHeading } from '../sectionNames';
 import { type OpenElement } from './openElement';
 import { type Matter, type PageBlock, STYLED_RANK } from './pageBlock';

@@ -1,0 +1,188 @@
+import { DiskFullError } from '../../src/utils/errors';
+import { buildEpub, incomingFile, shortNovel } from '../support/epubs';
+import { openLibrary } from '../support/library';
+
+const roomForOne = { hasRoom: (bookCount) => bookCount < 1 };
+const booksOf = (library) => library.store.getState().books;
+
+test('an imported book is there after a restart', async () => {
+  const { add, restart } = await openLibrary();
+
+  const { book } = await add(shortNovel());
+
+  expect(book).toMatchObject({
+    title: 'The Lantern Keeper',
+    author: 'Mara Quill',
+    language: 'en',
+    chapterCount: 3,
+  });
+  expect(booksOf(await restart())).toEqual([book]);
+});
+
+test('an EPUB named .pdf is read as what it is, and stored by id', async () => {
+  const { book } = await (await openLibrary()).add(shortNovel(), 'Diary.pdf');
+
+  expect(book.filePath).toBe(`documents/books/${book.id}/book.epub`);
+});
+
+test('a book without a title takes its file name', async () => {
+  const { book } = await (
+    await openLibrary()
+  ).add(shortNovel({ title: 'Unknown' }), 'Island_Tales.epub');
+
+  expect(book.title).toBe('Island Tales');
+});
+
+test.each([
+  [
+    'es',
+    'en',
+    'El barco llegó a la isla una hora antes del anochecer, y nadie salió a recibir a los viajeros.',
+  ],
+  [
+    'cy',
+    'cy',
+    "Cyrhaeddodd y cwch yr ynys awr cyn iddi dywyllu, ac ni ddaeth neb i gyfarfod â'r teithwyr.",
+  ],
+  ['fr', 'fr-CA', 'Oui.'],
+])('the language is %s when the file claims %s and says: %s', async (language, claim, text) => {
+  const { book } = await (
+    await openLibrary()
+  ).add(buildEpub({ language: claim, chapters: [{ paragraphs: [text] }] }));
+
+  expect(book.language).toBe(language);
+});
+
+test('the same file again gives the book already there, even in a full library', async () => {
+  const { add, folders } = await openLibrary(roomForOne);
+  const { book } = await add(shortNovel());
+
+  expect(await add(shortNovel(), 'copy.epub')).toEqual({ kind: 'alreadyThere', book });
+  expect(await folders()).toEqual([book.id]);
+});
+
+test('a newer file of a catalog title gives the book already there', async () => {
+  const { add } = await openLibrary();
+  const { book } = await add(shortNovel(), '7.epub', { catalogId: 7 });
+
+  expect(await add(shortNovel({ title: 'Revised' }), '7.epub', { catalogId: 7 })).toEqual({
+    kind: 'alreadyThere',
+    book,
+  });
+});
+
+test('two imports at once cannot both take the last place', async () => {
+  const { library } = await openLibrary(roomForOne);
+  const files = [
+    await incomingFile(shortNovel()),
+    await incomingFile(shortNovel({ title: 'Other' })),
+  ];
+
+  const results = await Promise.all(files.map((file) => library.add(file)));
+
+  expect(results.map((result) => result.kind)).toEqual(['added', 'libraryFull']);
+});
+
+test('progress rises from 0 to 1 and then clears', async () => {
+  const { add, library } = await openLibrary();
+  const fractions = [];
+  library.store.subscribe(({ importing }) => fractions.push(importing?.fraction));
+
+  await add(shortNovel());
+
+  expect([fractions.shift(), fractions.pop(), fractions.pop()]).toEqual([0, undefined, 1]);
+  expect(fractions).toEqual([...fractions].sort());
+});
+
+test.each([0, 0.3, 1])(
+  'a cancel at %s of the way leaves no book and no files',
+  async (fraction) => {
+    const { add, library, folders, restart } = await openLibrary();
+    library.store.subscribe(
+      ({ importing }) => importing?.fraction >= fraction && library.cancelImport(),
+    );
+
+    expect(await add(shortNovel())).toEqual({ kind: 'cancelled' });
+    expect([await folders(), booksOf(await restart())]).toEqual([[], []]);
+  },
+);
+
+test('a disk that fills while files are written is named as the cause', async () => {
+  const { add, files } = await openLibrary();
+  files.write = () => Promise.reject(new DiskFullError());
+
+  expect(await add(shortNovel())).toMatchObject({ kind: 'refused', reason: 'disk-full' });
+});
+
+test('a database that fills halfway keeps none of the book', async () => {
+  const { add, db } = await openLibrary();
+  await db.exec('PRAGMA max_page_count = 1');
+
+  const result = await add(
+    buildEpub({ chapters: [{ paragraphs: ['The river rose again. '.repeat(400)] }] }),
+  );
+
+  expect([result.reason, await db.all('SELECT * FROM books')]).toEqual(['disk-full', []]);
+});
+
+test('an unexpected failure is reported as well as refused', async () => {
+  const { add, files, reportError } = await openLibrary();
+  const failure = new Error('no digest');
+  files.md5 = () => Promise.reject(failure);
+
+  expect((await add(shortNovel())).kind).toBe('refused');
+  expect(reportError).toHaveBeenCalledWith(failure);
+});
+
+test('a restart sweeps what a killed import left, and nothing else', async () => {
+  const { add, files, folders, restart } = await openLibrary();
+  const { book } = await add(shortNovel());
+  await files.write('documents/books/killed/incoming', 'half a book');
+
+  await restart();
+
+  expect(await folders()).toEqual([book.id]);
+});
+
+test('a new title, the voice and the time of opening survive a restart', async () => {
+  const { add, library, restart } = await openLibrary({
+    clock: { now: () => 77, monotonicMs: () => 0 },
+  });
+  const { book } = await add(shortNovel());
+
+  await library.rename(book.id, "  Nora's '; Light ");
+  await library.setVoice(book.id, 'john');
+  await library.markOpened(book.id);
+
+  const changed = [{ ...book, title: "Nora's '; Light", voiceId: 'john', lastOpenedAt: 77 }];
+  expect([booksOf(library), booksOf(await restart())]).toEqual([changed, changed]);
+});
+
+test('a blank title changes nothing', async () => {
+  const { add, library } = await openLibrary();
+  const { book } = await add(shortNovel());
+
+  await library.rename(book.id, '  ');
+
+  expect(booksOf(library)).toEqual([book]);
+});
+
+test('a book is released while it is still stored', async () => {
+  let chaptersAtRelease;
+  const { add, library } = await openLibrary({
+    releaseBook: async (bookId) => (chaptersAtRelease = await library.chapters(bookId)),
+  });
+
+  await library.remove((await add(shortNovel())).book.id);
+
+  expect(chaptersAtRelease).toHaveLength(3);
+});
+
+test('a removed book leaves no rows and no files', async () => {
+  const { add, library, db, folders } = await openLibrary();
+
+  await library.remove((await add(shortNovel())).book.id);
+
+  const rows = await db.all('SELECT text FROM segments UNION SELECT text FROM searchTexts');
+  expect([booksOf(library), rows, await folders()]).toEqual([[], [], []]);
+});
