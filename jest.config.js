@@ -2,19 +2,22 @@
 const ES_MODULE_PACKAGES = [
   'any-ascii',
   'async-mutex',
+  'collapse-white-space',
   'cookie',
   'dom-serializer',
   'domelementtype',
   'domhandler',
   'domutils',
-  'eld',
   'entities',
+  'fastify-type-provider-zod',
+  'franc',
   'get-port',
   'htmlparser2',
+  'n-gram',
   'n2words',
   'nanoid',
   'npyjs',
-  'fastify-type-provider-zod',
+  'trigram-utils',
 ];
 const REACT_NATIVE_PACKAGES = [
   '@?react-native[^/]*',
@@ -29,15 +32,9 @@ function allPackagesBut(names) {
   return [`^(?!.*/node_modules/(${names.join('|')})/).*/node_modules/`];
 }
 
-// eld exports this entry only to `import`, which Jest does not ask for.
-const moduleNameMapper = {
-  '^eld/extrasmall$': '<rootDir>/node_modules/eld/src/entries/static.extrasmall.js',
-};
-
 const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const underNode = {
-  moduleNameMapper,
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: { '\\.m?[jt]s$': swc },
   transformIgnorePatterns: allPackagesBut(ES_MODULE_PACKAGES),
@@ -58,7 +55,6 @@ module.exports = {
     {
       displayName: 'screens',
       preset: 'jest-expo',
-      moduleNameMapper,
       globalSetup: '<rootDir>/test/support/startScreensBackend.js',
       testEnvironment: '<rootDir>/test/support/screensEnvironment.js',
       setupFilesAfterEnv: ['<rootDir>/test/support/screensSetup.js'],
