@@ -12,8 +12,8 @@ const VM_BY_MACHINE: Record<string, string | undefined> = {
   'darwin arm64': 'osx-bin/hermes',
   'win32 x64': 'win64-bin/hermes.exe',
 };
-// This VM's optimiser takes minutes over the language detector's tables.
-const VM_FLAGS = ['-O0', '-w'];
+/** Optimised, as a release build is, and without warnings. */
+const VM_FLAGS = ['-O', '-w'];
 const MAX_OUTPUT_BYTES = 2 ** 28;
 
 const vm = VM_BY_MACHINE[`${process.platform} ${process.arch}`];

@@ -4,7 +4,7 @@ import { ImportError } from '../../importError';
 import type { ImportJob } from '../../manuscript';
 import { damaged, LIMITS, notUtf8, unpacksTooLarge } from '../refusals';
 import { pathKey } from './addresses';
-import { readClaimedSizes } from './zipDirectory';
+import { listEntries, type ZipEntry } from './zipDirectory';
 
 declare module 'jszip' {
   // In JSZip's manual, but missing from its types.
@@ -13,41 +13,35 @@ declare module 'jszip' {
   }
 }
 
+const BYTES_PER_BREATH = 16_384;
 const OTHER_ENCODING = /^\s*<\?xml[^>]+encoding=["'](?!utf-?8)|^\uFFFD\uFFFD\0?</i;
 
 /** The files of a zip, by `pathKey`. Reading one that is not there refuses the book as damaged. */
 export interface Archive {
   paths: string[];
   has(path: string): boolean;
-  /** What the zip says the file unpacks to; zero where it does not say. */
+  /** What the zip says the file unpacks to. */
   claimedBytes(path: string): number;
   readBytes(path: string): Promise<Uint8Array>;
   readText(path: string): Promise<string>;
 }
 
 export async function openArchive(bytes: Uint8Array, job: ImportJob): Promise<Archive> {
-  const { zip, claimedSizes } = await loadZip(bytes, job);
-  const entries = new Map<string, JSZip.JSZipObject>();
-  zip.forEach((name, entry) => entries.set(pathKey(name), entry));
+  const listed = await unlessDamaged(async () => listEntries(bytes));
+  const entries = new Map(listed.map((entry) => [pathKey(entry.name), entry]));
   let bytesLeft = LIMITS.unpackedMb * BYTES_PER_MB;
-
-  function claimOf(entry: JSZip.JSZipObject | undefined): number | undefined {
-    return entry && claimedSizes.get(entry.unsafeOriginalName ?? entry.name);
-  }
 
   /** Claims can lie, so the bytes are counted as they come. */
   async function unpack(path: string, onChunk: (chunk: Uint8Array) => void): Promise<number> {
     const entry = entries.get(path);
     if (!entry) throw damaged();
-    const claim = claimOf(entry);
     const allowedBytes = Math.min(bytesLeft, LIMITS.entryMb * BYTES_PER_MB);
-    if ((claim ?? 0) > allowedBytes) throw unpacksTooLarge();
+    if (entry.claimedBytes > allowedBytes) throw unpacksTooLarge();
 
     let unpackedBytes = 0;
-    await streamEntry(entry, job, (chunk) => {
+    await streamEntry(await loadEntry(entry, job), job, (chunk) => {
       unpackedBytes += chunk.length;
-      if (unpackedBytes > allowedBytes) throw unpacksTooLarge();
-      if (unpackedBytes > (claim ?? Infinity)) throw damaged();
+      if (unpackedBytes > entry.claimedBytes) throw damaged();
       onChunk(chunk);
     });
     bytesLeft -= unpackedBytes;
@@ -57,7 +51,7 @@ export async function openArchive(bytes: Uint8Array, job: ImportJob): Promise<Ar
   return {
     paths: [...entries.keys()],
     has: (path) => entries.has(path),
-    claimedBytes: (path) => claimOf(entries.get(path)) ?? 0,
+    claimedBytes: (path) => entries.get(path)?.claimedBytes ?? 0,
     async readBytes(path) {
       const chunks: Uint8Array[] = [];
       const whole = new Uint8Array(await unpack(path, (chunk) => chunks.push(chunk)));
@@ -79,15 +73,23 @@ export async function openArchive(bytes: Uint8Array, job: ImportJob): Promise<Ar
   };
 }
 
-async function loadZip(
-  bytes: Uint8Array,
-  job: ImportJob,
-): Promise<{ zip: JSZip; claimedSizes: Map<string, number> }> {
-  const claimedSizes = await unlessDamaged(async () => readClaimedSizes(bytes));
-  await job.breathe();
-  const zip = await unlessDamaged(() => JSZip.loadAsync(bytes));
-  await job.breathe();
-  return { zip, claimedSizes };
+/** A binary string is the one form that JSZip loads without walking it, and it can be built in steps. */
+async function loadEntry(entry: ZipEntry, job: ImportJob): Promise<JSZip.JSZipObject> {
+  const texts: string[] = [];
+  for (const piece of await unlessDamaged(async () => entry.asOwnZip())) {
+    for (let start = 0; start < piece.length; start += BYTES_PER_BREATH) {
+      texts.push(
+        Reflect.apply(String.fromCharCode, null, piece.subarray(start, start + BYTES_PER_BREATH)),
+      );
+      await job.breathe();
+    }
+  }
+  const zip = await unlessDamaged(() =>
+    JSZip.loadAsync(texts.join(''), { optimizedBinaryString: true }),
+  );
+  const [file] = Object.values(zip.files);
+  if (!file) throw damaged();
+  return file;
 }
 
 async function unlessDamaged<Result>(read: () => Promise<Result>): Promise<Result> {
