@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { migrate } from './db/database';
-import { startJobs } from './jobs';
+import { workOnJobs } from './jobs';
 import type { Mailer } from './mail/mailer';
 import { addRoutes, type RouteParts } from './routes';
 
@@ -16,8 +16,6 @@ interface AppParts extends Omit<RouteParts, 'publicUrlFor'> {
 
 export interface RunningApp {
   loopbackUrl: string;
-  /** Settles when the job queue ends, whether it was stopped or gave up. */
-  jobsEnded: Promise<void>;
   /** Lets requests and jobs finish. The pool stays its owner's to end. */
   stop(): Promise<void>;
 }
@@ -32,13 +30,15 @@ export async function startApp(server: FastifyInstance, parts: AppParts): Promis
   await server.listen({ host: parts.host, port: parts.port });
 
   const loopbackUrl = `http://127.0.0.1:${(server.server.address() as AddressInfo).port}`;
-  const jobs = await startJobs({ ...parts, publicUrl: parts.publicUrl ?? loopbackUrl }, server.log);
+  const publicUrl = parts.publicUrl ?? loopbackUrl;
+  const stopping = new AbortController();
+  const jobsFinished = workOnJobs({ ...parts, publicUrl }, server.log, stopping.signal);
 
   return {
     loopbackUrl,
-    jobsEnded: jobs.promise,
     async stop() {
-      await Promise.all([server.close(), jobs.stop()]);
+      stopping.abort();
+      await Promise.all([server.close(), jobsFinished]);
     },
   };
 }

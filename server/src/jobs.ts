@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import { Logger, run, type Runner, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
@@ -16,6 +18,8 @@ const SCHEDULE = `
   10 3 * * * forget_stale_addresses ?fill=1d&max=3
   30 4 * * 0 reload_catalog ?fill=1w&max=10&jobKey=reload_catalog
 `;
+
+const RESTART_DELAY_MS = 1_000;
 
 interface JobParts {
   pool: Pool;
@@ -46,7 +50,26 @@ function createTasks({ pool, mailer, clock, publicUrl, reloadCatalog }: JobParts
 }
 
 /** Any number of processes may do this: the queue gives each job to one of them. */
-export function startJobs(parts: JobParts, log: FastifyBaseLogger): Promise<Runner> {
+export async function workOnJobs(
+  parts: JobParts,
+  log: FastifyBaseLogger,
+  until: AbortSignal,
+): Promise<void> {
+  const stopRequest = once(until, 'abort');
+  // A runner gives up if the database is away just as a job ends, so another takes its place.
+  while (!until.aborted) {
+    try {
+      const runner = await startRunner(parts, log);
+      await Promise.race([runner.promise, stopRequest]);
+      if (until.aborted) return await runner.stop();
+    } catch (err) {
+      log.error({ err }, 'the job queue failed');
+    }
+    await pause(RESTART_DELAY_MS);
+  }
+}
+
+function startRunner(parts: JobParts, log: FastifyBaseLogger): Promise<Runner> {
   return run({
     pgPool: parts.pool,
     taskList: createTasks(parts),
@@ -57,7 +80,7 @@ export function startJobs(parts: JobParts, log: FastifyBaseLogger): Promise<Runn
       if (level === 'error') log.error(withoutPrivateParts(message));
       if (level === 'warning') log.warn(withoutPrivateParts(message));
     }),
-    // Only when batching does the queue retry recording a job's end, as a database restart needs.
+    // Without batching, a failure to record a job's end is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
 }

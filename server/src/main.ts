@@ -50,18 +50,12 @@ async function main(): Promise<void> {
     requestsPerMinute: settings.RATE_LIMIT_PER_MINUTE,
   });
 
-  let isStopping = false;
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger: server.log }, async ({ err, signal }) => {
-    isStopping = true;
     if (err) server.log.error({ err }, 'stopping after an unexpected error');
     else server.log.info({ signal }, 'stopping');
     await app.stop();
     await pool.end();
   });
-
-  // A process that serves but sends no mail would go unnoticed; one that exits gets restarted.
-  await app.jobsEnded;
-  if (!isStopping) throw new Error('The job queue gave up');
 }
 
 main().catch(exitWithReason);

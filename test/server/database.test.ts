@@ -53,6 +53,7 @@ test('health follows the database down and up again', async () => {
 
 test('a database restart in the middle of a job neither repeats nor stops the mail', async () => {
   const relay = await relayTo(await emptyDatabaseUrl());
+  jest.spyOn(console, 'trace').mockImplementation(() => {});
   const sentTo = [];
   async function mailer({ to }) {
     if (sentTo.push(to) === 1) relay.goDown();
@@ -62,9 +63,13 @@ test('a database restart in the middle of a job neither repeats nor stops the ma
   const phone = await server.newInstall();
   const signUp = (email) => phone.post('/email', { email, trialReminder: true, newsletter: true });
   await signUp('before@one.test');
-  await eventually(() => server.log().includes('completeJobs'));
+  await eventually(() => server.log().includes('Failed to complete'));
 
   relay.comeBack();
+  // The queue does this by itself, hours later, and so runs the first job again.
+  await server.rows(
+    'SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs))',
+  );
   await signUp('after@one.test');
   await server.jobsSettled();
 

@@ -36,22 +36,28 @@ export function createCatalog(db: Database, clock: Clock, yearsAfterDeath: numbe
   function pageOf(books: BookQuery, { language, page }: CatalogSearch): Promise<FoundBook[]> {
     const inLanguage = language ? books.where('languages', '@>', sql.val([language])) : books;
     return inLanguage
-      .orderBy('downloads', 'desc')
       .orderBy('id')
       .limit(CATALOG_PAGE_SIZE)
       .offset((page - 1) * CATALOG_PAGE_SIZE)
       .execute();
   }
 
+  function popular(): BookQuery {
+    return offeredBooks().where('is_erotica', '=', false).orderBy('downloads', 'desc');
+  }
+
   function matching(tsquery: string): BookQuery {
-    return offeredBooks().where(sql<boolean>`terms @@ ${tsquery}::tsquery`);
+    // PostgreSQL may walk the books by popularity, hoping to fill a page soon. That suits "the",
+    // but reads the whole table for a rare word; `+ 0` makes it use the word index instead.
+    const hasLongWord = tsquery.includes(':*');
+    return offeredBooks()
+      .where(sql<boolean>`terms @@ ${tsquery}::tsquery`)
+      .orderBy(hasLongWord ? sql`downloads + 0` : 'downloads', 'desc');
   }
 
   return {
     async search(search) {
-      if (search.query.trim() === '') {
-        return pageOf(offeredBooks().where('is_erotica', '=', false), search);
-      }
+      if (search.query.trim() === '') return pageOf(popular(), search);
       const words = searchWords(search.query).slice(0, MAX_SEARCH_WORDS);
       if (words.length === 0) return [];
 

@@ -38,5 +38,10 @@ export function createHttpServer(options: HttpServerOptions): FastifyInstance {
     reply.code(status).send({ message: isForCaller ? error.message : 'Something went wrong' });
   });
 
+  // A connection that was busy when closing began would otherwise be kept alive, and hold it up.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
+
   return app;
 }
