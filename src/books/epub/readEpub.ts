@@ -9,7 +9,7 @@ import { readCover } from './container/cover';
 import { type PackageFile, readPackageFile } from './container/packageFile';
 import { hasLicenceFile } from './container/protection';
 import { chooseNarration } from './narration/chooseNarration';
-import { narratedLength, type Page } from './page/pageBlock';
+import { narratedLength, type Page } from './page/markedBlock';
 import { isTextItem, readPages } from './page/readPages';
 import { locked, missingChapters, onlyPictures } from './refusals';
 import { isContentsName, isCoverName } from './sectionNames';

@@ -1,7 +1,7 @@
 import type { ManuscriptChapter } from '../../manuscript';
 import { isNarrated } from '../../narratedChapters';
 import { isHeading, type Labels } from '../narration/sections';
-import { narratedLength, type PageBlock } from '../page/pageBlock';
+import { narratedLength, type MarkedBlock } from '../page/markedBlock';
 import {
   isChapterLine,
   isChapterNumber,
@@ -19,7 +19,7 @@ const OPENING_WORDS = /^.{1,40}(?=\s|$)|^.{20}/u;
 
 /** Cuts at the entries of the contents, and by headings where those leave the book in one piece. */
 export function cutChapters(
-  blocks: PageBlock[],
+  blocks: MarkedBlock[],
   labels: Labels,
   isFixedLayout: boolean,
 ): ManuscriptChapter[] {
@@ -51,14 +51,14 @@ export function cutChapters(
   });
 }
 
-function openingWords(piece: PageBlock[]): string {
+function openingWords(piece: MarkedBlock[]): string {
   const text = piece.find(isNarrated)?.text ?? '';
   const words = OPENING_WORDS.exec(text)?.[0] ?? '';
   return words === text ? text : `${words}…`;
 }
 
 /** A label for matter that is not narrated does not name the text that happens to follow it. */
-function usableLabel(first: PageBlock, labels: Labels): string {
+function usableLabel(first: MarkedBlock, labels: Labels): string {
   const label = labels.get(first) ?? '';
   const namesSkippedMatter =
     first.skipped && (isContentsName(label) || isNotesName(label) || label === first.text);
@@ -66,7 +66,7 @@ function usableLabel(first: PageBlock, labels: Labels): string {
 }
 
 /** Makes headings of the lines that title a chapter, however they were marked up, and joins them. */
-function markOpeningLines(piece: PageBlock[], label: string): string {
+function markOpeningLines(piece: MarkedBlock[], label: string): string {
   const lines: string[] = [];
   for (const block of piece) {
     const followsNumber = lines.length > 0 && isChapterNumber(lines[lines.length - 1]);

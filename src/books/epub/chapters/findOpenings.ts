@@ -1,4 +1,4 @@
-import { narratedLength, type PageBlock, STYLED_RANK } from '../page/pageBlock';
+import { narratedLength, type MarkedBlock, STYLED_RANK } from '../page/markedBlock';
 import { isChapterLine, isChapterNumber } from '../sectionNames';
 
 /** No chapter of a well-cut book holds more of it than this. */
@@ -8,10 +8,10 @@ const SHORTEST_MEAN_CHAPTER_CHARS = 2_000;
 const FIXED_PAGES_PER_CHAPTER = 10;
 
 export function cutBefore(
-  blocks: PageBlock[],
-  opensChapter: (block: PageBlock) => boolean,
-): PageBlock[][] {
-  const pieces: PageBlock[][] = [];
+  blocks: MarkedBlock[],
+  opensChapter: (block: MarkedBlock) => boolean,
+): MarkedBlock[][] {
+  const pieces: MarkedBlock[][] = [];
   blocks.forEach((block) => {
     if (pieces.length === 0 || opensChapter(block)) pieces.push([]);
     pieces[pieces.length - 1].push(block);
@@ -20,7 +20,7 @@ export function cutBefore(
 }
 
 /** Where chapters start in text that the contents do not divide: by headings, or else by files. */
-export function findOpenings(blocks: PageBlock[], isFixedLayout: boolean): Set<PageBlock> {
+export function findOpenings(blocks: MarkedBlock[], isFixedLayout: boolean): Set<MarkedBlock> {
   const narrated = blocks.filter((block) => !block.skipped && block.text !== '');
   const totalChars = narratedLength(narrated);
   const chapterLines = new Set(
@@ -28,9 +28,9 @@ export function findOpenings(blocks: PageBlock[], isFixedLayout: boolean): Set<P
   );
 
   /** Headings in a row, such as a number and a name, open one chapter. */
-  function openingsWhere(isTitle: (block: PageBlock) => boolean): Set<PageBlock> {
-    const openings = new Set<PageBlock>();
-    let firstInRow: PageBlock | null = null;
+  function openingsWhere(isTitle: (block: MarkedBlock) => boolean): Set<MarkedBlock> {
+    const openings = new Set<MarkedBlock>();
+    let firstInRow: MarkedBlock | null = null;
     for (const block of narrated) {
       const opens = isTitle(block);
       firstInRow = opens || block.kind === 'heading' ? (firstInRow ?? block) : null;
@@ -39,13 +39,13 @@ export function findOpenings(blocks: PageBlock[], isFixedLayout: boolean): Set<P
     return openings;
   }
 
-  function upToRank(rank: number): Set<PageBlock> {
+  function upToRank(rank: number): Set<MarkedBlock> {
     return openingsWhere(
       (block) => chapterLines.has(block) || (block.headingRank > 0 && block.headingRank <= rank),
     );
   }
 
-  function dividesWell(openings: Set<PageBlock>): boolean {
+  function dividesWell(openings: Set<MarkedBlock>): boolean {
     const pieces = cutBefore(narrated, (block) => openings.has(block));
     return pieces.every((piece) => narratedLength(piece) <= totalChars * LARGEST_CHAPTER_SHARE);
   }
@@ -69,7 +69,7 @@ export function findOpenings(blocks: PageBlock[], isFixedLayout: boolean): Set<P
   return candidates.find(dividesWell) ?? candidates[0] ?? new Set();
 }
 
-function fileOpenings(narrated: PageBlock[], filesPerChapter: number): Set<PageBlock> {
+function fileOpenings(narrated: MarkedBlock[], filesPerChapter: number): Set<MarkedBlock> {
   const firstBlocks = narrated.filter((block, index) => block.path !== narrated[index - 1]?.path);
   return new Set(firstBlocks.filter((_, index) => index % filesPerChapter === 0));
 }

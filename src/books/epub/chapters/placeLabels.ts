@@ -2,7 +2,7 @@ import { cleanText } from '../../cleanText';
 import { pathOf } from '../container/addresses';
 import type { ContentsEntry } from '../container/contents';
 import type { Labels } from '../narration/sections';
-import type { Page, PageBlock } from '../page/pageBlock';
+import type { Page, MarkedBlock } from '../page/markedBlock';
 import { isChapterLine, isChapterNumber, isPartNumber } from '../sectionNames';
 
 const PAGE_MARK = /\{(\d+|[ivxlc]+)\}|\[Pg \w+\]/g;
@@ -11,7 +11,7 @@ const CAPTIONS_IN_HEADING = 4;
 /** Finds the block that each entry of the contents leads to. */
 export function placeLabels(pages: Page[], contents: ContentsEntry[]): Labels {
   const places = placesByAddress(pages);
-  const placed = new Map<PageBlock, ContentsEntry>();
+  const placed = new Map<MarkedBlock, ContentsEntry>();
 
   for (const entry of contents) {
     const exact = places.get(entry.address);
@@ -35,7 +35,7 @@ export function placeLabels(pages: Page[], contents: ContentsEntry[]): Labels {
 }
 
 /** Contents made from headings can point past a chapter's number, or list it apart from its name. */
-function joinNumbersToNames(blocks: PageBlock[], labels: Labels): void {
+function joinNumbersToNames(blocks: MarkedBlock[], labels: Labels): void {
   for (let index = 1; index < blocks.length; index++) {
     const number = blocks[index - 1];
     const name = labels.get(blocks[index]);
@@ -53,9 +53,9 @@ function joinNumbersToNames(blocks: PageBlock[], labels: Labels): void {
   }
 }
 
-function placesByAddress(pages: Page[]): Map<string, { page: Page; block: PageBlock }> {
-  const places = new Map<string, { page: Page; block: PageBlock }>();
-  let nextPlace: { page: Page; block: PageBlock } | undefined;
+function placesByAddress(pages: Page[]): Map<string, { page: Page; block: MarkedBlock }> {
+  const places = new Map<string, { page: Page; block: MarkedBlock }>();
+  let nextPlace: { page: Page; block: MarkedBlock } | undefined;
 
   // Backwards, so that a page without text leads on to the next, and the first of two equal ids wins.
   for (const page of [...pages].reverse()) {
@@ -69,7 +69,7 @@ function placesByAddress(pages: Page[]): Map<string, { page: Page; block: PageBl
 }
 
 /** For a link whose id is not in the file. */
-function blockSaying(page: Page, label: string): PageBlock | undefined {
+function blockSaying(page: Page, label: string): MarkedBlock | undefined {
   return page.blocks.find(
     ({ text, isLink }) =>
       !isLink && text.length === label.length && text.toLowerCase() === label.toLowerCase(),
@@ -77,7 +77,7 @@ function blockSaying(page: Page, label: string): PageBlock | undefined {
 }
 
 /** Contents made by a program take in the page numbers and captions that stand in a heading. */
-function withoutStrayText(label: string, page: Page, heading: PageBlock): string {
+function withoutStrayText(label: string, page: Page, heading: MarkedBlock): string {
   const start = page.blocks.indexOf(heading) + 1;
   let title = label.replace(PAGE_MARK, '');
   for (const block of page.blocks.slice(start, start + CAPTIONS_IN_HEADING)) {

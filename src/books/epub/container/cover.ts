@@ -1,7 +1,7 @@
 import { BYTES_PER_MB } from '../../fileFormat';
 import { ImportError } from '../../importError';
 import type { Manuscript } from '../../manuscript';
-import type { Page } from '../page/pageBlock';
+import type { Page } from '../page/markedBlock';
 import { pathKey, pathOf } from './addresses';
 import type { Archive } from './archive';
 import type { ManifestItem, PackageFile } from './packageFile';

@@ -1,4 +1,4 @@
-import { type Page, type PageBlock, skipBlocks, textLength } from '../page/pageBlock';
+import { type Page, type MarkedBlock, skipBlocks, textLength } from '../page/markedBlock';
 import { isBoilerplateName, isTranscriberName } from '../sectionNames';
 import { isHeading, isNamed, type Labels, sectionAt } from './sections';
 
@@ -18,7 +18,7 @@ const COPYRIGHT_SIGNS = [
 ];
 
 /** Copyright pages, colophons and the notes of whoever digitised the book. */
-export function skipNotices(blocks: PageBlock[], labels: Labels): void {
+export function skipNotices(blocks: MarkedBlock[], labels: Labels): void {
   blocks.forEach((block, index) => {
     const isNearEnd = index >= blocks.length - EDGE_BLOCKS;
     if (block.skipped || (index >= EDGE_BLOCKS && !isNearEnd && !labels.has(block))) return;

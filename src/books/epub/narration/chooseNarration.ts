@@ -4,10 +4,10 @@ import {
   type Matter,
   narratedLength,
   type Page,
-  type PageBlock,
+  type MarkedBlock,
   skipBlocks,
   textLength,
-} from '../page/pageBlock';
+} from '../page/markedBlock';
 import { skipNoticePages, skipNotices } from './boilerplate';
 import { attachDropCaps } from './dropCaps';
 import { skipGutenbergWrapper } from './gutenberg';
@@ -34,7 +34,7 @@ export async function chooseNarration(
   labels: Labels,
   packageFile: PackageFile,
   job: ImportJob,
-): Promise<PageBlock[]> {
+): Promise<MarkedBlock[]> {
   const blocks = pages.flatMap((page) => page.blocks);
   const steps = [
     () => attachDropCaps(blocks),
@@ -80,7 +80,7 @@ function skipPictureLinks(pages: Page[]): void {
 }
 
 /** A picture book tells its story in captions, and some books mark every page as an extra. */
-function restoreMistakenMatter(blocks: PageBlock[]): void {
+function restoreMistakenMatter(blocks: MarkedBlock[]): void {
   const narratedChars = narratedLength(blocks);
   for (const [matter, proportion] of LARGEST_PROPORTION) {
     const skipped = blocks.filter((block) => block.matter === matter);

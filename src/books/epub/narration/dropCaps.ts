@@ -1,11 +1,11 @@
-import type { PageBlock } from '../page/pageBlock';
+import type { MarkedBlock } from '../page/markedBlock';
 
 /** Letters that are also words, in English and its neighbours. */
 const ONE_LETTER_WORDS = 'AIOÀEY';
 const SAMPLED_CHARS = 150_000;
 
 /** Puts each first letter that was printed apart back in front of its paragraph. */
-export function attachDropCaps(blocks: PageBlock[]): void {
+export function attachDropCaps(blocks: MarkedBlock[]): void {
   const capped = blocks.filter((block) => block.dropCap !== '');
   if (capped.length === 0) return;
 
@@ -18,7 +18,7 @@ export function attachDropCaps(blocks: PageBlock[]): void {
   for (const block of capped) block.text = withDropCap(block, timesUsed);
 }
 
-function withDropCap({ dropCap, text }: PageBlock, timesUsed: (word: string) => number): string {
+function withDropCap({ dropCap, text }: MarkedBlock, timesUsed: (word: string) => number): string {
   const letter = dropCap.slice(-1);
   const rest = /^['’]?\p{L}*/u.exec(text)?.[0] ?? '';
   // Some books print the whole word as well, and hide its first letter behind the picture.

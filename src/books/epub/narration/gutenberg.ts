@@ -1,4 +1,4 @@
-import { type PageBlock, skipBlocks } from '../page/pageBlock';
+import { type MarkedBlock, skipBlocks } from '../page/markedBlock';
 
 const START_LINE = /\*\*\* ?START OF TH(E|IS) PROJECT GUTENBERG|\*END\*? ?THE SMALL PRINT/;
 const END_LINE = /(^|\n)(\*\*\* ?)?(The )?End of (th(e|is) )?Project Gutenberg/i;
@@ -8,12 +8,12 @@ const CREDIT_BLOCKS = 4;
 /** The licence never goes on for more blocks than this without naming Project Gutenberg. */
 const LICENCE_GAP_BLOCKS = 25;
 
-function mentionsGutenberg({ text }: PageBlock): boolean {
+function mentionsGutenberg({ text }: MarkedBlock): boolean {
   return text.includes('Gutenberg') || text.includes('GUTENBERG') || text.includes('*END');
 }
 
 /** Project Gutenberg wraps each book in a header and a licence, told apart by two fixed lines. */
-export function skipGutenbergWrapper(blocks: PageBlock[]): void {
+export function skipGutenbergWrapper(blocks: MarkedBlock[]): void {
   const mentions: number[] = [];
   blocks.forEach((block, index) => mentionsGutenberg(block) && mentions.push(index));
 

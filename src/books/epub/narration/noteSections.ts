@@ -1,4 +1,4 @@
-import { type PageBlock, skipBlocks } from '../page/pageBlock';
+import { type MarkedBlock, skipBlocks } from '../page/markedBlock';
 import { isNotesName } from '../sectionNames';
 import { isHeading, isNamed, type Labels, sectionAt } from './sections';
 
@@ -6,7 +6,7 @@ import { isHeading, isNamed, type Labels, sectionAt } from './sections';
 const NOTE_SHARE = 0.5;
 
 /** The title over a list of notes, and the later paragraphs of notes, which nothing points at. */
-export function skipNoteSections(blocks: PageBlock[], labels: Labels): void {
+export function skipNoteSections(blocks: MarkedBlock[], labels: Labels): void {
   const pathsWithNotes = new Set(blocks.filter(isNote).map((block) => block.path));
 
   blocks.forEach((title, index) => {
@@ -26,6 +26,6 @@ export function skipNoteSections(blocks: PageBlock[], labels: Labels): void {
   });
 }
 
-function isNote(block: PageBlock): boolean {
+function isNote(block: MarkedBlock): boolean {
   return block.matter === 'note';
 }

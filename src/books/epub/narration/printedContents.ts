@@ -1,4 +1,4 @@
-import { type PageBlock, skipBlocks, STYLED_RANK } from '../page/pageBlock';
+import { type MarkedBlock, skipBlocks, STYLED_RANK } from '../page/markedBlock';
 import { isChapterLine, isContentsName, looksLikeHeading } from '../sectionNames';
 import { isHeading, isNamed, type Labels, sectionAt } from './sections';
 
@@ -12,8 +12,8 @@ const RUN_OF_NUMERALS = /\bI\b.*\bII\b.*\bIII\b/;
 const NUMBERED_ENTRY = /^(\d+|[IVXLC]+\b[.:\n])|\b(\d+|[ivx]+)\.?$/;
 
 /** A contents list, a list of pictures or an index, as printed among the pages. */
-export function skipPrintedContents(blocks: PageBlock[], labels: Labels): void {
-  let linkRun: PageBlock[] = [];
+export function skipPrintedContents(blocks: MarkedBlock[], labels: Labels): void {
+  let linkRun: MarkedBlock[] = [];
 
   function endLinkRun(): void {
     const targets = new Set(linkRun.flatMap((block) => block.links));
@@ -30,7 +30,7 @@ export function skipPrintedContents(blocks: PageBlock[], labels: Labels): void {
   endLinkRun();
 }
 
-function isLinkedEntry({ isLink, isListed, links, text }: PageBlock): boolean {
+function isLinkedEntry({ isLink, isListed, links, text }: MarkedBlock): boolean {
   // In a table, often only the page number is a link.
   const isLinkedRow =
     isListed && links.length > 0 && text.includes('\n') && text.length <= LONGEST_ENTRY_CHARS;
@@ -39,7 +39,7 @@ function isLinkedEntry({ isLink, isListed, links, text }: PageBlock): boolean {
   );
 }
 
-function looksLikeEntry(block: PageBlock): boolean {
+function looksLikeEntry(block: MarkedBlock): boolean {
   const { text } = block;
   if (block.skipped || block.isListed || block.links.length > 0 || text === '') return true;
   if (DIALOGUE.test(text) && !NUMBERED_ENTRY.test(text)) return false;
@@ -57,7 +57,7 @@ function isEntryLine(line: string): boolean {
 }
 
 /** The list's title and entries; nothing when no list follows the title. */
-function namedListAt(blocks: PageBlock[], labels: Labels, start: number): PageBlock[] {
+function namedListAt(blocks: MarkedBlock[], labels: Labels, start: number): MarkedBlock[] {
   const linkedTo = new Set<string>();
   let firstEntry: string | undefined;
   let endsAtProse = false;
@@ -87,13 +87,13 @@ function namedListAt(blocks: PageBlock[], labels: Labels, start: number): PageBl
 }
 
 /** A part's name can stand between the entries, as a heading. */
-function headsMoreEntries(blocks: PageBlock[], heading: PageBlock, from: number): boolean {
+function headsMoreEntries(blocks: MarkedBlock[], heading: MarkedBlock, from: number): boolean {
   const next = blocks[blocks.indexOf(heading, from) + 1];
   return next !== undefined && (isLinkedEntry(next) || next.matter === 'contents');
 }
 
-function dropOpeningOfProse(list: PageBlock[]): void {
-  const isSureEntry = (block: PageBlock): boolean => block.isListed || block.links.length > 0;
+function dropOpeningOfProse(list: MarkedBlock[]): void {
+  const isSureEntry = (block: MarkedBlock): boolean => block.isListed || block.links.length > 0;
   const lastSure = list.findLastIndex(isSureEntry);
   const lastTitle = list.findLastIndex((block) => isHeading(block) || isChapterLine(block.text));
   if (lastSure > 0) list.length = lastSure + 1;

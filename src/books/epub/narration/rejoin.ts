@@ -1,4 +1,4 @@
-import type { PageBlock } from '../page/pageBlock';
+import type { MarkedBlock } from '../page/markedBlock';
 import { startsInLowerCase } from '../page/printedText';
 import type { Labels } from './sections';
 
@@ -9,15 +9,15 @@ const CLOSING_SIGNS = '.!?…:”"»’)]。！？」';
 
 /** Joins the halves of a paragraph that a page's end, a picture or a note cut in mid-sentence. */
 export function rejoinParagraphs(
-  blocks: PageBlock[],
+  blocks: MarkedBlock[],
   labels: Labels,
   isFixedLayout: boolean,
-): PageBlock[] {
-  let open: PageBlock | null = null;
+): MarkedBlock[] {
+  let open: MarkedBlock | null = null;
   let openPath = '';
   let isInterrupted = false;
 
-  function continues(first: PageBlock, second: PageBlock): boolean {
+  function continues(first: MarkedBlock, second: MarkedBlock): boolean {
     if (!isProse(second) || labels.has(second)) return false;
     const isNewPage = second.path !== openPath;
     if (isFixedLayout && isNewPage && first.text.length >= SHORTEST_FULL_PAGE_END_CHARS)
@@ -26,7 +26,7 @@ export function rejoinParagraphs(
     return wasCut && startsInLowerCase(second.text);
   }
 
-  const kept: PageBlock[] = [];
+  const kept: MarkedBlock[] = [];
   for (const block of blocks) {
     if (block.skipped) {
       kept.push(block);
@@ -48,7 +48,7 @@ export function rejoinParagraphs(
   return kept;
 }
 
-function isProse(block: PageBlock): boolean {
+function isProse(block: MarkedBlock): boolean {
   return block.kind === 'paragraph' && !block.isListed;
 }
 

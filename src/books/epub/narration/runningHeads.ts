@@ -1,4 +1,4 @@
-import type { Page, PageBlock } from '../page/pageBlock';
+import type { Page, MarkedBlock } from '../page/markedBlock';
 import { looksLikeHeading } from '../sectionNames';
 import type { Labels } from './sections';
 
@@ -6,8 +6,8 @@ const EDGE_BLOCKS = 2;
 const FEWEST_REPEATS = 4;
 
 /** In a fixed layout, the page numbers and titles that repeat at the top or foot of the pages. */
-export function findRunningHeads(pages: Page[], labels: Labels): Set<PageBlock> {
-  const byWording = new Map<string, PageBlock[]>();
+export function findRunningHeads(pages: Page[], labels: Labels): Set<MarkedBlock> {
+  const byWording = new Map<string, MarkedBlock[]>();
   for (const { blocks } of pages) {
     for (const block of new Set([...blocks.slice(0, EDGE_BLOCKS), ...blocks.slice(-EDGE_BLOCKS)])) {
       if (block.text === '' || !looksLikeHeading(block.text) || block.text.endsWith('?')) continue;

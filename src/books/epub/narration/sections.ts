@@ -1,15 +1,15 @@
-import type { PageBlock } from '../page/pageBlock';
+import type { MarkedBlock } from '../page/markedBlock';
 
 /** The block at which each entry of the contents starts, with its label. */
-export type Labels = Map<PageBlock, string>;
+export type Labels = Map<MarkedBlock, string>;
 
 /** The blocks from `start` until the next entry of the contents, the next file, or `endsAt`. */
 export function sectionAt(
-  blocks: PageBlock[],
+  blocks: MarkedBlock[],
   labels: Labels,
   start: number,
-  endsAt: (block: PageBlock) => boolean,
-): PageBlock[] {
+  endsAt: (block: MarkedBlock) => boolean,
+): MarkedBlock[] {
   let end = start + 1;
   while (
     end < blocks.length &&
@@ -24,7 +24,7 @@ export function sectionAt(
 
 /** Whether the block's own text, or the label of the contents that points at it, is such a name. */
 export function isNamed(
-  block: PageBlock,
+  block: MarkedBlock,
   labels: Labels,
   isName: (text: string) => boolean,
 ): boolean {
@@ -35,6 +35,6 @@ export function isNamed(
   );
 }
 
-export function isHeading(block: PageBlock): boolean {
+export function isHeading(block: MarkedBlock): boolean {
   return block.kind === 'heading';
 }

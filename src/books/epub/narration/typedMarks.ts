@@ -1,5 +1,5 @@
 import { cleanText } from '../../cleanText';
-import { type PageBlock, skipBlocks } from '../page/pageBlock';
+import { type MarkedBlock, skipBlocks } from '../page/markedBlock';
 
 const BRACKETED_NOTE =
   /^\[(Footnote|Sidenote|Note|Nota|Fu(ß|ss)note|Anmerkung|Voetnoot|Transcriber['’]?s? Note)\b[^:\]]{0,8}:/i;
@@ -13,10 +13,10 @@ const ITALICS = /(^|[^\p{L}\p{N}_])_([^_\s](?:[^_]*[^_\s])?)_(?![\p{L}\p{N}_])/g
 const LONGEST_NOTE_BLOCKS = 12;
 
 /** Books made from plain text spell their notes, pictures, pages and italics with typed signs. */
-export function readTypedMarks(blocks: PageBlock[]): void {
+export function readTypedMarks(blocks: MarkedBlock[]): void {
   const noteNumbers = new Set<string>();
   const marksSoFar = new Set<string>();
-  const bracketed: PageBlock[] = [];
+  const bracketed: MarkedBlock[] = [];
 
   blocks.forEach((block, index) => {
     if (block.text.includes('_')) block.text = block.text.replace(ITALICS, '$1$2');
@@ -45,7 +45,7 @@ export function readTypedMarks(blocks: PageBlock[]): void {
   }
 }
 
-function untilBracketCloses(blocks: PageBlock[], start: number): PageBlock[] {
+function untilBracketCloses(blocks: MarkedBlock[], start: number): MarkedBlock[] {
   let depth = 0;
   const candidates = blocks.slice(start, start + LONGEST_NOTE_BLOCKS);
   const last = candidates.findIndex(({ text }) => {

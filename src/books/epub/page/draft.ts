@@ -1,7 +1,7 @@
 import { hasWords } from '../../../utils/words';
 import { isChapterNumber, looksLikeHeading } from '../sectionNames';
 import { type OpenElement } from './openElement';
-import { type Matter, type PageBlock, STYLED_RANK } from './pageBlock';
+import { type Matter, type MarkedBlock, STYLED_RANK } from './markedBlock';
 import { LINE_BREAK, stanzasOf } from './printedText';
 
 const LINK_SHARE = 0.6;
@@ -15,7 +15,7 @@ export class Draft {
   /** Set when the text itself shows what it is, whatever its element says. */
   matter: Matter | null = null;
   /** Notes and captions that stood inside it. */
-  readonly lifted: PageBlock[] = [];
+  readonly lifted: MarkedBlock[] = [];
 
   private readonly texts: string[] = [];
   /** The element that each text came from; null for white space. */
@@ -66,7 +66,7 @@ export class Draft {
     return first === -1 || first >= end;
   }
 
-  toBlocks(path: string): PageBlock[] {
+  toBlocks(path: string): MarkedBlock[] {
     const sources = this.sourcesFrom(0);
     if (sources.length === 0) return [];
 
@@ -130,7 +130,7 @@ function headingRankOf(text: string, sources: OpenElement[]): number {
   return isLarge ? STYLED_RANK.large : STYLED_RANK.bold;
 }
 
-function kindOf(text: string, headingRank: number): PageBlock['kind'] {
+function kindOf(text: string, headingRank: number): MarkedBlock['kind'] {
   if (headingRank > 0) return 'heading';
   if (!hasWords(text)) return 'sceneBreak';
   return text.includes('\n') ? 'verse' : 'paragraph';

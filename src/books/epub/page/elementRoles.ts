@@ -1,4 +1,4 @@
-import type { Matter } from './pageBlock';
+import type { Matter } from './markedBlock';
 
 /**
  * - `mark`: a page number, a line number, or the way to or from a note

@@ -10,7 +10,7 @@ import {
   UNPRINTED_TAGS,
 } from './elementRoles';
 import type { Looks } from './looks';
-import type { Matter } from './pageBlock';
+import type { Matter } from './markedBlock';
 
 const HEADING_RANKS = new Map([1, 2, 3, 4, 5, 6].map((rank) => [`h${rank}`, rank]));
 const NOTE_TAGS = new Set(['p', 'li', 'aside', 'dd', 'dl', 'div', 'tr']);

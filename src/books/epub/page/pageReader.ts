@@ -5,7 +5,7 @@ import { Draft } from './draft';
 import type { Attributes } from './elementRoles';
 import { isMark, letterOfPicture, raiseDigits } from './marks';
 import { type BookMarkup, type OpenElement, openElement, OUTSIDE } from './openElement';
-import type { Page, PageBlock } from './pageBlock';
+import type { Page, MarkedBlock } from './markedBlock';
 import { LINE_BREAK } from './printedText';
 
 const CONTEXT_PIECES = 3;
@@ -78,7 +78,7 @@ export class PageReader implements Partial<Handler> {
   }
 
   /** Ends the draft. Its anchors and drop cap wait for the first block that has words. */
-  private takeBlocks(): PageBlock[] {
+  private takeBlocks(): MarkedBlock[] {
     const { anchors, dropCap, lifted } = this.draft;
     const own = this.draft.toBlocks(this.page.path);
     this.draft = new Draft();

@@ -8,7 +8,7 @@ import { damaged, LIMITS, locked, unpacksTooLarge } from '../refusals';
 import { createRoleFinder } from './elementRoles';
 import { Looks } from './looks';
 import type { BookMarkup } from './openElement';
-import type { Page } from './pageBlock';
+import type { Page } from './markedBlock';
 import { PageReader } from './pageReader';
 
 const CHARS_PER_BREATH = 16_000;

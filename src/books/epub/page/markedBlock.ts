@@ -7,7 +7,7 @@ export type Matter = 'note' | 'caption' | 'contents' | 'boilerplate';
 export const STYLED_RANK = { large: 7, bold: 8 };
 
 /** A block, with what its markup tells about it. */
-export interface PageBlock extends Block {
+export interface MarkedBlock extends Block {
   /** The file it is in. */
   path: string;
   /** The addresses that lead to it. */
@@ -30,13 +30,13 @@ export interface Page {
   path: string;
   /** From the `title` element, which is never narrated. */
   title: string;
-  blocks: PageBlock[];
+  blocks: MarkedBlock[];
   /** Addresses after the last block. They lead to whatever text comes next in the book. */
   trailingAnchors: string[];
   firstPicturePath: string | null;
 }
 
-export function skipBlocks(blocks: PageBlock[], matter: Matter): void {
+export function skipBlocks(blocks: MarkedBlock[], matter: Matter): void {
   for (const block of blocks) {
     block.skipped = true;
     block.matter = matter;
