@@ -1,12 +1,23 @@
 import { PdfHostStoppedError, type OpenPdf, type PdfHost } from '../../types/pdf';
+import { hasWords } from '../../utils/words';
 import { ImportError, PROTECTED_MESSAGE } from '../importError';
-import type { Block, ImportJob, Manuscript } from '../manuscript';
+import type { ImportJob, Manuscript } from '../manuscript';
+import { layOut } from './layOut';
+import { believableAuthor, believableTitle } from './metadata';
+import { toSheet, type Sheet } from './sheet';
+import { lettersOf } from './wording';
 
 const NO_TEXT_MESSAGE = 'This PDF has no readable text';
 const DAMAGED_MESSAGE = 'This PDF is damaged or incomplete. Try downloading it again.';
 const STOPPED_MESSAGE =
   'Reading this PDF stopped partway, probably for lack of memory. Close other apps and try again.';
 
+const READING_SHARE = 0.9;
+// A scan without a text layer may still open with a typed notice from its library.
+const LEAST_LEGIBLE_SHARE = 0.03;
+const SAMPLE_LINES = 10;
+
+/** Rejects with `ImportError` when the file cannot become a book. */
 export async function readPdf(pdfHost: PdfHost, uri: string, job: ImportJob): Promise<Manuscript> {
   try {
     const pdf = await pdfHost.open(uri);
@@ -24,22 +35,58 @@ async function readOpenPdf(pdf: OpenPdf, job: ImportJob): Promise<Manuscript> {
   if (!facts.allowsCopying && !facts.allowsAccessibility) {
     throw new ImportError('protected', PROTECTED_MESSAGE);
   }
-  const blocks: Block[] = [];
-  for (let pageIndex = 0; pageIndex < facts.pageCount; pageIndex += 1) {
-    const page = await pdf.page(pageIndex);
-    if (!page) throw new ImportError('unreadable', DAMAGED_MESSAGE);
-    const text = page.runs.map((run) => run.text.trim()).join(' ');
-    if (text !== '') blocks.push({ kind: 'paragraph', text, skipped: false });
-    job.report((pageIndex + 1) / facts.pageCount);
-    await job.breathe();
-  }
-  if (blocks.length === 0) throw new ImportError('no-text', NO_TEXT_MESSAGE);
-  const cover = await pdf.cover();
+  const sheets = await readSheets(pdf, job);
+  const chapters = await layOut(sheets, facts.outline, job);
+  const isNarrated = chapters.some(({ blocks }) =>
+    blocks.some((block) => !block.skipped && hasWords(block.text)),
+  );
+  if (!isNarrated) throw new ImportError('no-text', NO_TEXT_MESSAGE);
+
+  const cover = await drawCover(pdf);
+  job.report(1);
   return {
-    title: facts.title,
-    author: facts.author,
+    title: believableTitle(facts.title),
+    author: believableAuthor(facts.author),
     claimedLanguage: facts.language,
     cover: cover && { bytes: cover, extension: 'jpg' },
-    chapters: [{ title: `Pages 1–${facts.pageCount}`, blocks }],
+    chapters,
   };
+}
+
+async function readSheets(pdf: OpenPdf, job: ImportJob): Promise<Sheet[]> {
+  const { pageCount } = pdf.facts;
+  const sheets: Sheet[] = [];
+  let legiblePages = 0;
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    const page = await pdf.page(pageIndex);
+    if (!page) throw new ImportError('unreadable', DAMAGED_MESSAGE);
+    const sheet = toSheet(page, pageIndex);
+    sheets.push(sheet);
+    if (isLegible(sheet)) legiblePages += 1;
+    job.report((READING_SHARE * sheets.length) / pageCount);
+    await job.breathe();
+  }
+  if (legiblePages < LEAST_LEGIBLE_SHARE * pageCount) {
+    throw new ImportError('no-text', NO_TEXT_MESSAGE);
+  }
+  return sheets;
+}
+
+/** A font that does not say which letters it draws comes out as a litter of signs. */
+function isLegible({ lines }: Sheet): boolean {
+  const sample = lines
+    .slice(0, SAMPLE_LINES)
+    .map((line) => line.text)
+    .join('');
+  return lettersOf(sample).length > sample.length / 3;
+}
+
+// A huge scan can exhaust the host's memory. By now the text is safe, and worth more than a cover.
+async function drawCover(pdf: OpenPdf): Promise<Uint8Array | null> {
+  try {
+    return await pdf.cover();
+  } catch (error) {
+    if (error instanceof PdfHostStoppedError) return null;
+    throw error;
+  }
 }

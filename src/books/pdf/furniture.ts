@@ -1,0 +1,123 @@
+import type { ImportJob } from '../manuscript';
+import type { BodyType } from './bodyType';
+import { rowsAtEdge, type EdgeRow } from './edgeRows';
+import type { Line } from './line';
+import { Tally } from './lists';
+import { isPageNumber, numbersAtEnds } from './pageNumbers';
+import type { Sheet } from './sheet';
+import { endsSentence, lettersOf, startsInLowerCase } from './wording';
+
+const RUNNING_SHARE = 0.6;
+const NEARBY_PAGES = 4;
+const BAND_POINTS = 3;
+const NUMBERED_HEADING = /^(?:chapter|part|book|act|lesson|kapitel|chapitre|cap[ií]tulo) \w+$/i;
+
+interface Candidate extends EdgeRow {
+  letters: string;
+  /** Its first and last numbers, less the page's index: constant where they number the pages. */
+  offsets: number[];
+}
+
+/** What all the rows at one edge of a book's pages have in common. */
+interface Survey {
+  pagesWithText: number;
+  texts: Tally<string>;
+  /** Rows that nearby pages repeat, or whose number they carry on. */
+  echoed: Set<Candidate>;
+  rowsByBand: Tally<number>;
+  echoedByBand: Tally<number>;
+}
+
+/** Finds what printers call furniture: running headers, footers and page numbers. */
+export async function findFurniture(
+  sheets: Sheet[],
+  body: BodyType,
+  job: ImportJob,
+): Promise<Set<Line>> {
+  const furniture = new Set<Line>();
+  for (const edge of ['top', 'bottom'] as const) {
+    const pages: Candidate[][] = [];
+    for (const sheet of sheets.filter(({ lines }) => lines.length > 0)) {
+      pages.push(rowsAtEdge(sheet, edge, body).map(toCandidate));
+      await job.breathe();
+    }
+    const survey = await surveyRows(pages, job);
+    for (const rows of pages) {
+      for (const row of rows) {
+        if (!isRunning(row, survey) && !isLonePageNumber(row, rows)) break;
+        for (const line of row.lines) furniture.add(line);
+      }
+      await job.breathe();
+    }
+  }
+  return furniture;
+}
+
+function toCandidate(row: EdgeRow): Candidate {
+  const offsets = numbersAtEnds(row.text).map((number) => number - row.pageIndex);
+  return { ...row, letters: lettersOf(row.text), offsets };
+}
+
+function bandOf(row: Candidate): number {
+  return Math.round(row.fromEdge / BAND_POINTS);
+}
+
+async function surveyRows(pages: Candidate[][], job: ImportJob): Promise<Survey> {
+  const survey: Survey = {
+    pagesWithText: pages.length,
+    texts: new Tally(),
+    echoed: new Set(),
+    rowsByBand: new Tally(),
+    echoedByBand: new Tally(),
+  };
+  for (const row of pages.flat()) survey.texts.add(row.text);
+
+  for (const [index, rows] of pages.entries()) {
+    const nearby = pages.slice(Math.max(0, index - NEARBY_PAGES), index + NEARBY_PAGES + 1).flat();
+    for (const row of rows) {
+      const recurs = row.apart && !row.large && survey.texts.count(row.text) > NEARBY_PAGES;
+      const isEchoed = recurs || nearby.some((other) => echoes(row, other));
+      if (isEchoed) survey.echoed.add(row);
+      for (const band of [bandOf(row) - 1, bandOf(row), bandOf(row) + 1]) {
+        survey.rowsByBand.add(band);
+        if (isEchoed) survey.echoedByBand.add(band);
+      }
+    }
+    await job.breathe();
+  }
+  return survey;
+}
+
+function echoes(row: Candidate, other: Candidate): boolean {
+  const isLevel = Math.abs(row.fromEdge - other.fromEdge) < row.lines[0].size;
+  if (other.pageIndex === row.pageIndex || !isLevel) return false;
+
+  const countsOn = row.offsets.some((offset) => other.offsets.includes(offset));
+  if (countsOn && isPageNumber(row.text)) return true;
+  if (!row.apart || row.large || other.large) return false;
+  if (row.text === other.text) return true;
+  if (NUMBERED_HEADING.test(row.text)) return false;
+  // Notes also count up, or differ only in their numbers, but they are sentences.
+  if (row.edge === 'bottom' && endsSentence(row.text)) return false;
+  return countsOn || row.letters === other.letters;
+}
+
+function isRunning(row: Candidate, survey: Survey): boolean {
+  const repeats = survey.texts.count(row.text);
+  if (repeats > 2 && repeats >= RUNNING_SHARE * survey.pagesWithText) return true;
+
+  // Body text also repeats now and then, but at a height where most rows do not.
+  const echoedHere = survey.echoedByBand.count(bandOf(row));
+  const echoedShare = echoedHere / survey.rowsByBand.count(bandOf(row));
+  if (survey.echoed.has(row)) return echoedShare >= 0.5 || isPageNumber(row.text);
+  // What stands where the headers stand is one too, though OCR misread it or it is used only once.
+  return row.apart && !row.large && echoedHere > 2 && echoedShare >= 0.7;
+}
+
+/** A page number, alone or in a header, that no nearby page bears out. */
+function isLonePageNumber(row: Candidate, rows: Candidate[]): boolean {
+  if (row !== rows[0] || !row.apart || row.large || endsSentence(row.text)) return false;
+  if (row.edge === 'bottom') return isPageNumber(row.text);
+  const cutsSentence = startsInLowerCase(row.inwardText) && !startsInLowerCase(row.text);
+  return row.offsets.length > 0 && cutsSentence && row.text.length < 50;
+}
