@@ -1,0 +1,1 @@
+export { createWebViewPdf } from './webViewPdf';
