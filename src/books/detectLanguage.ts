@@ -1,13 +1,13 @@
 import type { ImportJob, Manuscript } from './manuscript';
 
-const PASSAGE_COUNT = 10;
-/** Ten of these are as much as the detector reads. */
-const PASSAGE_CHARS = 200;
-const SHORTEST_SAMPLE_CHARS = 40;
-/** The file is believed when the detector scores its claim within this of the best, which has 1. */
+const PASSAGE_COUNT = 9;
+/** In a longer passage the common trigrams of related languages all turn up, and their scores meet. */
+const PASSAGE_CHARS = 250;
+const SHORTEST_PASSAGE_CHARS = 40;
+/** The file is believed when the detector scores its claim within this of the best, out of 1. */
 const CLAIM_MARGIN = 0.03;
 /** On a sentence or two the detector is little better than a guess, so the margin is wider. */
-const SHORT_SAMPLE = { chars: 300, claimMargin: 0.2 };
+const SHORT_SAMPLE = { chars: 250, claimMargin: 0.2 };
 const DEFAULT_LANGUAGE = 'en';
 
 /** The detector's three-letter codes, for the languages that it may answer with. */
@@ -28,25 +28,28 @@ const UNKNOWN_TO_DETECTOR = new Set('as bs cy eu ga gl is la ms or'.split(' '));
 
 /** The language that most of the book is in, judged by passages spread evenly through it. */
 export async function detectLanguage(manuscript: Manuscript, job: ImportJob): Promise<string> {
-  const sample = sampleOf(manuscript);
+  const passages = passagesOf(manuscript);
+  const sample = passages.join(' ');
   await job.breathe();
   // It builds its tables as it loads, so it stays off the start-up path.
   const { francAll } = await import('franc');
   await job.breathe();
 
-  const ranking = francAll(sample, {
-    only: [...LANGUAGES.keys()],
-    minLength: SHORTEST_SAMPLE_CHARS,
-  });
-  await job.breathe();
-  const detected = LANGUAGES.get(ranking[0][0]);
+  const scores = new Map<string | undefined, number>();
+  for (const passage of passages) {
+    for (const [code, score] of francAll(passage, { only: [...LANGUAGES.keys()] })) {
+      const language = LANGUAGES.get(code);
+      scores.set(language, (scores.get(language) ?? 0) + score / passages.length);
+    }
+    await job.breathe();
+  }
+  const [detected, bestScore] = [...scores].sort((a, b) => b[1] - a[1])[0] ?? [];
   const claimed = /^[a-z]{2}(?![a-z])/.exec(manuscript.claimedLanguage?.toLowerCase() ?? '')?.[0];
   if (!detected || !claimed) return detected ?? claimed ?? DEFAULT_LANGUAGE;
   if (UNKNOWN_TO_DETECTOR.has(claimed)) return isEnglish(sample) ? 'en' : claimed;
 
-  const claimScore = ranking.find(([code]) => LANGUAGES.get(code) === claimed)?.[1] ?? 0;
   const margin = sample.length < SHORT_SAMPLE.chars ? SHORT_SAMPLE.claimMargin : CLAIM_MARGIN;
-  return claimScore >= 1 - margin ? claimed : detected;
+  return (scores.get(claimed) ?? 0) >= bestScore - margin ? claimed : detected;
 }
 
 /** In English, more than one word in fifty is "the". */
@@ -54,13 +57,14 @@ function isEnglish(sample: string): boolean {
   return sample.split(' the ').length - 1 > sample.split(' ').length / 50;
 }
 
-function sampleOf({ chapters }: Manuscript): string {
+function passagesOf({ chapters }: Manuscript): string[] {
   const text = chapters
     .flatMap(({ blocks }) => blocks.filter((block) => !block.skipped).map((block) => block.text))
     .join(' ');
-  const stride = Math.floor(text.length / PASSAGE_COUNT);
-  if (stride <= PASSAGE_CHARS) return text;
-
-  const starts = Array.from({ length: PASSAGE_COUNT }, (_, index) => (index + 0.5) * stride);
-  return starts.map((start) => text.slice(start, start + PASSAGE_CHARS)).join(' ');
+  const stride = Math.max(PASSAGE_CHARS, text.length / PASSAGE_COUNT);
+  const passages: string[] = [];
+  for (let start = (stride - PASSAGE_CHARS) / 2; start < text.length; start += stride) {
+    passages.push(text.slice(start, start + PASSAGE_CHARS));
+  }
+  return passages.filter((passage) => passage.length >= SHORTEST_PASSAGE_CHARS);
 }

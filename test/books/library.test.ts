@@ -44,8 +44,13 @@ test.each([
     'cy',
     "Cyrhaeddodd y cwch yr ynys awr cyn iddi dywyllu, ac ni ddaeth neb i gyfarfod â'r teithwyr.",
   ],
+  [
+    'de',
+    'nl',
+    'Die Fähre erreichte die Insel eine Stunde vor der Dunkelheit, und niemand war gekommen, um sie abzuholen. Auf dem Tisch lagen ein Schlüssel und ein kurzer Brief, den sie nicht gleich zu öffnen wagte. Erst als es draußen still geworden war, setzte sie sich ans Fenster.',
+  ],
   ['fr', 'fr-CA', 'Oui.'],
-])('the language is %s when the file claims %s and says: %s', async (language, claim, text) => {
+])('the language is %s when the file claims %s', async (language, claim, text) => {
   const { book } = await (
     await openLibrary()
   ).add(buildEpub({ language: claim, chapters: [{ paragraphs: [text] }] }));

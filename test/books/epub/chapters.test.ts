@@ -149,3 +149,26 @@ test('contents that cannot be parsed do not refuse the book', async () => {
     'It froze.',
   ]);
 });
+
+test('anchors cut a book that has pairs of line breaks for paragraphs', async () => {
+  const { saidByChapter } = await readBook({
+    chapters: [{ html: '<a id="x"></a>It froze.<br/><br/><a id="y"></a>It thawed.' }],
+    contents: [
+      ['Frost', '1.xhtml#x'],
+      ['Thaw', '1.xhtml#y'],
+    ],
+  });
+
+  expect(saidByChapter).toEqual([['It froze.'], ['It thawed.']]);
+});
+
+test("a fixed layout says a chapter's title first, even when its frame comes last", async () => {
+  const { said } = await readPackage({
+    metadata: '<meta property="rendition:layout">pre-paginated</meta>',
+    items: '<item id="nav" href="nav.xhtml" properties="nav"/>',
+    pages: ['<p>It froze.</p><h2>FROST.</h2>'],
+    entries: { 'book/nav.xhtml': xhtml('<nav><a href="1.xhtml">1 Frost</a></nav>') },
+  });
+
+  expect(said).toEqual(['FROST.', 'It froze.']);
+});

@@ -10,11 +10,11 @@ import {
 } from '../page/markedBlock';
 import { skipNoticePages, skipNotices } from './boilerplate';
 import { attachDropCaps } from './dropCaps';
+import { findRunningHeads, moveTitlesToTop } from './fixedLayout';
 import { skipGutenbergWrapper } from './gutenberg';
 import { skipNoteSections } from './noteSections';
 import { skipPrintedContents } from './printedContents';
 import { rejoinParagraphs } from './rejoin';
-import { findRunningHeads } from './runningHeads';
 import type { Labels } from './sections';
 import { readTypedMarks } from './typedMarks';
 
@@ -35,6 +35,7 @@ export async function chooseNarration(
   packageFile: PackageFile,
   job: ImportJob,
 ): Promise<MarkedBlock[]> {
+  if (packageFile.isFixedLayout) moveTitlesToTop(pages, labels);
   const blocks = pages.flatMap((page) => page.blocks);
   const steps = [
     () => attachDropCaps(blocks),

@@ -35,11 +35,10 @@ export class Draft {
     this.sources.push(isSpace ? null : source);
   }
 
-  /** Unlike `br`, this never makes the empty line that ends a stanza. */
-  endLine(source: OpenElement): void {
+  isAtLineStart(): boolean {
     let last = this.texts.length - 1;
     while (last >= 0 && !this.sources[last] && this.texts[last] !== LINE_BREAK) last -= 1;
-    if (this.texts[last] !== LINE_BREAK) this.add(LINE_BREAK, source);
+    return this.texts[last] === LINE_BREAK;
   }
 
   /** Removes the pieces from `start` on, but not the gap between the words around them. */

@@ -38,7 +38,7 @@ export class PageReader implements Partial<Handler> {
 
     if (element.address) this.anchor(element.address);
     if (element.flow === 'lifted') this.draft = new Draft();
-    if (tag === 'br') this.draft.add(LINE_BREAK, element);
+    if (tag === 'br') this.lineBreak(element);
     else if (tag === 'hr') this.draft.add('* * *', element);
     else if (tag === 'img' || tag === 'image') this.picture(attributes);
   }
@@ -72,9 +72,16 @@ export class PageReader implements Partial<Handler> {
   }
 
   private breakFlow(element: OpenElement): void {
-    if (element.flow === 'line') this.draft.endLine(element);
+    if (element.flow === 'line' && !this.draft.isAtLineStart()) this.draft.add(LINE_BREAK, element);
     if (element.flow === 'block')
       this.takeBlocks().forEach((block) => this.page.blocks.push(block));
+  }
+
+  /** Some books have no paragraphs, only pairs of `br`. */
+  private lineBreak(element: OpenElement): void {
+    const isRunningText = element.headingRank === 0 && element.matter === null;
+    if (isRunningText && this.draft.isAtLineStart()) this.breakFlow(OUTSIDE);
+    else this.draft.add(LINE_BREAK, element);
   }
 
   /** Ends the draft. Its anchors and drop cap wait for the first block that has words. */
