@@ -1,11 +1,85 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useEffect } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
+import { useServices } from '../../hooks/useServices';
+import { useCondition, useLibrary, useVoices } from '../../hooks/useStores';
+import type { StackProps } from '../../types/routes';
+import { groupVoices } from './groupVoices';
+import { PickerRow } from './PickerRow';
+import { useVoiceChoice } from './useVoiceChoice';
+import { styles } from './VoicePickerScreen.styles';
+import { VoiceQuestionSheet } from './VoiceQuestionSheet';
 
-export function VoicePickerScreen(): ReactElement {
+const [PHONE_LANGUAGE] = Intl.DateTimeFormat().resolvedOptions().locale.split('-');
+
+export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker'>): ReactElement {
+  const { voices: shelf, player, showFailure } = useServices();
+  const voices = useVoices();
+  const isOnline = useCondition('online');
+  const book = useLibrary(({ books }) => books.find(({ id }) => id === route.params?.bookId));
+  const choice = useVoiceChoice(book);
+  const language = book?.language ?? PHONE_LANGUAGE;
+  const inUse = voices.find(({ id, state }) => id === choice.currentVoiceId && state === 'ready');
+
+  useEffect(() => {
+    shelf.catchUp().catch(showFailure);
+    return () => player.stopSample();
+  }, [shelf, player, showFailure]);
+
+  const introduction = isOnline ? (
+    <AppText variant="supporting" color="inkSoft">
+      {book ? `Choose who reads ${book.title}.` : 'Choose who reads your new books.'} A downloaded
+      voice works offline.
+    </AppText>
+  ) : (
+    <Notice
+      icon="offline"
+      text="Connect to download voices. Previews and downloaded voices work offline."
+    />
+  );
+
   return (
     <Screen>
-      <TopBar title="VoicePicker" />
+      <TopBar title="Voices" onLeave={navigation.goBack} />
+      {voices.length === 0 ? (
+        <EmptyState
+          picture="voice"
+          headline="No voices are on offer yet"
+          text="They are still being prepared. Check again in a moment."
+          actions={[{ label: 'Check again', onPress: () => shelf.catchUp().catch(showFailure) }]}
+        />
+      ) : (
+        <FlashList
+          data={groupVoices(voices, language)}
+          keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
+          getItemType={(line) => typeof line}
+          contentContainerStyle={styles.list}
+          ListHeaderComponent={introduction}
+          renderItem={({ item: line }) =>
+            typeof line === 'string' ? (
+              <AppText role="heading" variant="sectionLabel" color="inkSoft" style={styles.heading}>
+                {line}
+              </AppText>
+            ) : (
+              <PickerRow voice={line} choice={choice} />
+            )
+          }
+        />
+      )}
+      {inUse && (
+        <View style={styles.footer}>
+          <Button label={`Continue with ${inUse.name}`} size="large" onPress={navigation.goBack} />
+        </View>
+      )}
+      {choice.question && (
+        <VoiceQuestionSheet question={choice.question} choice={choice} bookLanguage={language} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,32 @@
+import type { VoiceStatus } from '../../components/VoiceRow';
+import type { ShelfVoice } from '../../stores/voices';
+import type { VoiceLock } from '../../types/plan';
+import { formatCount, formatPercent } from '../../utils/format';
+import { DOWNLOAD_FAILURE_MESSAGES } from '../../voices/failureMessages';
+
+export function describeLock(lock: VoiceLock | null): string | null {
+  if (!lock) return null;
+  if (lock.kind === 'premium') return 'Locked · Premium';
+  return `Unlock by listening ${formatCount(Math.ceil(lock.hoursToGo), 'more hour')}`;
+}
+
+export function voiceStatus(
+  voice: ShelfVoice,
+  lockText: string | null,
+  inUse: boolean,
+): VoiceStatus {
+  if (voice.state === 'downloading') {
+    const text = `Downloading ${formatPercent(voice.fraction)}`;
+    return { icon: 'download', text, color: 'accent' };
+  }
+  if (lockText) {
+    return { icon: voice.tier === 'reward' ? 'gift' : 'lock', text: lockText, color: 'inkSoft' };
+  }
+  if (voice.failure) {
+    return { icon: 'alert', text: DOWNLOAD_FAILURE_MESSAGES[voice.failure], color: 'alert' };
+  }
+  if (voice.state === 'ready') {
+    return { icon: 'check', text: inUse ? 'Ready · In use' : 'Ready', color: 'positive' };
+  }
+  return { icon: 'download', text: 'Not downloaded', color: 'inkSoft' };
+}

@@ -1,0 +1,83 @@
+import { act, screen } from '@testing-library/react-native';
+import { launchApp, press } from '../support/launchApp';
+
+const THREE_VOICES = ['piper-ljspeech', 'piper-john', 'kokoro-af-heart'];
+const TWO_HOURS = { totalListenedMs: 7_200_000 };
+
+async function openPicker(options = {}) {
+  const app = await launchApp({ ...options, settings: { welcomed: false } });
+  await press('Continue');
+  await press('Continue');
+  await press('Choose a voice');
+  return app;
+}
+
+const findVoice = (name) => screen.findByRole('radio', { name });
+
+test('the first voice downloaded is the one in use', async () => {
+  await openPicker();
+
+  await press('Download Linda');
+
+  expect(await findVoice(/^Linda.*Ready/)).toBeVisible();
+  expect(await screen.findByText('Continue with Linda')).toBeVisible();
+});
+
+test('downloading a second voice does not switch to it', async () => {
+  await openPicker({ voices: ['piper-ljspeech'] });
+
+  await press('Download John');
+
+  expect(await findVoice(/^John.*Ready/)).not.toBeChecked();
+});
+
+test('a preview plays offline, with nothing downloaded', async () => {
+  const app = await openPicker();
+  act(() => app.phone.online.set(false));
+
+  await press('Preview Linda');
+  await app.advance(500);
+
+  expect(app.phone.sounds.at(-1).uri).toBe('bundled:piper-ljspeech');
+});
+
+test('offline, the picker says that downloads need a connection', async () => {
+  const app = await openPicker();
+
+  act(() => app.phone.online.set(false));
+
+  expect(screen.getByText(/^Connect to download voices/)).toBeVisible();
+});
+
+test('a reward voice says how much listening is still to do', async () => {
+  await openPicker({ usage: { totalListenedMs: 3_600_000 } });
+
+  expect(await findVoice(/^Michael.*Unlock by listening 1 more hour$/)).toBeVisible();
+});
+
+test('a premium voice leads to the paywall', async () => {
+  await openPicker();
+
+  await press(/^Nicole/, 'radio');
+
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeVisible();
+});
+
+test('a fourth voice can take the place of one of the three', async () => {
+  await openPicker({ voices: THREE_VOICES, usage: TWO_HOURS });
+  await press('Download Michael');
+
+  await press(/^Swap out John/);
+
+  expect(await findVoice(/^Michael.*Ready/)).toBeVisible();
+  expect(await findVoice(/^John.*Not downloaded/)).toBeVisible();
+});
+
+test('a voice is removed only after asking', async () => {
+  await openPicker({ voices: ['piper-ljspeech'] });
+
+  await press('Remove Linda');
+  await press('Remove voice');
+
+  expect(await findVoice(/^Linda.*Not downloaded/)).toBeVisible();
+});
