@@ -14,7 +14,7 @@ export function createPhone(): { device: Device; HiddenView: ComponentType } {
   if (!backendUrl) throw new Error('This build was made without EXPO_PUBLIC_BACKEND_URL');
 
   const reportError = startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
-  const { pdfHost, HiddenView } = createWebViewPdf(phoneFiles);
+  const { pdfHost, HiddenView } = createWebViewPdf();
   const device: Device = {
     ...createPortableAdapters(reportError),
     files: phoneFiles,
