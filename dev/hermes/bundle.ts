@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { transformAsync } from '@babel/core';
 import { transform } from '@swc/core';
 import { build, type Plugin } from 'esbuild';
+import { rangesUsedIn } from './unicodeProperties';
 
 const NEWER_REGEX_SYNTAX = /\\[pP]\{|\(\?<\w+>/;
 
@@ -53,5 +54,5 @@ export async function bundleForHermes(entryPath: string): Promise<string> {
     isModule: false,
     swcrc: false,
   });
-  return code;
+  return `var unicodeRanges = ${JSON.stringify(rangesUsedIn(code))};\n${code}`;
 }

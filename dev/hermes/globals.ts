@@ -1,6 +1,8 @@
 import { AbortController } from 'abort-controller/dist/abort-controller';
 import { TextDecoder } from 'expo/src/winter/TextDecoder';
+import { teachRegExp } from './unicodeProperties';
 
+declare const unicodeRanges: Record<string, string>;
 declare function print(text: string): void;
 
 function define(owner: object, name: string, value: unknown): void {
@@ -31,3 +33,4 @@ define(Object.getPrototypeOf(Uint8Array.prototype), 'at', at);
 define(Object, 'hasOwn', (owner: object, key: string) =>
   Object.prototype.hasOwnProperty.call(owner, key),
 );
+teachRegExp(unicodeRanges);
