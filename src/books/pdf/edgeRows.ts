@@ -5,6 +5,7 @@ import type { Sheet } from './sheet';
 
 const ROWS_AT_AN_EDGE = 4;
 const APART_LEADINGS = 1.35;
+const FINE_PRINT_RATIO = 0.6;
 
 export type Edge = 'top' | 'bottom';
 
@@ -15,7 +16,7 @@ export interface EdgeRow {
   pageIndex: number;
   edge: Edge;
   fromEdge: number;
-  /** A gap divides it, alone or with the row next to it, from the middle of the page. */
+  /** It is fine print, or a gap divides it (alone or with the next row) from the page's middle. */
   apart: boolean;
   large: boolean;
   /** The text of the next row towards the middle. */
@@ -43,7 +44,11 @@ export function rowsAtEdge(sheet: Sheet, edge: Edge, body: BodyType): EdgeRow[] 
       pageIndex: lines[0].pageIndex,
       edge,
       fromEdge: distance(lines[0]),
-      apart: hasGapAfter(index) || hasGapAfter(index + 1) || rows.length === 1,
+      apart:
+        hasGapAfter(index) ||
+        hasGapAfter(index + 1) ||
+        rows.length === 1 ||
+        lines.every((line) => line.size < FINE_PRINT_RATIO * body.size),
       large: lines.every((line) => isLarge(line, body)),
       inwardText: textOf(rows[index + 1] ?? []),
     }))

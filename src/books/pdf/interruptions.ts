@@ -41,7 +41,7 @@ function isSetLike(paragraph: SetLine[], line: SetLine, body: BodyType): boolean
     !isCaption(paragraph[0]) &&
     matchInSize(ending[0], line, body) &&
     ending.some(({ font }) => font === line.font) &&
-    ending.some((own) => widthOf(own) > 0.7 * body.lineWidth)
+    ending.some((own) => widthOf(own) > 0.7 * body.lineWidth && !own.hasCells)
   );
 }
 

@@ -12,6 +12,8 @@ export interface Line extends Span {
   /** The size and font of most of its characters. */
   size: number;
   font: string;
+  /** It has a gap too wide for a space, as the row of a table does. */
+  hasCells: boolean;
 }
 
 export function widthOf(span: Span): number {

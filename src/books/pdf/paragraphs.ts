@@ -9,6 +9,8 @@ import { endsSentence, isUnspaced, startsInLowerCase } from './wording';
 export const BULLET = /^[•●○◦▪■□‣⁃►▶➢✓❖·]\s*/;
 const LIST_NUMBER = /^(?:\(?(?:\d{1,3}|[a-z])[.)]|\[\d{1,3}\]|[-–—*]) /;
 const CAPTION = /^(?:fig(?:ure|ura|\.)|tab(?:le|elle|la|leau)|abbildung|[图表図]) ?[\d.]*\d[:.] /i;
+// A question or a cry may be followed by who said it.
+const FIRM_STOP = /[.:]/;
 const NEIGHBOURING_LINES = 3;
 const PARAGRAPH_GAP_LEADINGS = 1.25;
 
@@ -32,7 +34,8 @@ export function startsParagraph(above: SetLine, line: SetLine, body: BodyType): 
   if (BULLET.test(line.text) || isOrnament(above) || isOrnament(line)) return true;
 
   const isStacked = isStackedUnder(above, line);
-  const runsOn = !endsSentence(above.text) && startsInLowerCase(line.text);
+  if (isCaption(line) && followsGap(above, line, body)) return true;
+  const runsOn = !FIRM_STOP.test(above.text.slice(-1)) && startsInLowerCase(line.text);
   if (!matchInSize(above, line, body)) return !(runsOn && isStacked && isFull(above, line, body));
   if (runsOn && (isStacked || brokenWord(above.text) !== '')) {
     return followsGap(above, line, body) && endsEarly(above, line);
@@ -41,14 +44,14 @@ export function startsParagraph(above: SetLine, line: SetLine, body: BodyType): 
     return !isStacked || followsGap(above, line, body);
   }
   if (!isStacked) return !carriesOver(above, line, body);
-  if (endsEarly(above, line)) return true;
+  if (endsEarly(above, line) || (above.hasCells && line.hasCells)) return true;
   if (endsSentence(above.text)) return followsGap(above, line, body) || looksNew(above, line, body);
   return followsGap(above, line, body) && !(isFull(above, line, body) && above.font === line.font);
 }
 
 /** Whether a paragraph goes on at `line`, after a jump to another column or page. */
 function carriesOver(above: SetLine, line: SetLine, body: BodyType): boolean {
-  if (CAPTION.test(line.text)) return false;
+  if (!startsInLowerCase(line.text) && !isRunningText(line, body)) return false;
   const isFurtherDown = above.pageIndex === line.pageIndex && line.baseline >= above.baseline;
   if (endsSentence(above.text)) {
     return !isFurtherDown && isFull(above, line, body) && !looksNew(above, line, body);
@@ -67,7 +70,15 @@ export function isIndented(line: SetLine): boolean {
 
 /** Whether the line ended only because it reached the margin of a column of running text. */
 export function isFull(line: SetLine, next: Line, body: BodyType): boolean {
-  return !endsEarly(line, next) && widthOf(line) > Math.min(0.7 * body.lineWidth, 25 * line.size);
+  return !endsEarly(line, next) && isWide(line, body);
+}
+
+function isWide(line: Line, body: BodyType): boolean {
+  return widthOf(line) > Math.min(0.7 * body.lineWidth, 25 * line.size);
+}
+
+function isRunningText(line: Line, body: BodyType): boolean {
+  return endsSentence(line.text) || (isWide(line, body) && !line.hasCells);
 }
 
 function isOrnament({ text }: Line): boolean {

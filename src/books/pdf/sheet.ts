@@ -9,6 +9,7 @@ import { groupNeighbours, medianSize, prevailing } from './lists';
 import { setUpright, type UprightPage } from './upright';
 
 export const DROP_CAP_SIZE_RATIO = 1.9;
+const CELL_GAP_EMS = 2;
 
 /** A page as lines. */
 export interface Sheet extends Omit<UprightPage, 'runs'> {
@@ -28,6 +29,7 @@ export function toSheet(page: PdfPage, pageIndex: number): Sheet {
       ...place,
       pageIndex,
       font: prevailing(lineRuns, (run) => run.font),
+      hasCells: groupNeighbours(lineRuns, shareCell).length > 1,
       text: spellLine(lineRuns, place, upright.mirrored),
     }),
   );
@@ -44,6 +46,10 @@ function shareRow(before: TextRun, run: TextRun): boolean {
     larger.size > DROP_CAP_SIZE_RATIO * smaller.size && larger.y - smaller.y > smaller.size;
   const reach = Math.min(0.65 * larger.size, 1.1 * smaller.size);
   return Math.abs(run.y - before.y) <= reach && !isDropCap;
+}
+
+function shareCell(before: TextRun, run: TextRun): boolean {
+  return run.x - before.x - before.width < CELL_GAP_EMS * Math.max(before.size, run.size);
 }
 
 /** Also drops the second printing with which some files fake bold type or a shadow. */

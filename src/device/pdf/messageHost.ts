@@ -65,6 +65,7 @@ async function converse(start: StartChannel, uri: string): Promise<Conversation>
     const timer = setTimeout(() => stop('pdf.js did not answer'), REPLY_LIMIT_MS);
     const message = await new Promise<string>((resolve, reject) => {
       waiting = { resolve, reject };
+      if (stopped) reject(stopped);
     }).finally(() => clearTimeout(timer));
     const reply: PdfReply = JSON.parse(message);
     if ('error' in reply) throw new Error(reply.error);

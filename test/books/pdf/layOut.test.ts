@@ -1,0 +1,157 @@
+import { blocksOf, column, narrated, prose, run } from './typeset';
+
+const SIX = [0, 1, 2, 3, 4, 5];
+
+describe('headers and footers', () => {
+  test.each([
+    ['a header on every page', () => run('River Tales', { y: 50 })],
+    ['headers that alternate', (page) => run(page % 2 ? 'River Tales' : 'Ada Reed', { y: 50 })],
+    ['headers that change by chapter', (page) => run(page < 3 ? 'Spring' : 'Autumn', { y: 50 })],
+    ['a numbered header', (page) => run(`${page + 7} Topic ${'abefgh'[page]}`, { y: 50 })],
+    ['a bare page number', (page) => run(`– ${page + 1} –`, { y: 740 })],
+    ['a Roman page number', (page) => run('i ii iii iv v vi'.split(' ')[page], { y: 740 })],
+    [
+      'a header that OCR misread',
+      (page) => run(page === 3 ? 'Rlver Taies' : 'River Tales', { y: 50 }),
+    ],
+    ['a watermark', () => run('DRAFT', { y: 400, size: 60, angle: 315 })],
+  ])('%s is not narrated', async (_, furniture) => {
+    const texts = await narrated(...SIX.map((page) => [furniture(page), ...column(prose(page))]));
+
+    expect(texts.join(' ')).toBe(SIX.flatMap(prose).join(' '));
+  });
+
+  test('a header seen only once does not cut a sentence', async () => {
+    const second = [run('31 Inland Boats', { y: 50 }), run('drifts to the bank.')];
+
+    expect(await narrated([run('The barge then')], second)).toEqual([
+      'The barge then drifts to the bank.',
+    ]);
+  });
+
+  test('a reply that happens to open two pages is kept', async () => {
+    const pages = SIX.map((page) => column([...(page < 2 ? ['“Yes.”'] : []), ...prose(page)]));
+
+    expect((await narrated(...pages)).join(' ').match(/Yes/g)).toHaveLength(2);
+  });
+
+  test('chapter numbers that keep step with the pages are kept', async () => {
+    const pages = SIX.map((page) => [
+      run(`Chapter ${page + 1}`, { y: 60 }),
+      ...column(prose(page)),
+    ]);
+
+    expect(await narrated(...pages)).toContain('Chapter 4');
+  });
+});
+
+describe('footnotes', () => {
+  const first = [
+    run('The toll rose.'),
+    run('4', { x: 142, y: 96, size: 6 }),
+    run('Carters then took the', { x: 150 }),
+    run('4', { y: 697, size: 5 }),
+    run('By a penny a wheel.', { x: 78, y: 700, size: 8 }),
+  ];
+
+  test('neither a note nor its mark interrupts the text', async () => {
+    expect(await narrated(first, [run('long road.')])).toEqual([
+      'The toll rose. Carters then took the long road.',
+    ]);
+  });
+
+  test('a note is kept after its paragraph, marked as skipped', async () => {
+    const [, note] = await blocksOf(first, [run('long road.')]);
+
+    expect(note).toMatchObject({ text: '⁴ By a penny a wheel.', skipped: true });
+  });
+
+  test('a power is not a note mark', async () => {
+    const page = [run('It covers 40 m'), run('2', { x: 142, y: 96, size: 6 })];
+
+    expect(await narrated(page)).toEqual(['It covers 40 m²']);
+  });
+});
+
+describe('a hyphen at the end of a line', () => {
+  test.each([
+    ['The old light-', 'house fell.', 'The old lighthouse fell.'],
+    ['It was her sister-', 'in-law.', 'It was her sister-in-law.'],
+    ['It was an Anglo-', 'Saxon ford.', 'It was an Anglo-Saxon ford.'],
+    ['A sea-dog met a sea-', 'dog.', 'A sea-dog met a sea-dog.'],
+    ['They rowed up-', 'and downriver.', 'They rowed up- and downriver.'],
+  ])('%s %s', async (first, second, joined) => {
+    expect(await narrated(column([first, second]))).toEqual([joined]);
+  });
+});
+
+describe('reading order', () => {
+  const left = column(prose(0));
+  const right = column(prose(1), { x: 320 });
+
+  test.each([
+    ['in order', [...left, ...right]],
+    ['right first', [...right, ...left]],
+    ['a row at a time', left.flatMap((line, row) => [line, right[row]])],
+  ])('columns drawn %s are read left, then right', async (_, page) => {
+    expect((await narrated(page)).join(' ')).toBe([...prose(0), ...prose(1)].join(' '));
+  });
+
+  test('vertical lines are read from the right, with no space between', async () => {
+    const page = [
+      run('渡し舟は川を', { x: 500, angle: 90 }),
+      run('渡った︒', { x: 485, angle: 90 }),
+    ];
+
+    expect(await narrated(page)).toEqual(['渡し舟は川を渡った。']);
+  });
+
+  test('Hebrew is read from the right', async () => {
+    expect(await narrated([run('גדול', { x: 400 }), run('נהר', { x: 424 })])).toEqual(['נהר גדול']);
+  });
+
+  test('a caption waits for the sentence that it interrupts', async () => {
+    const first = column(['The keeper climbed the stairs at', 'dusk, as ever, and lit the great']);
+    const second = [run('Figure 2: The tower.', { y: 300 }), run('lamp above us.', { y: 340 })];
+
+    expect(await narrated(first, second)).toEqual([
+      'The keeper climbed the stairs at dusk, as ever, and lit the great lamp above us.',
+      'Figure 2: The tower.',
+    ]);
+  });
+});
+
+describe('blocks', () => {
+  test('an indent starts a paragraph', async () => {
+    const [opening, ...rest] = prose(1);
+
+    expect(await narrated(column([...prose(0), `   ${opening}`, ...rest]))).toHaveLength(2);
+  });
+
+  test('large type is a heading, and a row of stars is a scene break', async () => {
+    const page = [run('The Ford', { y: 60, size: 18 }), ...column([...prose(0), '* * *'])];
+
+    const kinds = (await blocksOf(page)).map((block) => block.kind);
+
+    expect(kinds).toEqual(['heading', 'paragraph', 'sceneBreak']);
+  });
+
+  test('a drop cap joins its word', async () => {
+    const beside = column(['rost lay on the', 'landing stage.'], { x: 90 });
+
+    expect(await narrated([run('F', { y: 112, size: 30 }), ...beside])).toEqual([
+      'Frost lay on the landing stage.',
+    ]);
+  });
+
+  test('a printed contents list is not narrated', async () => {
+    const contents = column([
+      'Contents',
+      'The Ford . . . . . 1',
+      'The Mill . . . . . 9',
+      'Home 17',
+    ]);
+
+    expect(await narrated(contents, column(prose(0)))).toEqual([prose(0).join(' ')]);
+  });
+});
