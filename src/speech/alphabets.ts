@@ -7,13 +7,13 @@ const TIE = /\u0361/g;
 /** Piper learned from eSpeak's clauses: the only mark it has seen is one at each clause's end. */
 const PIPER: Respelling[] = [
   [TIE, ''],
-  [/["“”«»¿¡]/g, ''],
-  [/^[\s(—…,.;:!?]+/g, ''],
-  [/\s*[()—…]+/g, ','],
+  [/["“”„«»‹›¿¡]/g, ''],
+  [/—/g, ';'],
+  [/[()[\]…]/g, ','],
   [/[,.;:!?]*([.!?])[,;:]*|([,;:])[,;:]*/g, '$1$2 '],
 ];
 
-/** misaki, the phonemizer of Kokoro and Kitten, has one symbol for each of these tied pairs. */
+/** misaki, the phonemizer of Kokoro and Kitten, has one symbol for each of these. */
 const SINGLE_SYMBOLS: Respelling[] = [
   [/a͡ɪ/g, 'I'],
   [/a͡ʊ/g, 'W'],
@@ -23,6 +23,10 @@ const SINGLE_SYMBOLS: Respelling[] = [
   [/ɔ͡ɪ/g, 'Y'],
   [/d͡ʒ/g, 'ʤ'],
   [/t͡ʃ/g, 'ʧ'],
+  [/[„«‹]/g, '“'],
+  [/[»›]/g, '”'],
+  [/\[/g, '('],
+  [/\]/g, ')'],
 ];
 
 const MISAKI: Respelling[] = [
@@ -45,21 +49,26 @@ const MISAKI_ENGLISH: Respelling[] = [
   [/(\S)\u0329/g, 'ᵊ$1'],
   [/ʲ(?=[oOə])/g, 'j'],
   [/ʲ|\u0303/g, ''],
-  [/ɚɹ?/g, 'əɹ'],
-  [/r/g, 'ɹ'],
+  [/ɚ/g, 'əɹ'],
+  [/[rɹ]+/g, 'ɹ'],
   [/[xç]/g, 'k'],
   [/ɬ/g, 'l'],
   [/e/g, 'A'],
   [/o/g, 'ɔ'],
+  [/ʔ|ɾ(?!\p{L})/gu, 't'],
   [/ɾ/g, 'T'],
-  [/ʔ/g, 't'],
+  [/ᵻ(?![dz](?!\p{L}))/gu, 'ə'],
+  [/ɪ(?!\p{L})/gu, 'i'],
+  // It keeps ɐ for "a" and "an" alone.
+  [/ɐ/g, 'ə'],
+  [/(?<!\p{L})ə(?=n?(?!\p{L}))/gu, 'ɐ'],
 ];
 
 const ALPHABETS: Record<VoiceConfig['alphabet'], Respelling[]> = {
   piper: PIPER,
   misaki: MISAKI,
   'misaki-american': [...MISAKI_ENGLISH, [/ɜːɹ?/g, 'ɜɹ'], [/ɪə/g, 'iə'], [/ː/g, '']],
-  'misaki-british': [...MISAKI_ENGLISH, [/iə/g, 'ɪə']],
+  'misaki-british': [...MISAKI_ENGLISH, [/iə/g, 'ɪə'], [/ɹ(?!\p{L})/gu, '']],
 };
 
 /** A pack's phonemes as the symbols that a model was trained on. */

@@ -6,7 +6,7 @@ import type { VoiceConfig } from './voiceConfig';
 const MAX_BEAT_SYMBOLS = 60;
 const RUNS = new RegExp(`\\S{1,${MAX_BEAT_SYMBOLS}}`, 'g');
 const HAS_SOUND = /\p{L}/u;
-const ENDS_CLAUSE = /[,.;:!?—…]["”)]*\s*$/;
+const ENDS_CLAUSE = /[,.;:!?—…]\P{L}*$/u;
 const STARTS_WITH_CLOSURE = /^[ˈˌ]?[ptkbdɡʈɖcɟʧʤʦʨꭧ]/;
 
 /** One spoken word, the smallest thing we render. A printed word has none, one or several. */
@@ -59,6 +59,10 @@ export function toBeats(
       startsClosed: STARTS_WITH_CLOSURE.test(text),
     };
   });
+}
+
+export function symbolsOf(beats: Beat[]): number[] {
+  return beats.flatMap((beat) => beat.symbols);
 }
 
 export function countSymbols(beats: Beat[]): number {

@@ -11,8 +11,8 @@ const SILENCE_LEVEL = 0.003;
 /** Kept around the audible part, for a soft first sound and the last one's decay. */
 const ONSET_MS = 15;
 const DECAY_MS = 40;
-/** How far from a word's start a cut may move to find a quiet moment. */
-const CUT_REACH_MS = 25;
+/** How far before a word's start a cut may move to find a quiet moment. */
+const CUT_REACH_MS = 35;
 
 async function renderOnce(voice: LoadedVoice, part: Part): Promise<Speech> {
   const { beats, from, to } = part;
@@ -25,7 +25,7 @@ async function renderOnce(voice: LoadedVoice, part: Part): Promise<Speech> {
   const lead = samplesIn(voice.engine.wordLeadMs, sampleRate);
   const heardAt = take.boundaries.map((boundary) => boundary - lead);
   const reach = samplesIn(CUT_REACH_MS, sampleRate);
-  const cutNear = (sample: number): number => quietestPoint(take, sample - reach, sample + reach);
+  const cutNear = (sample: number): number => quietestPoint(take, sample - reach, sample);
   const start =
     from > 0 ? cutNear(heardAt[0]) : Math.max(0, audible.start - samplesIn(ONSET_MS, sampleRate));
   const end =

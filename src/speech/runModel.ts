@@ -1,12 +1,10 @@
-import { countSymbols, type Beat } from './beats';
+import { countSymbols, symbolsOf, type Beat } from './beats';
 import { floatTensor, type Engine } from './engines/engine';
 import { peakOf, type Sound } from './samples';
 import type { LoadedVoice } from './voiceData';
 
 const UNLIMITED_FRAMES = 10_000;
-/** The model reads this many beats on each side of a part, so that its tune fits the sentence. */
-const CONTEXT_BEATS = 4;
-/** This many of their symbols are voiced too and cut off after, so that sounds run on at a cut. */
+/** This many symbols past a cut are voiced too and then dropped, so that sounds run on into it. */
 const OVERLAP_SYMBOLS = 4;
 
 /** The beats of a segment from `from` up to, but not including, `to`. */
@@ -39,11 +37,9 @@ function writeScore({ beats, from, to }: Part, engine: Engine): Score {
   function addSymbols(symbols: number[], frameLimit: number): void {
     for (const symbol of symbols) addTokens([symbol, ...engine.tokensAfterSymbol], frameLimit);
   }
-  const symbolsOf = (start: number, end: number): number[] =>
-    beats.slice(Math.max(0, start), end).flatMap((beat) => beat.symbols);
 
-  const before = symbolsOf(from - CONTEXT_BEATS, from);
-  const after = symbolsOf(to, to + CONTEXT_BEATS);
+  const before = symbolsOf(beats.slice(0, from)).slice(-engine.contextSymbols);
+  const after = symbolsOf(beats.slice(to)).slice(0, engine.contextSymbols);
   // The silence that we trim also shapes the speech, so a whole segment keeps all of it.
   const leadInFrames = to < beats.length ? engine.openingSilenceFrames : UNLIMITED_FRAMES;
 

@@ -17,6 +17,8 @@ export interface Engine {
   endTokens: number[];
   /** The most symbols to voice in one run, which bounds its memory and how long a tap waits. */
   maxSymbols: number;
+  /** How much it reads, unvoiced, on each side of a part, to give the part its sentence's tune. */
+  contextSymbols: number;
   /** The most frames to spend on the silence before an opening. */
   openingSilenceFrames: number;
   /** How long before its first token a word is heard, as `bench speech` measures it. */

@@ -10,8 +10,9 @@ export const kitten: Engine = {
   tokensAfterSymbol: [],
   endTokens: [END, BOUNDARY],
   maxSymbols: 300,
+  contextSymbols: 40,
   openingSilenceFrames: 6,
-  wordLeadMs: 50,
+  wordLeadMs: 40,
   openingShare: 0.15,
   inputs: (request) => styledInputs(request, request.segmentSymbols + TOKENS_AROUND_TEXT - 1),
 };

@@ -8,8 +8,9 @@ export const kokoro: Engine = {
   tokensAfterSymbol: [],
   endTokens: [BOUNDARY],
   maxSymbols: 180,
+  contextSymbols: 70,
   openingSilenceFrames: 6,
-  wordLeadMs: 75,
+  wordLeadMs: 45,
   openingShare: 0.3,
   inputs: (request) => styledInputs(request, request.segmentSymbols - 1),
 };

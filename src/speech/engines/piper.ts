@@ -9,8 +9,9 @@ export const piper: Engine = {
   tokensAfterSymbol: [PADDING],
   endTokens: [END],
   maxSymbols: 300,
+  contextSymbols: 25,
   openingSilenceFrames: 4,
-  wordLeadMs: 0,
+  wordLeadMs: 20,
   openingShare: 0.15,
   inputs: ({ tokens, config: { scales, speakerId } }) => ({
     input: integerTensor(tokens, [1, tokens.length]),

@@ -1,0 +1,46 @@
+import { inAlphabet } from '../../src/speech/alphabets';
+import { QUICK_TOKEN_IDS } from '../support/quickVoice';
+import { speakerWith, tokensOf } from './speakerWith';
+
+const idsOf = (symbols) => [...symbols].map((symbol) => QUICK_TOKEN_IDS[symbol]);
+
+test.each([
+  ['piper-ljspeech', [1, 0, ...idsOf('tˈiː.').flatMap((id) => [id, 0]), 2]],
+  ['kokoro-af-heart', [0, ...idsOf('tˈi.'), 0]],
+  ['kitten-otis', [0, ...idsOf('tˈi.'), 10, 0]],
+])('%s frames its tokens as it was trained to', async (id, tokens) => {
+  const { say, runs } = await speakerWith({ id });
+
+  await say('Tea.');
+
+  expect(tokensOf(runs[0])).toEqual(tokens);
+});
+
+test.each([
+  ['kokoro-af-heart', 3],
+  ['kitten-otis', 6],
+])('%s takes row %i of its styles for four symbols, in a buffer of its own', async (id, row) => {
+  const { say, runs, files, voice } = await speakerWith({ id });
+  const styles = Float32Array.from({ length: 10 * 256 }, (_, index) => Math.floor(index / 256));
+  await files.write(voice.paths.style, new Uint8Array(styles.buffer));
+
+  await say('Tea.');
+
+  expect(new Float32Array(runs[0].style.data.buffer)).toEqual(new Float32Array(256).fill(row));
+});
+
+test.each([
+  ['piper', 't͡ʃˈa͡ɪld', 'tʃˈaɪld'],
+  ['piper', 'ɪç', 'ɪc\u0327'],
+  ['piper', '“wˈɛl—”', 'wˈɛl; '],
+  ['piper', 'wˈɒt?)', 'wˈɒt? '],
+  ['misaki-american', 't͡ʃˈe͡ɪnd͡ʒ', 'ʧˈAnʤ'],
+  ['misaki-american', 'wˈɔːɾɚ', 'wˈɔTəɹ'],
+  ['misaki-american', 'ɪɾ ɐwˈo͡ʊk ə bˈɜːd', 'ɪt əwˈOk ɐ bˈɜɹd'],
+  ['misaki-american', 'lˈɪɾə͡l bˈʌʔn\u0329', 'lˈɪTᵊl bˈʌtn'],
+  ['misaki-british', 'ðˈe͡əɹ ɪz nˈə͡ʊ', 'ðˈɛː ɪz nˈQ'],
+  ['misaki', '«t͡sˈa͡ɪt»', '“ʦˈIt”'],
+  ['misaki', 'ɭʲˈes', 'lʲˈes'],
+])("in %s's alphabet, %s is %s", (alphabet, phonemes, symbols) => {
+  expect(inAlphabet(phonemes, alphabet)).toBe(symbols);
+});
