@@ -1,16 +1,5 @@
-// Letters that Unicode does not take apart into a plain letter and a mark.
-const PLAIN_SPELLINGS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-  ς: 'σ',
-};
+import { foldText } from '../../../src/books/search/foldText';
+
 const UNSPACED_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/gu;
 
 // Matching "s" as a prefix would walk a tenth of the index, so short beginnings are stored whole.
@@ -18,11 +7,8 @@ const STORED_BEGINNING_LETTERS = 3;
 
 /** Lower-case words without accents. They hold only letters and digits, so no query syntax. */
 export function searchWords(text: string): string[] {
-  const plain = text
-    .normalize('NFKD')
-    .toLowerCase()
+  const plain = foldText(text.normalize('NFKD'))
     .replace(/\p{M}/gu, '')
-    .replace(/\P{ASCII}/gu, (letter) => PLAIN_SPELLINGS[letter] ?? letter)
     .replace(UNSPACED_CHARACTER, ' $& ');
   return [...new Set(plain.match(/[\p{L}\p{N}]+/gu))];
 }

@@ -1,8 +1,4 @@
-import {
-  androidpublisher,
-  type androidpublisher_v3,
-  type auth,
-} from '@googleapis/androidpublisher';
+import { androidpublisher, type auth } from '@googleapis/androidpublisher';
 import { z } from 'zod';
 import type { Clock } from '../../../src/types/system';
 import type { Database } from '../db/database';
