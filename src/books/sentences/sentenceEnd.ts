@@ -53,7 +53,7 @@ function endsSentence(
   if (marks === '.') return isClosed || isFullStop({ before, nextWord, language });
   if (stop[0].endsWith(')')) return before.lastIndexOf('(') <= 0 || isOpener(nextWord, language);
   if (isClosed) return !namesTheSpeaker(after);
-  return !(ELLIPSIS.test(marks) && isHesitation(before, nextWord));
+  return !(ELLIPSIS.test(marks) && isHesitation(before, nextWord) && !isOpener(nextWord, language));
 }
 
 /** Brands such as "iPhone" start sentences in lower case, so the second letter counts too. */

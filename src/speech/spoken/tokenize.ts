@@ -1,13 +1,10 @@
 import type { Language } from './language';
 import { isAllCapitals, type Token } from './token';
 
-const SAYABLE = String.raw`\p{L}\p{M}\p{N}\p{Sc}%‰°&@#§¶№+=×÷±≈≠≤≥<>~©′″`;
-const ELISION = String.raw`(?:[cdjlmnst]|qu|un|[dn]ell|d?all|sull)'(?=[\p{L}\d]{2})`;
 /** From the first thing that can be said to the last. A number keeps its sign or leading point. */
-const CORE = new RegExp(
-  String.raw`(${ELISION})?((?:(?<![-.])[-−–.](?=\p{Sc}?\d))?[${SAYABLE}](?:.*[${SAYABLE}])?|^−$)`,
-  'iu',
-);
+const CORE =
+  /(?:(?<![-.])[-−–.](?=\p{Sc}?\d))?[\p{L}\p{M}\p{N}\p{Sc}%‰°&@#§¶№+=×÷±≈≠≤≥<>~©′″](?:.*[\p{L}\p{M}\p{N}\p{Sc}%‰°&@#§¶№+=×÷±≈≠≤≥<>~©′″])?|^−$/u;
+const ELISION = /^(?:[cdjlmnst]|qu|un|[dn]ell|d?all|sull)'(?=[\wà-œ]{2})/i;
 const POSSESSIVE = /\.?'s$/i;
 const UNSPACED_RUN = /([\u3001-\u30ff\u3400-\u9fff，；：！？（）]+)/;
 const NUMBER_THEN_SUFFIX = /^([-−–+~]?[\d.,:/–-]*[\d¼-¾⅐-⅞])(?:-(?=[a-z]))?(\D.*)$/;
@@ -39,8 +36,8 @@ function tokensOf(word: string, language: Language): Token[] {
   for (const piece of word.split(/\s+/).flatMap((spaced) => spaced.split(UNSPACED_RUN))) {
     const match = CORE.exec(piece);
     if (match) {
-      const [, elision = '', whole] = match;
-      const core = whole.replace(POSSESSIVE, '');
+      const elision = ELISION.exec(match[0])?.[0] ?? '';
+      const core = match[0].slice(elision.length).replace(POSSESSIVE, '');
       const start = match.index + elision.length;
       lead += piece.slice(0, start).toLowerCase();
       const trail = piece.slice(start + core.length).toLowerCase();
