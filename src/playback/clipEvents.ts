@@ -22,13 +22,16 @@ export function followClips({ db, output, reportError, store, deck, transport }:
     if (reading.isOutOfAudio() && reading.feeder.frontier() === null) return transport.finish();
 
     const stop = deck.plannedStop(cue, reading.spot());
-    if (stop === 'sentenceEnd') reading.linger();
+    // The listener stays on the sentence just heard, which is the one to repeat.
+    const cueEnd = { ...cue.passage, offsetMs: cue.segmentOffsetMs + cue.durationMs };
+    if (stop === 'sentenceEnd') reading.holdAt(cueEnd);
     if (stop && transport.isPlaying()) transport.pause();
     if (stop === 'chapterEnd') store.setState({ sleep: { kind: 'off' } });
   }
 
   /** A new reading finds out if the file was purged. If that was not it, the clip is made again. */
   function recover(reading: Reading, cue: Cue): void {
+    if (!transport.isPlaying()) return reading.holdAt(reading.spot());
     const { narration } = reading;
     const segmentId = cue.passage.segment.id;
     failure = { segmentId, count: failure.segmentId === segmentId ? failure.count + 1 : 1 };
@@ -43,7 +46,7 @@ export function followClips({ db, output, reportError, store, deck, transport }:
         problemFrom(new Error('A clip that was just made will not play'), reportError),
       );
     }
-    deck.load(narration, reading.spot());
+    deck.load(narration, reading.spot(), 'whenPlayed');
   }
 
   output.subscribe((event) => {

@@ -7,6 +7,7 @@ import type { Narration } from './narration/narration';
 import { chapterStart, sentenceStart } from './narration/readingOrder';
 import { type Spot, startOf } from './narration/timedChapter';
 import type { Player, PlayerParts } from './player';
+import type { Preparer } from './preparing/preparer';
 import type { Session } from './session';
 import { startSleepTimer } from './sleepTimer';
 import type { Transport } from './transport';
@@ -29,13 +30,14 @@ type Parts = Pick<PlayerParts, 'db' | 'settings' | 'rememberVoice'> & {
   store: PlayerStore;
   deck: Deck;
   session: Session;
+  preparer: Preparer;
   transport: Transport;
   turns: Turns;
   wayBack: WayBack;
 };
 
 export function createControls(parts: Parts): Controls {
-  const { db, settings, store, deck, session, transport, turns, wayBack } = parts;
+  const { db, settings, store, deck, session, preparer, transport, turns, wayBack } = parts;
   // Pausing does not wait for its turn, so it must also call off any Play that is still waiting.
   let pauseCount = 0;
 
@@ -68,6 +70,8 @@ export function createControls(parts: Parts): Controls {
       settings.setState({ activeVoiceId: voiceId });
     }
 
+    const { preparation } = store.getState();
+    if (preparation?.bookId === bookId && preparation.voiceId !== voiceId) await preparer.stop();
     if (!session.isOpen(bookId)) return remember();
     const problem = await transport.problemWith(voiceId);
     if (!transport.isPlaying()) transport.pause();

@@ -19,6 +19,7 @@ import { inBackground, problemFrom } from './problems';
 import { createProgressKeeper } from './progressKeeper';
 import { obeyRemoteControl } from './remoteControl';
 import { createCpuBudget } from './rendering/cpuBudget';
+import { releaseVoiceWhenIdle } from './rendering/idleVoice';
 import { createPaces } from './rendering/paces';
 import { createStudio } from './rendering/studio';
 import { createRespellings } from './respellings';
@@ -97,6 +98,7 @@ export function createPlayer(given: PlayerParts): Player {
   followClips(parts);
   followTicks(parts);
   mirrorToOutput(parts);
+  releaseVoiceWhenIdle(parts);
   obeyRemoteControl(output, player);
   if (encoder) compressClips(parts, encoder);
   return player;

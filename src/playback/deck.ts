@@ -7,10 +7,12 @@ import type { PlayerParts } from './player';
 import type { Cue } from './reading/lineup';
 import { createReading, type Reading, type ReadingParts } from './reading/reading';
 
+export type RenderTime = 'now' | 'whenPlayed';
+
 /** Holds the one current reading, and keeps the output's queue and the store in step with it. */
 export interface Deck {
   reading(): Reading | null;
-  load(narration: Narration, start: Spot): void;
+  load(narration: Narration, start: Spot, render?: RenderTime): void;
   unload(): void;
   /** The listener is in that chapter, or some of it is lined up. */
   usesChapter(chapterId: string): boolean;
@@ -66,7 +68,7 @@ export function createDeck(parts: ReadingParts & Pick<PlayerParts, 'output'>): D
   }
 
   function refresh(): void {
-    reading?.feeder.wake();
+    reading?.topUp();
     output.setQueue(reading?.queue((cue, next) => plannedStop(cue, next) !== null) ?? []);
     store.setState((state) =>
       unlessEqual(state, { ...state, ...(reading ? describe(reading, state) : NO_OPEN_BOOK) }),
@@ -76,9 +78,11 @@ export function createDeck(parts: ReadingParts & Pick<PlayerParts, 'output'>): D
 
   return {
     reading: () => reading,
-    load(narration, start) {
+    load(narration, start, render = 'now') {
       reading?.end();
       reading = createReading(parts, narration, start, refresh);
+      const isPlaying = store.getState().status.kind === 'playing';
+      if (render === 'whenPlayed' && !isPlaying) reading.holdAt(start);
       refresh();
     },
     unload() {

@@ -30,16 +30,19 @@ export function createHousekeeping(parts: Parts): Housekeeping {
       return 'bookId' in only ? audio.bookId === only.bookId : audio.voiceId === only.voiceId;
     }
 
+    function remove(): Promise<void> {
+      studio.discardTake(isMeant);
+      return cache.remove(isMeant);
+    }
+
     const { book, voiceId, preparation } = store.getState();
     if (preparation && isMeant(preparation)) await preparer.stop();
-    const remove = (): Promise<void> => cache.remove(isMeant);
-    if (book && isMeant({ bookId: book.id, voiceId })) await session.restartAfter(remove);
-    else await remove();
+    const isOpenBookMeant = book !== null && isMeant({ bookId: book.id, voiceId });
+    await (isOpenBookMeant ? session.restartAfter(remove, 'whenPlayed') : remove());
   };
 
   async function releaseBook(bookId: string): Promise<void> {
     if (session.isOpen(bookId)) session.close();
-    studio.discardTake(bookId);
     await clearCache({ bookId });
   }
 

@@ -2,7 +2,7 @@ import { findBook } from '../db/books';
 import { findProgress } from '../db/progress';
 import type { PlayerStore } from '../stores/player';
 import type { Progress } from '../types/book';
-import type { Deck } from './deck';
+import type { Deck, RenderTime } from './deck';
 import { type Narration, type NarrationParts, openNarration } from './narration/narration';
 import { chapterStart, sentenceStart } from './narration/readingOrder';
 import { placeOf, type Spot, startOf } from './narration/timedChapter';
@@ -24,7 +24,7 @@ export interface Session {
   close(): void;
   moveTo(spot: Spot): void;
   /** Silences the book while its voice or audio is changed, then takes its segment from the top. */
-  restartAfter(change: () => Promise<void>): Promise<void>;
+  restartAfter(change: () => Promise<void>, render?: RenderTime): Promise<void>;
   play(isStillWished: () => boolean): Promise<void>;
 }
 
@@ -52,8 +52,8 @@ export function createSession(parts: Parts): Session {
     if (before.status.kind === 'playing' && status.kind !== 'playing') idleSince = clock.now();
   });
 
-  function load(narration: Narration, spot: Spot): void {
-    deck.load(narration, spot);
+  function load(narration: Narration, spot: Spot, render?: RenderTime): void {
+    deck.load(narration, spot, render);
     if (narration.voiceId === null) return;
     const isWanted = (): boolean => deck.reading()?.narration === narration;
     inBackground(studio.loadVoice(narration.voiceId, isWanted), reportError);
@@ -76,7 +76,7 @@ export function createSession(parts: Parts): Session {
       status: saved?.finished ? { kind: 'finished' } : { kind: 'paused', problem: null },
     });
     idleSince = saved?.updatedAt ?? clock.now();
-    load(narration, spot);
+    load(narration, spot, saved?.finished ? 'whenPlayed' : 'now');
   }
 
   async function warmUp(bookId: string): Promise<void> {
@@ -102,7 +102,7 @@ export function createSession(parts: Parts): Session {
     progress.save();
   }
 
-  async function restartAfter(change: () => Promise<void>): Promise<void> {
+  async function restartAfter(change: () => Promise<void>, render?: RenderTime): Promise<void> {
     const reading = deck.reading();
     if (!reading) return change();
     reading.end();
@@ -111,7 +111,7 @@ export function createSession(parts: Parts): Session {
       await change();
     } finally {
       const narration = await openNarration(parts, reading.narration.book.id);
-      load(narration, startOf(await narration.passageAt(placeOf(reading.spot()))));
+      load(narration, startOf(await narration.passageAt(placeOf(reading.spot()))), render);
     }
   }
 

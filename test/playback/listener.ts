@@ -150,6 +150,7 @@ export async function setUp(options = {}) {
       return listener.listen(ms);
     },
     async killAndRelaunch() {
+      speaker.kill();
       listener.player = launch();
       await listener.player.restore();
     },

@@ -229,3 +229,29 @@ test('the overview gives the progress and cache state of each chapter', async ()
     { heardFraction: 0, cachedFraction: 0 },
   ]);
 });
+
+describe("the voice's model", () => {
+  test('is released when the open book is deleted', async () => {
+    const { player, play, listen, speaker } = await setUp();
+    await play(SECOND);
+
+    await player.release('novel');
+    await listen(SECOND);
+
+    expect(speaker.loadedVoiceId).toBeNull();
+  });
+
+  test('is released while paused in the background, and loaded again on resuming', async () => {
+    const { phone, play, listen, speaker } = await setUp();
+    await play(5 * SECOND);
+    phone.lock();
+
+    phone.press('pause');
+    await listen(SECOND);
+    expect(speaker.loadedVoiceId).toBeNull();
+
+    phone.press('play');
+    await listen(10 * SECOND);
+    expect(speaker.loadedVoiceId).toBe('ash');
+  });
+});

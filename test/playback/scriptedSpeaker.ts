@@ -13,11 +13,14 @@ const WAV_HEADER_BYTES = 44;
 export function createScriptedSpeaker(phone) {
   const sayings = [null];
   let busy = false;
+  let processNumber = 0;
 
   async function render(voice, request, words) {
     if (busy) throw new Error('Two renders overlapped');
     busy = true;
+    const processAtStart = processNumber;
     await phone.wait(words.length * WORD_MS * (speaker.costs[voice.id] ?? 0.05));
+    if (processAtStart !== processNumber) await new Promise(() => {});
     busy = false;
     if (words.some(({ text }) => text === speaker.unspeakable)) throw new UnspeakableError();
 
@@ -68,7 +71,14 @@ export function createScriptedSpeaker(phone) {
         render: (from, to) => render(voice, request, words.slice(from, to)),
       };
     },
-    async release() {},
+    async release() {
+      speaker.loadedVoiceId = null;
+    },
+    /** The render under way never returns. */
+    kill() {
+      processNumber++;
+      busy = false;
+    },
 
     /** What a stretch of a WAV file says. */
     transcribe(wav, fromMs, toMs) {

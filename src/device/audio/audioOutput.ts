@@ -37,6 +37,7 @@ export function createAudioOutput(
 
   const silentPlayer = createSilentPlayer(library, silence, {
     emit,
+    reportError,
     onMediaReset: () => playlist?.fail(),
   });
 

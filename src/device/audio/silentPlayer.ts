@@ -1,5 +1,6 @@
 import type { AudioMetadata, AudioSource, AudioStatus } from 'expo-audio';
 import type { LockScreenCard, OutputEvent } from '../../types/audio';
+import type { ReportError } from '../../types/system';
 import { type AudioLibrary, type NativePlayer, STATUS_INTERVAL_MS } from './library';
 
 /** A live stream shows no scrubber, which would be the silence's and not the chapter's. */
@@ -19,6 +20,7 @@ interface Listener {
   emit(event: OutputEvent): void;
   /** iOS has restarted its media services, which leaves any playlist dead. */
   onMediaReset(): void;
+  reportError: ReportError;
 }
 
 // iOS keeps the old value of any field that is left out.
@@ -34,7 +36,7 @@ function metadataFor(card: LockScreenCard): AudioMetadata {
 export function createSilentPlayer(
   library: AudioLibrary,
   silence: AudioSource,
-  { emit, onMediaReset }: Listener,
+  { emit, onMediaReset, reportError }: Listener,
 ): SilentPlayer {
   // Made at the first Play, so that merely opening the app takes nothing from another player.
   let native: NativePlayer | null = null;
@@ -42,7 +44,18 @@ export function createSilentPlayer(
   let card: LockScreenCard | null = null;
   let ownsLockScreen = false;
 
+  /** A player that has failed never plays again, so the next Play makes another. */
+  function discard(error: string): void {
+    reportError(new Error(`The silent player failed: ${error}`));
+    emit({ kind: 'interrupted' });
+    native?.remove();
+    native?.release();
+    native = null;
+    ownsLockScreen = false;
+  }
+
   function onStatus(status: AudioStatus): void {
+    if (status.error) return discard(status.error);
     if (status.mediaServicesDidReset) onMediaReset();
     if (phase === 'paused') {
       if (status.playing) native?.pause();

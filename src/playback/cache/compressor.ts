@@ -90,7 +90,8 @@ export function compressClips(parts: Parts, encoder: ClipEncoder): void {
   });
 
   store.subscribe((state, before) => {
-    mayHaveWavs ||= state.cacheRevision !== before.cacheRevision || state.place !== before.place;
+    const hasMovedOn = state.place !== before.place || state.status !== before.status;
+    mayHaveWavs ||= hasMovedOn || state.cacheRevision !== before.cacheRevision;
     worker.wake();
   });
 }

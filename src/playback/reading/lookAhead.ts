@@ -9,9 +9,8 @@ const HORIZON_MS = 60_000;
 /** For a voice that cannot keep up once the phone is locked. */
 const HEAVY_VOICE_HORIZON_MS = 30 * 60_000;
 
-/** About the most audio that lies between two points where a segment can be split. */
-const LONGEST_PART_MS = 6_000;
-const LONGEST_HEAD_START_MS = 1_500;
+/** For a voice that only just keeps up. One that needs a tenth of the clock needs a tenth of it. */
+const FULL_HEAD_START_MS = 2_000;
 /** A render's length and its time are both estimates. */
 const SAFETY_FACTOR = 1.5;
 
@@ -38,6 +37,8 @@ export function createLookAhead(
 ): LookAhead {
   const speed = (): number => settings.getState().speed;
   const cost = (): number | null => (voiceId ? paces.costOf(voiceId) : null);
+  /** The share of the clock that rendering takes. From 1 up, the voice cannot keep up. */
+  const load = (): number => (cost() ?? 0) * speed();
   const readyClockMs = (): number => lineup.readyMs() / speed();
 
   function horizonMs(): number {
@@ -52,9 +53,10 @@ export function createLookAhead(
       const segmentsAhead = lineup.upcoming().filter((cue) => cue.endsSegment).length - 1;
       return segmentsAhead < SEGMENTS_AHEAD;
     },
-    hasHeadStart: () =>
-      readyClockMs() >= Math.min((cost() ?? 0) * LONGEST_PART_MS, LONGEST_HEAD_START_MS),
+    hasHeadStart: () => load() >= 1 || readyClockMs() >= FULL_HEAD_START_MS * load(),
     affordableAudioMs() {
+      // Where gaps are certain, they are better between sentences than inside them.
+      if (load() >= 1) return Infinity;
       const knownCost = cost();
       if (knownCost === null || lineup.current() === null) return 0;
       return readyClockMs() / (knownCost * SAFETY_FACTOR);

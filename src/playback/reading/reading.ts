@@ -34,8 +34,10 @@ export interface Reading {
 
   follow(cueId: string, positionMs: number, sounding: boolean): void;
   finishCue(cueId: string): void;
-  /** Until `resume`, keeps the listener at the end of the cue just finished. */
-  linger(): void;
+  /** Until `resume`, keeps the listener at that spot, with nothing queued and nothing rendered. */
+  holdAt(spot: Spot): void;
+  /** Finds or renders more audio, if more is wanted. */
+  topUp(): void;
   noteSpeedChange(): void;
   pause(): void;
   resume(): void;
@@ -67,8 +69,7 @@ export function createReading(
   let hasBegun = false;
   let sounding = false;
   let queueEndMs = 0;
-  /** Set while the listener's place is not the playhead's: after `linger`, and after `end`. */
-  let pinned: Spot | null = null;
+  let held: Spot | null = null;
 
   const rate = (): number => (sounding ? settings.getState().speed : 0);
 
@@ -78,7 +79,7 @@ export function createReading(
   }
 
   function spot(): Spot {
-    if (pinned) return pinned;
+    if (held) return held;
     const cue = lineup.current();
     return cue ? spotIn(cue) : (feeder.frontier() ?? spotIn(lineup.recentlyHeard().at(-1)));
   }
@@ -89,7 +90,7 @@ export function createReading(
     spot,
     queue(stopsBetween) {
       hasBegun ||= lineup.current() !== null && (lookAhead.hasHeadStart() || !feeder.isBusy());
-      const ready = hasBegun && !pinned ? lineup.upcoming().slice(0, CLIPS_QUEUED) : [];
+      const ready = hasBegun && !held ? lineup.upcoming().slice(0, CLIPS_QUEUED) : [];
       const stopIndex = ready.findIndex(
         (next, index) => index > 0 && stopsBetween(ready[index - 1], next.passage),
       );
@@ -126,8 +127,11 @@ export function createReading(
       lineup.movePast(cueId);
       words.sync(rate());
     },
-    linger() {
-      pinned = spotIn(lineup.recentlyHeard().at(-1));
+    holdAt(spotToHold) {
+      held = spotToHold;
+    },
+    topUp() {
+      if (!held) feeder.wake();
     },
     noteSpeedChange: () => words.changeRate(rate()),
     pause() {
@@ -135,11 +139,11 @@ export function createReading(
       words.changeRate(rate());
     },
     resume() {
-      pinned = null;
+      held = null;
       feeder.forgetProblem();
     },
     end() {
-      pinned = spot();
+      held = spot();
       sounding = false;
       feeder.stop();
       lineup.dropAll();

@@ -23,9 +23,10 @@ interface ClipOrder {
 export interface Studio {
   /** The segment's clip, which is rendered and cached unless it has been by its turn. */
   record(order: ClipOrder): Promise<Chunk | null>;
-  /** Keeps the render now under way out of the cache: any book's, or only that book's. */
-  discardTake(bookId?: string): void;
+  /** Keeps the render now under way out of the cache. */
+  discardTake(isMeant?: (audio: { bookId: string; voiceId: string }) => boolean): void;
   loadVoice(voiceId: string, isWanted: () => boolean): Promise<void>;
+  releaseVoice(isIdle: () => boolean): Promise<void>;
   say(voiceId: string, text: string): Promise<Speech>;
 }
 
@@ -86,7 +87,9 @@ export function createStudio(parts: Parts): Studio {
     const { text, kind, ending } = passage.segment;
     const voice = await installedVoice(voiceId);
     const respellings = new Map((await listRespellings(db)).map((row) => [row.wordKey, row.sayAs]));
+    const startMs = clock.monotonicMs();
     const utterance = await speaker.prepare(voice, { text, kind, ending, respellings });
+    budget.spend(clock.monotonicMs() - startMs);
     if (!order.isWanted()) return null;
 
     const speech = await perform(timed(utterance, voice, text));
@@ -95,13 +98,18 @@ export function createStudio(parts: Parts): Studio {
 
   return {
     record: (order) => turns.runExclusive(() => record(order)),
-    discardTake(bookId) {
+    discardTake(isMeant = () => true) {
       if (!latestTake) return;
-      latestTake.discarded ||= bookId === undefined || latestTake.passage.chapter.bookId === bookId;
+      const { passage, voiceId } = latestTake;
+      latestTake.discarded ||= isMeant({ bookId: passage.chapter.bookId, voiceId });
     },
     loadVoice: (voiceId, isWanted) =>
       turns.runExclusive(async () => {
         if (isWanted()) await speaker.load(await installedVoice(voiceId));
+      }),
+    releaseVoice: (isIdle) =>
+      turns.runExclusive(async () => {
+        if (isIdle()) await speaker.release();
       }),
     say: (voiceId, text) =>
       turns.runExclusive(async () => {
