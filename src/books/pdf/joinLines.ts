@@ -23,6 +23,7 @@ function leadInto(line: string, next: string, vocabulary: Vocabulary): string {
   const head = brokenWord(line);
   const tail = head === '' ? '' : firstWord(next);
   if (tail !== '') return line.slice(0, -1) + jointBetween(head, tail, vocabulary);
+  if (vocabulary.breaksUnmarked(line, next)) return line;
 
   const isUnspacedText = isUnspaced(line.slice(-1)) && isUnspaced(next.charAt(0));
   return isUnspacedText || RUNS_STRAIGHT_ON.test(line.slice(-5)) ? line : `${line} `;

@@ -46,7 +46,7 @@ export function spellLine(runs: TextRun[], line: Setting, mirrored: boolean): st
       pieces[index - 1] += ' ';
     }
   }
-  const text = pieces.join('').trimEnd().replace(/\xAD$/, '-');
+  const text = pieces.join('');
   return cleanText(withPlainForms(text).replace(PRIVATE_BULLET, '• ').replace(UNSHOWABLE, ''));
 }
 

@@ -1,5 +1,6 @@
 import { PdfHostStoppedError, type OpenPdf, type PdfHost } from '../../types/pdf';
 import { hasWords } from '../../utils/words';
+import { skipGutenbergWrapper } from '../gutenbergWrapper';
 import { ImportError, PROTECTED_MESSAGE } from '../importError';
 import type { ImportJob, Manuscript } from '../manuscript';
 import { layOut } from './layOut';
@@ -37,6 +38,7 @@ async function readOpenPdf(pdf: OpenPdf, job: ImportJob): Promise<Manuscript> {
   }
   const sheets = await readSheets(pdf, job);
   const chapters = await layOut(sheets, facts.outline, job);
+  skipGutenbergWrapper(chapters.flatMap((chapter) => chapter.blocks));
   const isNarrated = chapters.some(({ blocks }) =>
     blocks.some((block) => !block.skipped && hasWords(block.text)),
   );

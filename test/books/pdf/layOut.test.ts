@@ -85,6 +85,22 @@ describe('a hyphen at the end of a line', () => {
   });
 });
 
+test('words broken by unseen soft hyphens are mended', async () => {
+  const whole = 'The captain rowed under willows until morning';
+  const broken = [
+    'when the cap',
+    'tain slept un',
+    'der the wil',
+    'lows for a bit un',
+    'til next morn',
+    'ing.',
+  ];
+
+  expect((await narrated([run(whole)], column(broken))).join(' ')).toBe(
+    `${whole} when the captain slept under the willows for a bit until next morning.`,
+  );
+});
+
 describe('reading order', () => {
   const left = column(prose(0));
   const right = column(prose(1), { x: 320 });
