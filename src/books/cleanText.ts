@@ -17,7 +17,7 @@ const LIGATURE_OR_INVISIBLE =
   /[\uFB00-\uFB06Ĳĳ\0-\x08\x0E-\x1F\x7F-\x9F\xAD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 
 /** Turns ligatures into plain letters and drops what cannot be seen. White space is left alone. */
-export function cleanCharacters(text: string): string {
+function cleanCharacters(text: string): string {
   return text.replace(LIGATURE_OR_INVISIBLE, (character) => LIGATURES[character] ?? '');
 }
 

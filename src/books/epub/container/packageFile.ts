@@ -14,7 +14,7 @@ export interface ManifestItem {
   properties: string;
 }
 
-export interface SpineItem extends ManifestItem {
+interface SpineItem extends ManifestItem {
   /** False for matter outside the reading order, such as pop-up notes. */
   isLinear: boolean;
 }

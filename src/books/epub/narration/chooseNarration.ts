@@ -1,3 +1,4 @@
+import { skipGutenbergWrapper } from '../../gutenbergWrapper';
 import type { ImportJob } from '../../manuscript';
 import type { PackageFile } from '../container/packageFile';
 import {
@@ -11,7 +12,6 @@ import {
 import { skipNoticePages, skipNotices } from './boilerplate';
 import { attachDropCaps } from './dropCaps';
 import { findRunningHeads, moveTitlesToTop } from './fixedLayout';
-import { skipGutenbergWrapper } from './gutenberg';
 import { skipNoteSections } from './noteSections';
 import { skipPrintedContents } from './printedContents';
 import { rejoinParagraphs } from './rejoin';

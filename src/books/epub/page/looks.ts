@@ -1,7 +1,7 @@
 import type { Attributes } from './elementRoles';
 
 /** The few things about type that tell what a piece of text is. */
-export interface Look {
+interface Look {
   isBold?: boolean;
   isLarge?: boolean;
   isRaised?: boolean;

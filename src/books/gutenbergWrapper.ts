@@ -1,4 +1,4 @@
-import { type MarkedBlock, skipBlocks } from '../page/markedBlock';
+import type { Block } from './manuscript';
 
 const START_LINE = /\*\*\* ?START OF TH(E|IS) PROJECT GUTENBERG|\*END\*? ?THE SMALL PRINT/;
 const END_LINE = /(^|\n)(\*\*\* ?)?(The )?End of (th(e|is) )?Project Gutenberg/i;
@@ -8,12 +8,16 @@ const CREDIT_BLOCKS = 4;
 /** The licence never goes on for more blocks than this without naming Project Gutenberg. */
 const LICENCE_GAP_BLOCKS = 25;
 
-function mentionsGutenberg({ text }: MarkedBlock): boolean {
+function skip(blocks: Block[]): void {
+  for (const block of blocks) block.skipped = true;
+}
+
+function mentionsGutenberg({ text }: Block): boolean {
   return text.includes('Gutenberg') || text.includes('GUTENBERG') || text.includes('*END');
 }
 
 /** Project Gutenberg wraps each book in a header and a licence, told apart by two fixed lines. */
-export function skipGutenbergWrapper(blocks: MarkedBlock[]): void {
+export function skipGutenbergWrapper(blocks: Block[]): void {
   const mentions: number[] = [];
   blocks.forEach((block, index) => mentionsGutenberg(block) && mentions.push(index));
 
@@ -31,14 +35,11 @@ export function skipGutenbergWrapper(blocks: MarkedBlock[]): void {
 
   mentions.forEach((index, position) => {
     if (START_LINE.test(blocks[index].text)) {
-      skipBlocks(blocks.slice(farthestMention(position, -1, START_LINE), index + 1), 'boilerplate');
+      skip(blocks.slice(farthestMention(position, -1, START_LINE), index + 1));
       const following = blocks.slice(index + 1, index + 1 + CREDIT_BLOCKS);
-      skipBlocks(
-        following.filter((block) => CREDITS.test(block.text)),
-        'boilerplate',
-      );
+      skip(following.filter((block) => CREDITS.test(block.text)));
     } else if (END_LINE.test(blocks[index].text)) {
-      skipBlocks(blocks.slice(index, farthestMention(position, 1, START_LINE) + 1), 'boilerplate');
+      skip(blocks.slice(index, farthestMention(position, 1, START_LINE) + 1));
     }
   });
 }
