@@ -41,9 +41,9 @@ function writeScore({ beats, from, to }: Part, engine: Engine): Score {
   const before = symbolsOf(beats.slice(0, from)).slice(-engine.contextSymbols);
   const after = symbolsOf(beats.slice(to)).slice(0, engine.contextSymbols);
   // The silence that we trim also shapes the speech, so a whole segment keeps all of it.
-  const leadInFrames = to < beats.length ? engine.openingSilenceFrames : UNLIMITED_FRAMES;
+  const leadInFrames = to - from < beats.length ? engine.partLeadInFrames : UNLIMITED_FRAMES;
 
-  addTokens(engine.startTokens, before.length > OVERLAP_SYMBOLS ? 0 : leadInFrames);
+  addTokens(engine.startTokens, leadInFrames);
   addSymbols(before.slice(0, -OVERLAP_SYMBOLS), 0);
   addSymbols(before.slice(-OVERLAP_SYMBOLS), UNLIMITED_FRAMES);
   for (const beat of beats.slice(from, to)) {

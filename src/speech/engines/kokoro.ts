@@ -9,7 +9,7 @@ export const kokoro: Engine = {
   endTokens: [BOUNDARY],
   maxSymbols: 180,
   contextSymbols: 70,
-  openingSilenceFrames: 6,
+  partLeadInFrames: 16,
   wordLeadMs: 45,
   openingShare: 0.3,
   inputs: (request) => styledInputs(request, request.segmentSymbols - 1),
