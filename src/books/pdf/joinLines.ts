@@ -4,7 +4,8 @@ import { isInCapitals, isUnspaced, startsInLowerCase } from './wording';
 
 // As in "mother-in-law" and "out-of-the-way".
 const LINKING_WORD = /^(?:a|and|by|de|for|in|of|on|the|to)$/i;
-const HYPHENATED_PREFIX = /^(?:self|well|half|(?:twen|thir|for|fif|six|seven|eigh|nine)ty)$/i;
+const HYPHENATED_PREFIX =
+  /^(?:self|well|half|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)$/i;
 // As in "pre- and post-war".
 const AFTER_HANGING_HYPHEN = /^(?:and|und|oder|bzw|sowie)$/;
 // A dash or slash set close to its word, or a web address cut after a dot.
