@@ -6,6 +6,7 @@ import { DiscoverScreen } from '../screens/DiscoverScreen';
 import { LibraryScreen } from '../screens/LibraryScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import type { TabRoutes } from '../types/routes';
+import { NowPlaying } from './NowPlaying';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -18,6 +19,7 @@ const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
 function renderTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   return (
     <>
+      <NowPlaying />
       <TabBar
         tabs={TABS}
         currentName={state.routes[state.index].name}

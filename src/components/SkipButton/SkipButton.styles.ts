@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+  seconds: { position: 'absolute' },
+});

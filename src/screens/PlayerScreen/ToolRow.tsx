@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { ToolButton } from '../../components/ToolButton';
+import { usePlayer, useSettings } from '../../hooks/useStores';
+import type { PlayerState } from '../../stores/player';
+import { formatSpeed } from '../../utils/format';
+import { formatLength } from '../../utils/time';
+import { findProfile } from '../../voices/findProfile';
+import { useStyles } from './Dock.styles';
+
+interface ToolRowProps {
+  readingAlong: boolean;
+  onSpeed(): void;
+  onSleep(): void;
+  onBolt(): void;
+  onVoice(): void;
+}
+
+function describeSleep({ sleep }: PlayerState): string | undefined {
+  if (sleep.kind === 'off') return undefined;
+  return sleep.kind === 'counting' ? formatLength(sleep.remainingMs) : 'Chapter';
+}
+
+export function ToolRow(props: ToolRowProps): ReactElement {
+  const { readingAlong, onSpeed, onSleep, onBolt, onVoice } = props;
+  const styles = useStyles();
+  const speed = useSettings((settings) => formatSpeed(settings.speed));
+  const sleep = usePlayer(describeSleep);
+  const voice = findProfile(usePlayer((state) => state.voiceId));
+  return (
+    <View style={styles.tools}>
+      <ToolButton label={`Speed, ${speed}`} value={speed} onPress={onSpeed} />
+      <ToolButton
+        label={`Sleep timer, ${sleep ?? 'off'}`}
+        icon="moon"
+        value={sleep}
+        on={sleep !== undefined}
+        onPress={onSleep}
+      />
+      <ToolButton label="Read along" icon="bolt" on={readingAlong} onPress={onBolt} />
+      <Chip
+        icon="voice"
+        label={voice?.name ?? 'Voice'}
+        spokenLabel={`Voice, ${voice?.name ?? 'none chosen'}`}
+        onPress={onVoice}
+      />
+    </View>
+  );
+}
