@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
@@ -17,6 +18,9 @@ type Launch =
 
 function Launcher({ start }: { start(): Promise<Services> }): ReactElement | null {
   const [launch, setLaunch] = useState<Launch>({ kind: 'starting' });
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: { retry: false } } }),
+  );
 
   useEffect(() => {
     Promise.all([start(), loadFonts(FONT_ASSETS)])
@@ -29,7 +33,9 @@ function Launcher({ start }: { start(): Promise<Services> }): ReactElement | nul
   if (launch.kind === 'failed') throw launch.error;
   return (
     <ServicesContext value={launch.services}>
-      <ThemedNavigator />
+      <QueryClientProvider client={queryClient}>
+        <ThemedNavigator />
+      </QueryClientProvider>
     </ServicesContext>
   );
 }

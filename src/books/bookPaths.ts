@@ -1,3 +1,4 @@
+export const CATALOG_FOLDER = 'cache/catalog';
 export const BOOKS_FOLDER = 'documents/books';
 
 /** Named by id, so that no path in a crash report gives away what someone reads. */

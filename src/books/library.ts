@@ -16,7 +16,7 @@ import type { ImportUnderWay, SearchResult } from '../types/library';
 import type { ReportError } from '../types/system';
 import { type AddResult, resultOfFailure } from './addResult';
 import { type Bookmarks, createBookmarks } from './bookmarks';
-import { bookFolder, BOOKS_FOLDER } from './bookPaths';
+import { bookFolder, BOOKS_FOLDER, CATALOG_FOLDER } from './bookPaths';
 import { cleanText } from './cleanText';
 import {
   type CatalogDetails,
@@ -97,6 +97,7 @@ export function createLibrary(tools: LibraryTools): Library {
     for (const name of await files.list(BOOKS_FOLDER)) {
       if (!ids.has(name)) await removeFolder(name);
     }
+    await files.remove(CATALOG_FOLDER).catch(reportError);
   }
 
   async function hasSizeOfAny(books: Book[], file: IncomingFile): Promise<boolean> {

@@ -3,9 +3,11 @@
 import { useSyncExternalStore } from 'react';
 import { type ExtractState, useStore } from 'zustand';
 import type { Library } from '../books/library';
+import { isReadOnly } from '../plan/gates';
 import type { PlanState } from '../stores/plan';
 import type { PlayerState } from '../stores/player';
 import type { ShelfVoice } from '../stores/voices';
+import type { Book } from '../types/book';
 import type { Settings } from '../types/settings';
 import { useServices } from './useServices';
 
@@ -23,6 +25,16 @@ export function usePlayer<Value>(select: (player: PlayerState) => Value): Value 
 
 export function useLibrary<Value>(select: (state: ExtractState<Library['store']>) => Value): Value {
   return useStore(useServices().library.store, select);
+}
+
+/** Undefined once the book has been deleted. */
+export function useBook(bookId: string | undefined): Book | undefined {
+  return useLibrary(({ books }) => books.find((book) => book.id === bookId));
+}
+
+export function useIsReadOnly(bookId: string): boolean {
+  const isPremium = usePlan((plan) => plan.isPremium);
+  return useLibrary(({ books }) => isReadOnly({ isPremium }, books, bookId));
 }
 
 export function useVoices(): ShelfVoice[] {

@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Toast } from '../components/Toast';
 import { useServices } from '../hooks/useServices';
+import { OpenedBooks } from './OpenedBooks';
 
 /** What may need the listener's attention on any screen. */
 export function Overlays(): ReactElement {
   const { toasts } = useServices();
   const toast = useStore(toasts.store, (state) => state.toast);
-  return <>{toast && <Toast toast={toast} onDismiss={toasts.dismiss} />}</>;
+  return (
+    <>
+      <OpenedBooks />
+      {toast && <Toast toast={toast} onDismiss={toasts.dismiss} />}
+    </>
+  );
 }

@@ -1,11 +1,106 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import type { LibraryShelf } from '../../books/arrangeBooks';
+import { ChipStrip } from '../../components/ChipStrip';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Illustration } from '../../components/Illustration';
+import { Inset } from '../../components/Inset';
+import { ProgressCard } from '../../components/ProgressCard';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
+import { useAddBook } from '../../hooks/useAddBook';
+import { useServices } from '../../hooks/useServices';
+import { useLibrary } from '../../hooks/useStores';
+import type { TabProps } from '../../types/routes';
+import { BookGrid } from './BookGrid';
+import { SortSheet } from './SortSheet';
 
-export function LibraryScreen(): ReactElement {
+const SHELVES: { value: LibraryShelf; label: string }[] = [
+  { value: 'all', label: 'All' },
+  { value: 'inProgress', label: 'In progress' },
+  { value: 'finished', label: 'Finished' },
+];
+
+function ImportProgress(): ReactElement | null {
+  const { library } = useServices();
+  const importing = useLibrary((state) => state.importing);
+  if (!importing) return null;
   return (
-    <Screen>
-      <TopBar title="Library" />
+    <Inset>
+      <ProgressCard
+        title="Importing"
+        detail={importing.name}
+        fraction={importing.fraction}
+        action={{ label: 'Cancel', spokenLabel: 'Cancel import', onPress: library.cancelImport }}
+      />
+    </Inset>
+  );
+}
+
+export function LibraryScreen({ navigation }: TabProps<'Library'>): ReactElement {
+  const { device, library, showFailure } = useServices();
+  const { ensureRoom, showResult, refusal } = useAddBook();
+  const hasBooks = useLibrary((state) => state.books.length > 0);
+  const [shelf, setShelf] = useState<LibraryShelf>('all');
+  // Null while the search field is put away.
+  const [query, setQuery] = useState<string | null>(null);
+  const [isSorting, setIsSorting] = useState(false);
+
+  async function pickAndImport(): Promise<void> {
+    if (!ensureRoom()) return;
+    const file = await device.pickBook();
+    if (!file) return;
+    setShelf('all');
+    setQuery(null);
+    showResult(await library.add(file));
+  }
+  const importBook = (): void => void pickAndImport().catch(showFailure);
+
+  return (
+    <Screen docked>
+      <TopBar title="Library">
+        {hasBooks && (
+          <>
+            <IconButton
+              icon={query === null ? 'search' : 'close'}
+              label={query === null ? 'Search library' : 'Close search'}
+              onPress={() => setQuery(query === null ? '' : null)}
+            />
+            <IconButton icon="sort" label="Sort library" onPress={() => setIsSorting(true)} />
+          </>
+        )}
+        <IconButton icon="add" label="Add a book" look="solid" onPress={importBook} />
+      </TopBar>
+      <ImportProgress />
+      {hasBooks ? (
+        <>
+          {query !== null && (
+            <Inset>
+              <SearchField label="Title or author" value={query} onChange={setQuery} autoFocus />
+            </Inset>
+          )}
+          <ChipStrip options={SHELVES} selected={shelf} onSelect={setShelf} />
+          <BookGrid query={query ?? ''} shelf={shelf} />
+        </>
+      ) : (
+        <EmptyState
+          picture={<Illustration name="shelf" />}
+          headline="Import a book or browse free books"
+          text="Any EPUB or PDF becomes an audiobook, right on your phone."
+          actions={[
+            { label: 'Import a book', icon: 'add', onPress: importBook },
+            {
+              label: 'Browse free books',
+              icon: 'compass',
+              look: 'tinted',
+              onPress: () => navigation.navigate('Discover'),
+            },
+          ]}
+        />
+      )}
+      {isSorting && <SortSheet onClose={() => setIsSorting(false)} />}
+      {refusal}
     </Screen>
   );
 }

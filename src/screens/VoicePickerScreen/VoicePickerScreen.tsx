@@ -1,14 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { LongList } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useServices } from '../../hooks/useServices';
-import { useCondition, useLibrary, useVoices } from '../../hooks/useStores';
+import { useBook, useCondition, useVoices } from '../../hooks/useStores';
 import type { StackProps } from '../../types/routes';
 import { groupVoices } from './groupVoices';
 import { PickerRow } from './PickerRow';
@@ -22,7 +22,7 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
   const { voices: shelf, player, showFailure } = useServices();
   const voices = useVoices();
   const isOnline = useCondition('online');
-  const book = useLibrary(({ books }) => books.find(({ id }) => id === route.params?.bookId));
+  const book = useBook(route.params?.bookId);
   const choice = useVoiceChoice(book);
   const language = book?.language ?? PHONE_LANGUAGE;
   const inUse = voices.find(({ id, state }) => id === choice.currentVoiceId && state === 'ready');
@@ -55,11 +55,10 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
           actions={[{ label: 'Check again', onPress: () => shelf.catchUp().catch(showFailure) }]}
         />
       ) : (
-        <FlashList
+        <LongList
           data={groupVoices(voices, language)}
           keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
           getItemType={(line) => typeof line}
-          contentContainerStyle={styles.list}
           ListHeaderComponent={introduction}
           renderItem={({ item: line }) =>
             typeof line === 'string' ? (

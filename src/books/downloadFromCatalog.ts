@@ -1,0 +1,53 @@
+import type { Api } from '../api/api';
+import type { CatalogBook } from '../api/contract';
+import type { FileStore } from '../types/files';
+import { RefusedError } from '../utils/errors';
+import type { AddResult } from './addResult';
+import { CATALOG_FOLDER } from './bookPaths';
+import type { Library } from './library';
+
+interface CatalogDownload {
+  api: Api;
+  files: FileStore;
+  library: Library;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** Rejects as `api.download` does. Whatever happens, the downloaded files are removed. */
+export async function downloadFromCatalog(
+  book: CatalogBook,
+  { api, files, library, signal, onProgress }: CatalogDownload,
+): Promise<AddResult> {
+  const folder = `${CATALOG_FOLDER}/${book.id}`;
+  const epubPath = `${folder}/book.epub`;
+  const coverPath = `${folder}/cover.jpg`;
+
+  async function fetchCover(): Promise<{ bytes: Uint8Array; extension: string } | undefined> {
+    try {
+      await api.download({ url: book.coverUrl, path: coverPath, signal, onProgress() {} });
+      return { bytes: await files.readBytes(coverPath), extension: 'jpg' };
+    } catch (error) {
+      // Not every book in the catalog has a cover.
+      if (error instanceof RefusedError) return undefined;
+      throw error;
+    }
+  }
+
+  try {
+    const cover = await fetchCover();
+    await api.download({
+      url: api.epubUrl(book.id),
+      path: epubPath,
+      signal,
+      onProgress: (bytes, totalBytes) => onProgress(totalBytes ? bytes / totalBytes : 0),
+    });
+    onProgress(1);
+    const bytes = (await files.size(epubPath)) ?? 0;
+    const { id: catalogId, title, author } = book;
+    const file = { uri: files.uri(epubPath), name: `${catalogId}.epub`, bytes };
+    return await library.add(file, { catalogId, title, author, cover });
+  } finally {
+    await files.remove(folder);
+  }
+}

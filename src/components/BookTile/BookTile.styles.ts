@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+
+export const styles = StyleSheet.create({
+  tile: { alignSelf: 'center', gap: space.sm, marginTop: space.sm, marginBottom: space.lg },
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
+});

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+
+export const styles = StyleSheet.create({
+  loading: { flex: 1, overflow: 'hidden' },
+  heading: { paddingTop: space.md },
+  credit: { paddingTop: space.lg },
+});
