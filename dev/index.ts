@@ -2,8 +2,9 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '../App';
 import { createPortableAdapters } from '../src/device/portableAdapters';
-import type { Device } from '../src/types/device';
+import { withFakeStore } from './panel/withFakeStore';
 import { createHostedFiles, createHostedOnnx } from './standIns/hostedDevice';
+import { createMemoryReminders } from './standIns/memoryReminders';
 import { createFramePdf } from './standIns/pdfFrame';
 
 function required(address: string | undefined): string {
@@ -13,15 +14,16 @@ function required(address: string | undefined): string {
 
 const { pdfHost, HiddenView } = createFramePdf();
 
-const device: Device = {
+const { device, Panel } = withFakeStore({
   ...createPortableAdapters(console.error),
   files: createHostedFiles(required(process.env.EXPO_PUBLIC_FILES_URL)),
   onnx: createHostedOnnx(required(process.env.EXPO_PUBLIC_MODELS_URL)),
   clipEncoder: null,
   pdfHost,
   onBookOpened: () => () => undefined,
+  reminders: createMemoryReminders(),
   limitsBackgroundCpu: false,
   backendUrl: required(process.env.EXPO_PUBLIC_BACKEND_URL),
-};
+});
 
-registerRootComponent(createApp(device, [HiddenView]));
+registerRootComponent(createApp(device, [HiddenView, Panel]));

@@ -3,12 +3,17 @@ import type { ListeningRules } from '../playback/player';
 import type { PlanState, PlanStore } from '../stores/plan';
 import type { Book } from '../types/book';
 import type { Sql } from '../types/sqlite';
-import type { Clock, Condition } from '../types/system';
+import type { Condition, KeyValueStore } from '../types/system';
+import { HOUR_MS } from '../utils/time';
 import { findProfile } from '../voices/findProfile';
+import { openEntitlementCache } from './entitlementCache';
 import { isReadOnly, lockOnVoice, mayUseTurbo } from './gates';
+import { createSubscription, type Subscription, type SubscriptionParts } from './subscription';
 import { openUsageMeter } from './usageMeter';
 
-export interface Plan {
+const VERIFY_WHILE_LISTENING_EVERY_MS = 6 * HOUR_MS;
+
+export interface Plan extends Subscription {
   store: PlanStore;
   listeningRules: ListeningRules;
   /** Read-along counts against its daily limit only while it is on screen. */
@@ -17,25 +22,44 @@ export interface Plan {
   refresh(): void;
 }
 
-interface PlanParts {
+interface PlanParts extends SubscriptionParts {
   db: Sql;
-  clock: Clock;
+  storage: KeyValueStore;
   foreground: Condition;
   books(): Book[];
 }
 
-export async function openPlan({ db, clock, foreground, books }: PlanParts): Promise<Plan> {
+export async function openPlan(parts: PlanParts): Promise<Plan> {
+  const { db, storage, billing, clock, foreground, reportError, books } = parts;
   const meter = await openUsageMeter(db, clock);
-  const store = createStore<PlanState>(() => ({ isPremium: false, usage: meter.today() }));
+  const cache = await openEntitlementCache(storage, clock, reportError);
+  const store = createStore<PlanState>(() => ({
+    ...cache.current(),
+    awaiting: null,
+    usage: meter.today(),
+  }));
+  const subscription = createSubscription(parts, cache, (awaiting) =>
+    store.setState({ ...cache.current(), awaiting }),
+  );
   let readAlongShown = false;
+  let triedToVerifyAt = clock.now();
 
   function refresh(): void {
-    store.setState({ usage: meter.today() });
+    store.setState({ ...cache.current(), usage: meter.today() });
+  }
+
+  // Someone who only ever presses Play on the lock screen must not run out of verified days.
+  function verifyNowAndThen(): void {
+    if (Math.abs(clock.now() - triedToVerifyAt) < VERIFY_WHILE_LISTENING_EVERY_MS) return;
+    triedToVerifyAt = clock.now();
+    subscription.verify().catch(reportError);
   }
 
   foreground.subscribe(refresh);
+  billing.onChange(() => subscription.verify().catch(reportError));
 
   return {
+    ...subscription,
     store,
     refresh,
     setReadAlongShown(shown) {
@@ -56,6 +80,7 @@ export async function openPlan({ db, clock, foreground, books }: PlanParts): Pro
           readAlong: readAlongShown && foreground.holds(),
         });
         refresh();
+        verifyNowAndThen();
       },
       saveUsage: meter.save,
     },

@@ -45,8 +45,13 @@ export async function startServices(device: Device): Promise<Services> {
 
   const plan: Plan = await openPlan({
     db,
+    storage,
+    api,
     clock,
+    online,
     foreground,
+    reportError,
+    billing: device.billing,
     books: () => library.store.getState().books,
   });
 
@@ -95,7 +100,9 @@ export async function startServices(device: Device): Promise<Services> {
   await player.restore();
 
   function catchUpWithBackend(): void {
-    if (online.holds() && foreground.holds()) voices.catchUp().catch(reportError);
+    if (!online.holds() || !foreground.holds()) return;
+    plan.verify().catch(reportError);
+    voices.catchUp().catch(reportError);
   }
   online.subscribe(catchUpWithBackend);
   foreground.subscribe(catchUpWithBackend);

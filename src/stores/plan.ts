@@ -1,9 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { Usage } from '../types/plan';
+import type { Awaiting, Entitlement, Usage } from '../types/plan';
 
 export interface PlanState {
-  /** Whether premium holds now, with expiry and the days offline taken into account. */
+  /** Whether premium holds now, with the days since it was verified taken into account. */
   isPremium: boolean;
+  /** As last verified. A plan that has lapsed keeps its `expiresAt`. */
+  entitlement: Entitlement;
+  /** Days left to get online before premium pauses. Null until the fifth day unverified. */
+  daysToVerify: number | null;
+  awaiting: Awaiting | null;
   /** Today's. */
   usage: Usage;
 }

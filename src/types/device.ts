@@ -1,7 +1,9 @@
 import type { AudioOutput, ClipEncoder, SampleOutput } from './audio';
+import type { Billing } from './billing';
 import type { FileStore, IncomingFile } from './files';
 import type { OnnxRuntime } from './onnx';
 import type { PdfHost } from './pdf';
+import type { Reminders } from './reminders';
 import type { Sql } from './sqlite';
 import type { Clock, Condition, KeyValueStore, ReportError, Unsubscribe } from './system';
 
@@ -19,6 +21,8 @@ export interface Device {
   /** Null when the listener closes the picker. */
   pickBook(): Promise<IncomingFile | null>;
   onBookOpened(listener: (file: IncomingFile) => void): Unsubscribe;
+  billing: Billing;
+  reminders: Reminders;
   online: Condition;
   foreground: Condition;
   limitsBackgroundCpu: boolean;

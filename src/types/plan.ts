@@ -15,3 +15,6 @@ export interface Usage {
 }
 
 export type VoiceLock = { kind: 'premium' } | { kind: 'reward'; hoursToGo: number };
+
+/** What a purchase that has not yet brought premium is waiting for. */
+export type Awaiting = 'payment' | 'verification';

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createApp } from '../../App';
 import { saveUsage } from '../../src/db/usage';
 import { startServices } from '../../src/services/services';
@@ -23,9 +23,13 @@ export async function press(name, role = 'button') {
 }
 
 /** Leaves the phone as an earlier run of the app would have. */
-async function prepare(phone, { books = 0, voices = [], settings = {}, usage = {} }) {
+async function prepare(phone, options) {
+  const { plan = 'free', books = 0, voices = [], settings = {}, usage = {} } = options;
   const services = await startServices(phone.newDevice());
   services.settings.setState({ welcomed: true, activeVoiceId: voices[0] ?? null, ...settings });
+  if (plan !== 'free') {
+    expect(await services.plan.purchase(plan === 'trial' ? 'trial' : 'monthly')).toBe('entitled');
+  }
 
   const epubs = Array.isArray(books)
     ? books
@@ -36,12 +40,16 @@ async function prepare(phone, { books = 0, voices = [], settings = {}, usage = {
   }
   for (const voiceId of voices) expect(await services.voices.download(voiceId)).toBe('ready');
   await saveUsage(phone.sqlite, { ...services.plan.store.getState().usage, ...usage });
+
+  if (plan === 'lapsed') phone.billing.lapse();
+  await services.plan.verify();
 }
 
 /**
  * Starts the whole app on a test phone, and waits for its first screen.
  *
  * `firstRun`: a fresh install. `books`: a count, or EPUBs. `voices`: ids, the first one active.
+ * `plan`: 'free', 'trial', 'premium', or 'lapsed' once the books and voices are in.
  * `settings` and `usage`: what differs from the defaults. `device`: parts to hand in instead.
  */
 export async function launchApp(options = {}) {
@@ -63,6 +71,13 @@ export async function launchApp(options = {}) {
     async importBook(content, fileName) {
       phone.fileToPick = await incomingFile(content, fileName);
       await press('Add a book');
+    },
+    /** Ends the subscription in the store, and waits until the app knows. */
+    async lapse() {
+      phone.billing.lapse();
+      await waitFor(() =>
+        expect(phone.storage.items.get('entitlement')).toContain('"isPremium":false'),
+      );
     },
     /** Kills the app and launches it again. */
     async restart() {

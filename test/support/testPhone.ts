@@ -1,5 +1,8 @@
 import { createSimulatedPhone } from '../../dev/standIns/audio';
+import { createFakeBilling } from '../../dev/standIns/fakeBilling';
+import { createMemoryReminders } from '../../dev/standIns/memoryReminders';
 import { openMemorySqlite } from '../../dev/standIns/memorySqlite';
+import { createMovableClock } from '../../dev/standIns/movableClock';
 import { createNodePdfHost } from '../../dev/standIns/pdfNode';
 import { createFolderFiles } from '../../scripts/node/folderFiles';
 import { createCondition } from '../../src/utils/condition';
@@ -11,20 +14,26 @@ import { scratchFolder } from './scratch';
 export async function createTestPhone() {
   const simulated = createSimulatedPhone();
   const files = createFolderFiles(scratchFolder());
+  const clock = createMovableClock(simulated.clock);
+  const billing = createFakeBilling(clock);
   const sounds = [];
   let subscriptions = [];
   simulated.onSound((sound) => sounds.push(sound));
 
-  const untilNextLaunch = (condition) => ({
-    holds: condition.holds,
-    subscribe(listener) {
-      subscriptions.push(condition.subscribe(listener));
-      return subscriptions.at(-1);
-    },
+  const untilNextLaunch = (subscribe) => (listener) => {
+    subscriptions.push(subscribe(listener));
+    return subscriptions.at(-1);
+  };
+  const forThisLaunch = ({ holds, subscribe }) => ({
+    holds,
+    subscribe: untilNextLaunch(subscribe),
   });
 
   const phone = {
     ...simulated,
+    clock,
+    billing,
+    reminders: createMemoryReminders(),
     files,
     sounds,
     sqlite: await openMemorySqlite(),
@@ -55,10 +64,12 @@ export async function createTestPhone() {
           phone.openWithInkhum = listener;
           return () => {};
         },
-        online: untilNextLaunch(phone.online),
-        foreground: untilNextLaunch(simulated.foreground),
+        billing: { ...billing, onChange: untilNextLaunch(billing.onChange) },
+        reminders: phone.reminders,
+        online: forThisLaunch(phone.online),
+        foreground: forThisLaunch(simulated.foreground),
         limitsBackgroundCpu: false,
-        clock: simulated.clock,
+        clock,
         reportError,
         backendUrl: process.env.TEST_BACKEND_URL,
       };
