@@ -28,6 +28,7 @@ export const settingsSchema = z.object({
   trialReminder: z.boolean().catch(false),
   newsletter: z.boolean().catch(false),
   librarySort: z.enum(['recent', 'added', 'title', 'author']).catch('recent'),
+  playerView: z.enum(['cover', 'text', 'readAlong']).catch('cover'),
   welcomed: z.boolean().catch(false),
 });
 
