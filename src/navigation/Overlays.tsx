@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { Toast } from '../components/Toast';
 import { useServices } from '../hooks/useServices';
 import { OpenedBooks } from './OpenedBooks';
+import { PlaybackPrompt } from './PlaybackPrompt';
 
 /** What may need the listener's attention on any screen. */
 export function Overlays(): ReactElement {
@@ -11,6 +12,7 @@ export function Overlays(): ReactElement {
   return (
     <>
       <OpenedBooks />
+      <PlaybackPrompt />
       {toast && <Toast toast={toast} onDismiss={toasts.dismiss} />}
     </>
   );

@@ -6,3 +6,4 @@ export * from './measures';
 export * from './palettes';
 export * from './textStyles';
 export * from './themedStyles';
+export * from './themeName';

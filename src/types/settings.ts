@@ -4,10 +4,10 @@ export const SPEED = { min: 0.5, max: 3, step: 0.1 };
 export const SYNC_OFFSET_MS = { min: -500, max: 500, step: 25 };
 export const READING_SCALE = { min: 0.8, max: 2, step: 0.1 };
 
-export const FREE_THEME_IDS = ['system', 'light', 'dark'] as const;
 export const PREMIUM_THEME_IDS = ['vellum', 'heather', 'pinewood', 'lamplight'] as const;
-export const FREE_FONT_IDS = ['newsreader', 'atkinson'] as const;
+export const THEME_IDS = ['system', 'light', 'dark', ...PREMIUM_THEME_IDS] as const;
 export const PREMIUM_FONT_IDS = ['literata', 'lora', 'garamond'] as const;
+export const FONT_IDS = ['newsreader', 'atkinson', ...PREMIUM_FONT_IDS] as const;
 
 function within(range: { min: number; max: number }): z.ZodNumber {
   return z.number().min(range.min).max(range.max);
@@ -15,8 +15,8 @@ function within(range: { min: number; max: number }): z.ZodNumber {
 
 /** Each field falls back alone, so one damaged value does not cost the listener the rest. */
 export const settingsSchema = z.object({
-  themeId: z.enum([...FREE_THEME_IDS, ...PREMIUM_THEME_IDS]).catch('system'),
-  fontId: z.enum([...FREE_FONT_IDS, ...PREMIUM_FONT_IDS]).catch('newsreader'),
+  themeId: z.enum(THEME_IDS).catch('system'),
+  fontId: z.enum(FONT_IDS).catch('newsreader'),
   readingScale: within(READING_SCALE).catch(1),
   speed: within(SPEED).catch(1),
   syncOffsetMs: within(SYNC_OFFSET_MS).catch(0),

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from '../api/api';
 import { publishedVoiceSchema } from '../api/contract';
-import { TimedOutError, UnreachableError } from '../api/errors';
+import { isBackendFailure } from '../api/errors';
 import { deleteHeldVoice, listHeldVoices, saveHeldVoice } from '../db/voices';
 import { readStored } from '../stores/readStored';
 import type { DownloadFailure, VoicesState, VoicesStore } from '../stores/voices';
@@ -81,7 +81,7 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
     if (error instanceof DiskFullError) return 'diskFull';
     if (error instanceof DamagedDownloadError) return 'damaged';
     if (error instanceof RefusedError) return 'refused';
-    if (!(error instanceof UnreachableError || error instanceof TimedOutError)) reportError(error);
+    if (!isBackendFailure(error)) reportError(error);
     return online.holds() ? 'interrupted' : 'offline';
   }
 

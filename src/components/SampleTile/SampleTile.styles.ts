@@ -1,0 +1,24 @@
+import { corner, space, textStyles, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles((colors) => ({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderRadius: corner.card,
+    borderWidth: 2,
+    borderColor: colors.hairline,
+    backgroundColor: colors.panel,
+  },
+  chosen: { borderColor: colors.accent },
+  samples: { flexDirection: 'row' },
+  sample: { flex: 1, height: space.vast, alignItems: 'center', justifyContent: 'center' },
+  word: { fontSize: textStyles.headline.fontSize },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  name: { flex: 1 },
+}));

@@ -1,0 +1,4 @@
+export interface LegalPage {
+  title: string;
+  parts: { heading: string; paragraphs: string[] }[];
+}

@@ -1,0 +1,39 @@
+import type { LegalPage } from './legalPage';
+
+export const privacy: LegalPage = {
+  title: 'Privacy',
+  parts: [
+    {
+      heading: 'Your books stay with you',
+      paragraphs: [
+        'Your books, your place in them, your bookmarks and the audio made from them are kept on your phone. The voices run there too, so no text is sent anywhere to be read aloud.',
+        'Inkhum has no accounts and no ads.',
+      ],
+    },
+    {
+      heading: 'What our server sees',
+      paragraphs: [
+        'The app is given a random install id, which says nothing about you or your phone. It sends that id when it asks for voices, searches the free books or checks a subscription. We keep no record of what you search for.',
+        'When you subscribe, we check the store’s proof of purchase with Apple or Google. We never see how you pay.',
+      ],
+    },
+    {
+      heading: 'Anonymous usage',
+      paragraphs: [
+        'The app tells us when something happens, such as a book being imported. Each report is a name from a fixed list and a time. It holds no title, file name or e-mail address, and is stored without your install id or IP address. You can turn this off in Settings.',
+      ],
+    },
+    {
+      heading: 'Crash reports',
+      paragraphs: [
+        'If the app fails, a report goes to Sentry with the kind of phone, the app’s version and the place in our code. It holds no title, file name or book text.',
+      ],
+    },
+    {
+      heading: 'Your e-mail address',
+      paragraphs: [
+        'Giving one is optional. We use it only for the trial reminder or the newsletter, whichever you ask for, and only after you confirm it. Opting out in Settings deletes it from our server.',
+      ],
+    },
+  ],
+};
