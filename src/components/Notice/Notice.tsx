@@ -4,6 +4,7 @@ import { Announcement } from '../Announcement';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { Icon, type IconName } from '../Icon';
+import { IconButton } from '../IconButton';
 import { useStyles } from './Notice.styles';
 
 interface NoticeProps {
@@ -11,10 +12,16 @@ interface NoticeProps {
   /** `alert` marks a failure. */
   icon?: IconName;
   actions?: ButtonProps[];
+  onDismiss?(): void;
 }
 
 /** A message that sits in the page, with what can be done about it. */
-export function Notice({ text, icon = 'info', actions = [] }: NoticeProps): ReactElement {
+export function Notice({
+  text,
+  icon = 'info',
+  actions = [],
+  onDismiss,
+}: NoticeProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
@@ -24,6 +31,11 @@ export function Notice({ text, icon = 'info', actions = [] }: NoticeProps): Reac
         <AppText variant="supporting" style={styles.text}>
           {text}
         </AppText>
+        {onDismiss && (
+          <View style={styles.dismiss}>
+            <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+          </View>
+        )}
       </View>
       {actions.length > 0 && (
         <View style={styles.actions}>
