@@ -13,6 +13,8 @@ export interface GraphNode {
   inputs: Value[];
   outputs: Value[];
   attributes: onnx.IAttributeProto[];
+  /** The names used inside the branches or body that a stock If or Loop came with. */
+  captured?: Value[];
   /** Of a Loop that we added. Its nodes lie among the others until the model is written. */
   body?: Ends;
 }
@@ -63,6 +65,10 @@ export class Graph {
     return this.constant(floatTensor(numbers, dims));
   }
 
+  scalar(number: number): Value {
+    return this.floats([number], []);
+  }
+
   producer(value: Value): GraphNode | undefined {
     return this.producers.get(value);
   }
@@ -73,7 +79,7 @@ export class Graph {
     const visit = (value: Value): void => {
       const node = this.producers.get(value);
       if (!node || sorted.has(node)) return;
-      for (const input of node.inputs) visit(input);
+      for (const input of valuesRead(node)) visit(input);
       for (const { name } of node.body?.outputs ?? []) visit(name);
       sorted.add(node);
     };
@@ -91,10 +97,21 @@ export class Graph {
     return this.nodes().filter((node) => node.inputs.includes(value));
   }
 
-  replace(old: Value, replacement: Value, readers: GraphNode[] = this.readers(old)): void {
-    for (const node of readers) {
-      node.inputs = node.inputs.map((input) => (input === old ? replacement : input));
+  replace(old: Value, replacement: Value): void {
+    redirect(this.readers(old), old, replacement);
+    for (const [name, value] of Object.entries(this.outputs)) {
+      if (value === old) this.outputs[name] = replacement;
     }
+  }
+}
+
+export function valuesRead(node: GraphNode): Value[] {
+  return node.captured ? [...node.inputs, ...node.captured] : node.inputs;
+}
+
+export function redirect(nodes: GraphNode[], old: Value, replacement: Value): void {
+  for (const node of nodes) {
+    node.inputs = node.inputs.map((input) => (input === old ? replacement : input));
   }
 }
 
@@ -102,7 +119,7 @@ export class Graph {
 export function dependents(nodes: GraphNode[], sources: Value[]): GraphNode[] {
   const reached = new Set(sources);
   return nodes.filter((node) => {
-    const depends = node.inputs.some((input) => reached.has(input));
+    const depends = valuesRead(node).some((input) => reached.has(input));
     if (depends) for (const output of node.outputs) if (output) reached.add(output);
     return depends;
   });

@@ -1,6 +1,11 @@
 import { onnx } from 'onnx-proto';
-import { dependents, type Ends, Graph, type GraphNode, type Value } from './graph';
+import { dependents, type Ends, Graph, type GraphNode, type Value, valuesRead } from './graph';
 import { declareTensor, FLOAT } from './protos';
+
+function capturedBy(node: onnx.INodeProto): Value[] {
+  const nested = node.attribute?.flatMap((attribute) => attribute.g?.node ?? []) ?? [];
+  return nested.flatMap((inner) => [...(inner.input ?? []), ...capturedBy(inner)]);
+}
 
 export function readModel(bytes: Uint8Array): Graph {
   const { graph: stored, ...header } = onnx.ModelProto.decode(bytes);
@@ -13,7 +18,7 @@ export function readModel(bytes: Uint8Array): Graph {
     const { opType: op, domain, input: inputs, output: outputs, attribute: attributes } = node;
     const tensor = op === 'Constant' && attributes[0].t;
     if (tensor) graph.constants.set(outputs[0], tensor as onnx.TensorProto);
-    else graph.insert({ op, domain, inputs, outputs, attributes });
+    else graph.insert({ op, domain, inputs, outputs, attributes, captured: capturedBy(node) });
   }
   // Some exporters list the weights among the inputs too.
   graph.inputs = (input as onnx.ValueInfoProto[]).filter(({ name }) => !graph.constants.has(name));
@@ -26,7 +31,7 @@ export function readModel(bytes: Uint8Array): Graph {
 export function writeModel(graph: Graph): Uint8Array {
   const nodes = graph.nodes();
   const nameOf = shortNames(graph);
-  const read = new Set(nodes.flatMap((node) => node.inputs));
+  const read = new Set(nodes.flatMap(valuesRead));
   const initializer = [...graph.constants]
     .filter(([value]) => read.has(value))
     .map(([value, tensor]) => ({ ...tensor, name: nameOf(value) }));
@@ -35,14 +40,15 @@ export function writeModel(graph: Graph): Uint8Array {
   return onnx.ModelProto.encode({ ...graph.header, graph: stored }).finish();
 }
 
-/** Numbers every value but the inputs and outputs: exporters' names fill up to a megabyte. */
-function shortNames({ inputs, outputs }: Graph): (value: Value) => string {
+/** Numbers the values whose names nothing outside relies on: exporters' names fill up to a megabyte. */
+function shortNames(graph: Graph): (value: Value) => string {
   // The empty name stands for an optional input that is left out.
   const names = new Map<Value, string>([['', '']]);
-  for (const { name } of inputs) names.set(name, name);
-  for (const [name, value] of Object.entries(outputs)) names.set(value, name);
+  for (const { name } of graph.inputs) names.set(name, name);
+  for (const name of graph.nodes().flatMap((node) => node.captured ?? [])) names.set(name, name);
+  for (const [name, value] of Object.entries(graph.outputs)) names.set(value, name);
   return (value) => {
-    const name = names.get(value) ?? String(names.size);
+    const name = names.get(value) ?? `#${names.size}`;
     names.set(value, name);
     return name;
   };

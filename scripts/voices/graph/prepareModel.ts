@@ -1,12 +1,47 @@
 import type { EngineId } from '../../../src/types/voice';
-import { exposeTiming } from './exposeTiming';
 import type { Graph } from './graph';
 import { readModel, writeModel } from './modelFile';
+import { convolveSpectrum } from './steps/convolveSpectrum';
+import { decodeInWindows } from './steps/decodeInWindows';
+import { exposeTiming } from './steps/exposeTiming';
+import { foldDequantising } from './steps/foldDequantising';
+import { fuseNorms } from './steps/fuseNorms';
+import { mixSourceEarly } from './steps/mixSourceEarly';
+import { narrowKokoroWeights, narrowPiperWeights } from './steps/narrowWeights';
+import { tabulateSnake } from './steps/tabulateSnake';
+import { tileConvolutions, tilePiperConvolutions } from './steps/tileConvolutions';
+import { upsampleByProduct } from './steps/upsampleByProduct';
 
+/**
+ * In order: a step may build on an earlier one, and leaves alone whatever it does not recognise.
+ * docs/voice-graphs.md says what each gains.
+ */
 const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
-  piper: [exposeTiming],
-  kokoro: [exposeTiming],
-  kitten: [exposeTiming],
+  piper: [
+    exposeTiming,
+    decodeInWindows,
+    upsampleByProduct,
+    tilePiperConvolutions,
+    narrowPiperWeights,
+  ],
+  kokoro: [
+    exposeTiming,
+    convolveSpectrum,
+    fuseNorms,
+    tabulateSnake,
+    upsampleByProduct,
+    tileConvolutions,
+    narrowKokoroWeights,
+  ],
+  kitten: [
+    exposeTiming,
+    foldDequantising,
+    mixSourceEarly,
+    fuseNorms,
+    tabulateSnake,
+    upsampleByProduct,
+    tileConvolutions,
+  ],
 };
 
 /** Turns a model as its makers export it into the one that the app runs. */

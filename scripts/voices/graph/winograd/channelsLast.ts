@@ -1,0 +1,65 @@
+import type { Convolution } from '../convolution';
+import type { Graph, Value } from '../graph';
+import { swapTimeAndChannels } from '../signal';
+import { winogradMatrices } from './matrices';
+import { tiledLengths } from './tiling';
+
+/**
+ * A tiled convolution that works on [1, time, channels]. It suits Piper's decoder, where only
+ * sums and activations lie between convolutions: onnxruntime then cancels each one's closing swap
+ * of time and channels against the next one's opening swap.
+ */
+export function convolveChannelsLast(
+  graph: Graph,
+  signal: Value,
+  layer: Convolution,
+  tileOutputs: number,
+): Value {
+  const { inChannels, outChannels, taps, dilation } = layer;
+  const { fromSignal, fromWeights, toOutputs } = winogradMatrices(tileOutputs, taps);
+  const moments = swapTimeAndChannels(graph, signal);
+  const { wanted, spare } = tiledLengths(graph, moments, 1, layer, tileOutputs);
+  const points = fromSignal.length;
+  const span = tileOutputs * dilation;
+
+  // Each tile's values, by a Conv that steps down the rows a tile at a time: [points, tiles, channels].
+  // Its third dimension is idle. It keeps x86 off a layout for 2D convolutions that phones lack.
+  const padded = graph.add('Pad', [
+    moments,
+    graph.add('Concat', [[0, 0, 0, 0], spare, [0]], { axis: 0 }),
+  ]);
+  const rows = graph.add('Reshape', [padded, [1, 1, 1, -1, dilation * inChannels]]);
+  const flatValues = graph.add(
+    'Conv',
+    [rows, graph.floats(fromSignal.flat(), [points, 1, 1, points, 1])],
+    {
+      strides: [1, tileOutputs, 1],
+      pads: [0, layer.padBefore / dilation, 0, 0, layer.padAfter / dilation, 0],
+    },
+  );
+  const values = graph.add('Reshape', [flatValues, [points, -1, inChannels]]);
+
+  // The costly part: at each point, one product that mixes the channels.
+  const weights = graph.add(
+    'Einsum',
+    [graph.floats(fromWeights.flat(), [points, taps]), layer.weights],
+    { equation: 'pt,oit->pio' },
+  );
+  const products = graph.add('Reshape', [
+    graph.add('MatMul', [values, weights]),
+    [points, -1, dilation * outChannels],
+  ]);
+
+  // Back to moments. The bias is added a span at a time, as short rows are slow to add to.
+  const byTile = graph.add('Transpose', [products], { perm: [1, 0, 2] });
+  const outputs = graph.add('MatMul', [
+    graph.floats(toOutputs.flat(), [1, tileOutputs, points]),
+    byTile,
+  ]);
+  const spans = graph.add('Reshape', [outputs, [-1, span * outChannels]]);
+  const biased = layer.bias
+    ? graph.add('Add', [spans, graph.add('Tile', [layer.bias, [span]])])
+    : spans;
+  const whole = graph.add('Reshape', [biased, [1, -1, outChannels]]);
+  return swapTimeAndChannels(graph, graph.add('Slice', [whole, [0], wanted, [1]]));
+}
