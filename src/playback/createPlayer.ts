@@ -26,7 +26,7 @@ import { createRespellings } from './respellings';
 import { createSamples } from './samples';
 import { createSession } from './session';
 import { followTicks } from './ticks';
-import { createTransport } from './transport';
+import { createTransport, type Transport } from './transport';
 import { createTurns } from './turns';
 import { createWayBack } from './wayBack';
 
@@ -51,8 +51,8 @@ export function createPlayer(given: PlayerParts): Player {
   const rendering = { ...given, store, paces, budget, cache, studio };
 
   const deck: Deck = createDeck(rendering);
-  const progress = createProgressKeeper({ ...rendering, deck });
-  const transport = createTransport({ ...rendering, deck, progress });
+  const progress = createProgressKeeper({ ...rendering, deck }, () => transport.pause('diskFull'));
+  const transport: Transport = createTransport({ ...rendering, deck, progress });
   const playback = { ...rendering, deck, progress, transport, wayBack: createWayBack(store) };
 
   const session = createSession(playback);

@@ -25,7 +25,7 @@ export interface Deck {
 }
 
 export function createDeck(parts: ReadingParts & Pick<PlayerParts, 'output'>): Deck {
-  const { store, settings, output } = parts;
+  const { store, settings, output, paces } = parts;
   const listeners: (() => void)[] = [];
   let reading: Reading | null = null;
 
@@ -50,7 +50,7 @@ export function createDeck(parts: ReadingParts & Pick<PlayerParts, 'output'>): D
       state.status.kind === 'playing'
         ? { ...state.status, preparing: current.isPreparing() }
         : state.status;
-    const topSpeed = voiceId === null ? undefined : state.keepsUpTo[voiceId];
+    const isTooFast = voiceId !== null && paces.isOutpaced(voiceId, settings.getState().speed);
     const needsRendering =
       feeder.frontier() !== null && (feeder.isRendering() || !chapter.isCachedFrom(segment));
 
@@ -59,20 +59,19 @@ export function createDeck(parts: ReadingParts & Pick<PlayerParts, 'output'>): D
       chapters,
       voiceId,
       place: unlessEqual(state.place, placeOf(spot)),
+      segments: state.segments[0]?.chapterId === chapter.id ? state.segments : chapter.segments,
       status: unlessEqual(state.status, status),
       chapterPositionMs,
       chapterLengthMs,
       bookLeftMs: chapterLengthMs - chapterPositionMs + narration.estimatedMsAfter(chapter),
-      outpaced: needsRendering && settings.getState().speed > (topSpeed ?? Infinity),
+      outpaced: isTooFast && needsRendering,
     };
   }
 
   function refresh(): void {
     reading?.topUp();
     output.setQueue(reading?.queue((cue, next) => plannedStop(cue, next) !== null) ?? []);
-    store.setState((state) =>
-      unlessEqual(state, { ...state, ...(reading ? describe(reading, state) : NO_OPEN_BOOK) }),
-    );
+    store.setState((state) => (reading ? describe(reading, state) : NO_OPEN_BOOK));
     for (const listener of listeners) listener();
   }
 

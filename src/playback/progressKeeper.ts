@@ -4,7 +4,7 @@ import type { PlayerState, PlayerStore } from '../stores/player';
 import type { Deck } from './deck';
 import { placeOf } from './narration/timedChapter';
 import type { PlayerParts } from './player';
-import { inBackground } from './problems';
+import { problemFrom } from './problems';
 
 const SAVE_EVERY_MS = 5_000;
 /** A chapter left for the next within one skip of its end has been heard. */
@@ -29,13 +29,17 @@ function completedChapter(state: PlayerState, before: PlayerState): boolean {
   );
 }
 
-export function createProgressKeeper(parts: Parts): ProgressKeeper {
+export function createProgressKeeper(parts: Parts, onDiskFull: () => void): ProgressKeeper {
   const { db, clock, rules, reportError, store, deck } = parts;
   let unsavedListeningMs = 0;
 
-  async function announce(writes: Promise<void>[]): Promise<void> {
-    await Promise.all(writes);
-    store.setState((state) => ({ progressRevision: state.progressRevision + 1 }));
+  async function seeThrough(writes: Promise<void>[]): Promise<void> {
+    try {
+      await Promise.all(writes);
+      store.setState((state) => ({ progressRevision: state.progressRevision + 1 }));
+    } catch (error) {
+      if (problemFrom(error, reportError) === 'diskFull') onDiskFull();
+    }
   }
 
   function save(): void {
@@ -53,13 +57,13 @@ export function createProgressKeeper(parts: Parts): ProgressKeeper {
       const heard = finished ? 1 : chapter.positionOf(segment, offsetMs) / chapter.lengthMs();
       writes.push(saveChapterPlay(db, chapter.id, heard, updatedAt));
     }
-    inBackground(announce([...writes, rules.saveUsage()]), reportError);
+    void seeThrough([...writes, rules.saveUsage()]);
   }
 
   store.subscribe((state, before) => {
     if (!completedChapter(state, before)) return;
     const { id } = before.chapters[before.place.chapterIndex];
-    inBackground(announce([saveChapterPlay(db, id, 1, clock.now())]), reportError);
+    void seeThrough([saveChapterPlay(db, id, 1, clock.now())]);
   });
 
   return {

@@ -52,7 +52,8 @@ export function followTicks(parts: Parts): void {
     lastTickMs = nowMs;
     if (reading.isSounding()) countListening(voiceId, elapsedMs);
     lockedSilenceMs = reading.isSounding() || foreground.holds() ? 0 : lockedSilenceMs + elapsedMs;
-    deck.refresh();
+    // While there is sound, each report of its position does this.
+    if (!reading.isSounding()) deck.refresh();
 
     const refusal = rules.refusalFor(voiceId);
     if (hasRunOut(store.getState().sleep)) {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Sample } from '../types/audio';
-import type { Book, Chapter, Place } from '../types/book';
+import type { Book, Chapter, Place, Segment } from '../types/book';
 
 /** Why the book cannot go on until the listener does something. */
 export type PlaybackProblem =
@@ -48,6 +48,8 @@ export interface PlayerState {
   chapters: Chapter[];
   voiceId: string | null;
   place: Place;
+  /** All those of the chapter that `place` is in, skipped ones too. */
+  segments: Segment[];
   status: PlayerStatus;
   /** These three are at 1x: measured where audio is cached, and estimated elsewhere. */
   chapterPositionMs: number;
@@ -75,6 +77,7 @@ export const NO_OPEN_BOOK = {
   chapters: [],
   voiceId: null,
   place: { chapterIndex: 0, segmentIndex: 0 },
+  segments: [],
   status: { kind: 'paused', problem: null },
   chapterPositionMs: 0,
   chapterLengthMs: 0,

@@ -1,4 +1,5 @@
 import { deleteBook } from '../../src/db/books';
+import { DiskFullError } from '../../src/utils/errors';
 import { allWords, MINUTE, numberedChapters, SECOND, setUp, word, wordsOf } from './listener';
 
 const paused = (problem = null) => ({ kind: 'paused', problem });
@@ -79,6 +80,15 @@ describe('voices', () => {
     expect(await listen(SECOND)).not.toEqual([]);
   });
 
+  test.each(['android', 'ios'])('a preview during a call on %s just ends', async (system) => {
+    const { player, phone, state } = await setUp({ system });
+    phone.startCall();
+
+    await player.previewVoice('birch');
+
+    expect(state().sample).toBeNull();
+  });
+
   test('Play cuts a preview short', async () => {
     const { player, phone, play, state } = await setUp();
     void player.previewVoice('birch');
@@ -130,6 +140,16 @@ test('a full disk pauses with a message, and nothing is lost once there is room'
   files.capacityBytes = Infinity;
 
   expect([...before, ...(await play(MINUTE))]).toEqual(allWords(chapters));
+});
+
+test('a disk too full to save the place pauses even cached audio', async () => {
+  const { play, listen, state, db } = await setUp({ chapters: numberedChapters(8) });
+  await play(4 * SECOND);
+
+  db.run = () => Promise.reject(new DiskFullError());
+  await listen(6 * SECOND);
+
+  expect(state().status).toEqual(paused('diskFull'));
 });
 
 test('a read-only book plays what is cached and renders nothing', async () => {

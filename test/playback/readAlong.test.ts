@@ -69,6 +69,18 @@ test('a tapped word is shown before its audio is ready', async () => {
   expect(player.shownWord(0).text).toBe(word(1, 1, 2));
 });
 
+test("the page's segments keep their identity until the chapter changes", async () => {
+  const { player, state } = await setUp({ chapters });
+  await player.open('novel');
+  const { segments } = state();
+
+  await player.changeVoice('novel', 'birch');
+  expect(state().segments).toBe(segments);
+
+  await player.nextChapter();
+  expect(state().segments.map(({ text }) => text)).toEqual(chapters[1]);
+});
+
 describe('between reports', () => {
   function track(wordStartsMs) {
     const time = { ms: 0 };
@@ -101,7 +113,7 @@ describe('between reports', () => {
 
   test('one report that arrives late does not delay the next word', () => {
     const { report, wordAt } = track([0, 400]);
-    report(0, 0);
+    report(50, 50);
 
     report(350, 250);
 
@@ -116,6 +128,15 @@ describe('between reports', () => {
     for (const atMs of [250, 500, 750]) report(atMs, 100);
 
     expect(wordAt(820)).toBe(200);
+  });
+
+  test('a clip that is slow to start is followed from its next report', () => {
+    const { report, wordAt } = track([0, 400]);
+    report(0, 0);
+
+    report(250, 100);
+
+    expect([wordAt(450), wordAt(560)]).toEqual([0, 400]);
   });
 
   test('a word shorter than a frame is still shown', () => {

@@ -11,19 +11,17 @@ export function createSampleOutput(
   function playToEnd(source: AudioSource): Promise<void> {
     return new Promise((resolve, reject) => {
       const player = library.createAudioPlayer(source);
-      let hasStarted = false;
-
-      const subscription = player.addListener('playbackStatusUpdate', (status) => {
-        if (status.error) reject(new Error(status.error));
-        // One that stops short has been interrupted, and is not resumed.
-        const hasStopped = hasStarted && !status.playing && player.paused;
-        if (status.error || status.didJustFinish || hasStopped) stop();
-        hasStarted ||= status.playing;
-      });
+      const subscriptions = [
+        player.addListener('interruption', stop),
+        player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
+          if (error) reject(new Error(error));
+          if (error || didJustFinish) stop();
+        }),
+      ];
 
       function stop(): void {
         stopCurrent = null;
-        subscription.remove();
+        for (const subscription of subscriptions) subscription.remove();
         player.pause();
         player.remove();
         // A player that is only removed lives on, and captures the headset's buttons.

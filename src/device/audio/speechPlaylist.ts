@@ -88,7 +88,7 @@ export function openSpeechPlaylist(
   if (phase === 'seeking') seekToStart().catch(() => phase !== 'closed' && fail());
 
   return {
-    has: (clipId) => clips.findLast(({ id }) => id === clipId) !== undefined,
+    has: (clipId) => clips.findLastIndex(({ id }) => id === clipId) >= 0,
     follow(wanted) {
       dropUnwanted(wanted);
       const lastIndex = wanted.findIndex(({ id }) => id === clips[clips.length - 1].id);

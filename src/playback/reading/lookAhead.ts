@@ -9,18 +9,19 @@ const HORIZON_MS = 60_000;
 /** For a voice that cannot keep up once the phone is locked. */
 const HEAVY_VOICE_HORIZON_MS = 30 * 60_000;
 
-/** For a voice that only just keeps up. One that needs a tenth of the clock needs a tenth of it. */
-const FULL_HEAD_START_MS = 2_000;
+const HEAD_START_AT_HALF_LOAD_MS = 1_200;
+const LONGEST_HEAD_START_MS = 3_000;
 /** A render's length and its time are both estimates. */
 const SAFETY_FACTOR = 1.5;
 
-/** How much to render, and how urgently. Its times are on the clock, at the current speed. */
+/** How much to render, and how urgently. */
 export interface LookAhead {
+  /** How long what is ready will last at the current speed. */
   readyClockMs(): number;
   wantsMore(): boolean;
-  /** What is ready will outlast the next part's render. At 1x a first clause nearly always does. */
+  /** Enough has been ready to start without running dry. At 1x a first clause nearly always is. */
   hasHeadStart(): boolean;
-  /** How much audio can be rendered before what is ready runs out. */
+  /** How much audio to render in one go, without keeping the listener waiting. */
   affordableAudioMs(): number;
 }
 
@@ -35,15 +36,26 @@ export function createLookAhead(
   lineup: Lineup,
   voiceId: string | null,
 ): LookAhead {
+  let hadHeadStart = false;
+
   const speed = (): number => settings.getState().speed;
   const cost = (): number | null => (voiceId ? paces.costOf(voiceId) : null);
-  /** The share of the clock that rendering takes. From 1 up, the voice cannot keep up. */
-  const load = (): number => (cost() ?? 0) * speed();
   const readyClockMs = (): number => lineup.readyMs() / speed();
 
   function horizonMs(): number {
     if (store.getState().status.kind !== 'playing') return 0;
     return voiceId && budget.isTooHeavy(voiceId, speed()) ? HEAVY_VOICE_HORIZON_MS : HORIZON_MS;
+  }
+
+  /** The more of the clock that rendering takes, the more slowly it wins back lost ground. */
+  function headStartMs(): number {
+    const load = Math.min(1, (cost() ?? 0) * speed());
+    return Math.min(LONGEST_HEAD_START_MS, (HEAD_START_AT_HALF_LOAD_MS * load) / (1 - load));
+  }
+
+  function hasHeadStart(): boolean {
+    hadHeadStart ||= lineup.current() !== null && readyClockMs() >= headStartMs();
+    return hadHeadStart;
   }
 
   return {
@@ -53,13 +65,14 @@ export function createLookAhead(
       const segmentsAhead = lineup.upcoming().filter((cue) => cue.endsSegment).length - 1;
       return segmentsAhead < SEGMENTS_AHEAD;
     },
-    hasHeadStart: () => load() >= 1 || readyClockMs() >= FULL_HEAD_START_MS * load(),
+    hasHeadStart,
     affordableAudioMs() {
-      // Where gaps are certain, they are better between sentences than inside them.
-      if (load() >= 1) return Infinity;
       const knownCost = cost();
-      if (knownCost === null || lineup.current() === null) return 0;
-      return readyClockMs() / (knownCost * SAFETY_FACTOR);
+      if (voiceId === null || knownCost === null) return 0;
+      // Where gaps are certain, they are better between sentences than inside them.
+      if (paces.isOutpaced(voiceId, speed())) return Infinity;
+      if (!hasHeadStart()) return (headStartMs() - readyClockMs()) * speed();
+      return lineup.current() ? readyClockMs() / (knownCost * SAFETY_FACTOR) : 0;
     },
   };
 }

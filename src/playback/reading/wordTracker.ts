@@ -58,7 +58,11 @@ export function createWordTracker(lineup: Lineup, clock: Clock): WordTracker {
   return {
     sync(newRate) {
       const report = { playheadMs: lineup.playheadMs(), atMs: clock.monotonicMs() };
-      reports = newRate === rate ? [...reports, report].slice(-REPORTS_COMPARED) : [report];
+      // Sound is a little late out of each clip's start, so reports up to there would run ahead.
+      const cue = lineup.current();
+      const cueStartMs = cue && newRate === rate ? cue.beginsAtMs + cue.startMs : Infinity;
+      const comparable = reports.filter(({ playheadMs }) => playheadMs > cueStartMs);
+      reports = [...comparable, report].slice(-REPORTS_COMPARED);
       rate = newRate;
     },
     changeRate(newRate) {

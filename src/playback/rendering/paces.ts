@@ -6,8 +6,8 @@ import { inBackground } from '../problems';
 
 /** Older renders fade, because a phone slows as it warms up. */
 const REMEMBERED_AUDIO_MS = 180_000;
-/** Less than this is mostly the model warming up. */
-const ENOUGH_TO_JUDGE_MS = 2_000;
+/** Less than this is mostly the model warming up, and short openings, which cost more. */
+const ENOUGH_TO_JUDGE_MS = 8_000;
 
 /** What this phone's own renders have shown of each voice. */
 export interface Paces {
@@ -15,6 +15,8 @@ export interface Paces {
   learn(render: VoicePace): void;
   /** Time spent rendering for each unit of audio. Null until the voice has rendered. */
   costOf(voiceId: string): number | null;
+  /** False until enough of the voice has been rendered to judge. */
+  isOutpaced(voiceId: string, speed: number): boolean;
   /** How much longer than an average narrator the voice takes over a text. */
   stretchOf(voiceId: string): number;
 }
@@ -48,6 +50,7 @@ export function createPaces({ db, reportError, store }: Parts): Paces {
       const pace = paces.get(voiceId);
       return pace ? pace.renderMs / pace.audioMs : null;
     },
+    isOutpaced: (voiceId, speed) => speed > (store.getState().keepsUpTo[voiceId] ?? Infinity),
     stretchOf(voiceId) {
       const pace = paces.get(voiceId);
       // A few headings, with their long pauses, say little about the voice.
