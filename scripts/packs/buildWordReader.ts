@@ -1,5 +1,6 @@
 import { letterFeatures, type LetterModel } from '../../src/speech/pronunciation/letterToSound';
 import {
+  lacksVowels,
   openWordReader,
   type WordReaderDescription,
 } from '../../src/speech/pronunciation/wordReader';
@@ -13,6 +14,8 @@ const ROMAN_NUMERAL = /^[ivxlc]{2,}$/;
 
 export interface WordReaderSize {
   tableBits: number;
+  /** How many of the commonest words the letter-to-sound model learns from. */
+  learnedWords: number;
   /** Looking up is far quicker than sounding out, so this many common words are always stored. */
   storedWords: number;
 }
@@ -54,7 +57,10 @@ export function buildWordReader(
       ? []
       : [[words[index], phonemes.replaceAll(' ', '')]],
   );
-  const { choices, weights } = trainLetterModel(alignLetters(entries), size.tableBits);
+  const sayable = entries
+    .filter(([word]) => word.length > 1 && !lacksVowels(word))
+    .slice(0, size.learnedWords);
+  const { choices, weights } = trainLetterModel(alignLetters(sayable), size.tableBits);
   const letters = Object.keys(choices).filter((letter) => letter !== "'");
   const names = transcribe(letters.map((letter) => letter.toUpperCase()));
 
@@ -68,7 +74,7 @@ export function buildWordReader(
       letterSounds: choices,
       lexiconAlphabet: lexicon.alphabet,
     };
-    return writePackFile(description, { lexicon: lexicon.bytes, weights });
+    return writePackFile({ description, sections: { lexicon: lexicon.bytes, weights } });
   }
 
   const guesser = openWordReader(write([]));

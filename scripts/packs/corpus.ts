@@ -5,10 +5,10 @@ import { spellingOf, splitClauses, type Term } from '../../src/speech/pronunciat
 import { hashText } from '../../src/speech/pronunciation/hash';
 
 const HELD_OUT_CLAUSES = 3_000;
-const TRAINING_CLAUSES = 60_000;
+const TRAINING_CLAUSES = 40_000;
 const LONGEST_CLAUSE_TERMS = 20;
 const LONGEST_WORD_LETTERS = 30;
-const MOST_WORDS = 200_000;
+const MOST_WORDS = 150_000;
 
 export interface Corpus {
   /** Commonest first. */
@@ -25,9 +25,14 @@ function readLines(folder: string): string[] {
     .flatMap((name) => readFileSync(join(folder, name), 'utf8').normalize('NFC').split('\n'));
 }
 
+/** Only with its capital does eSpeak take the English "I" for a word and not a letter. */
+function caseForEspeak(text: string): string {
+  return spellingOf(text).replace(/^i(?='|$)/, text[0]);
+}
+
 function joinTerms(terms: Term[]): string {
   return terms
-    .map((term) => spellingOf(term.text) + (term.hyphenFollows ? '-' : ' '))
+    .map((term) => caseForEspeak(term.text) + (term.hyphenFollows ? '-' : ' '))
     .join('')
     .trim();
 }
@@ -40,7 +45,7 @@ function shuffled(texts: Iterable<string>): string[] {
 }
 
 /** The distinct clauses of some lines that are written wholly in the given letters. */
-export function usableClauses(lines: string[], letters: string): string[] {
+function usableClauses(lines: string[], letters: string): string[] {
   const word = new RegExp(`^[${letters}']{1,${LONGEST_WORD_LETTERS}}$`);
   const clauses = new Set<string>();
   for (const line of lines) {
@@ -60,7 +65,8 @@ export function readCorpus(folder: string, letters: string): Corpus {
 
   const counts = new Map<string, number>();
   for (const clause of [...prose, ...usableClauses(readLines(join(folder, 'words')), letters)]) {
-    for (const word of clause.split(/[ -]/)) counts.set(word, (counts.get(word) ?? 0) + 1);
+    for (const word of spellingOf(clause).split(/[ -]/))
+      counts.set(word, (counts.get(word) ?? 0) + 1);
   }
   const words = [...counts]
     .sort((first, second) => second[1] - first[1])

@@ -26,6 +26,11 @@ function transcribeBatch(voice: string, lines: string[]): string[] {
   return [lines.slice(0, half), lines.slice(half)].flatMap((part) => transcribeBatch(voice, part));
 }
 
+/** eSpeak 1.51 has no IPA for German "ur" and prints "??", which a voice would take for a question. */
+function repair(phonemes: string): string {
+  return phonemes.replace(/\?\u0361?\?/g, 'ʊ͡ɐ').replace(/\u0361?[\d?]/g, '');
+}
+
 export function createTranscriber(voice: string, cacheFolder: string): Transcribe {
   const version = /\d[\d.]+/.exec(runEspeak(['--version']))?.[0];
   const cacheFile = join(cacheFolder, `espeak-${version}-${voice}.tsv`);
@@ -40,6 +45,6 @@ export function createTranscriber(voice: string, cacheFolder: string): Transcrib
       transcribeBatch(voice, batch).forEach((answer, index) => known.set(batch[index], answer));
       appendFileSync(cacheFile, batch.map((line) => `${line}\t${known.get(line)}\n`).join(''));
     }
-    return lines.map((line) => known.get(line) ?? '');
+    return lines.map((line) => repair(known.get(line) ?? ''));
   };
 }

@@ -1,4 +1,4 @@
-import { splitClauses } from '../../src/speech/pronunciation/clauses';
+import { spellingOf, splitClauses } from '../../src/speech/pronunciation/clauses';
 import {
   slotFeatures,
   slotOf,
@@ -59,7 +59,7 @@ export function trainContextModel(
   reader: WordReader,
 ): ContextModel {
   const aligned = transcribe(clauses).map((phonemes, index): AlignedClause => {
-    const words = splitClauses(clauses[index])
+    const words = splitClauses(spellingOf(clauses[index]))
       .flat()
       .map(({ text, hyphenFollows }) => ({
         spelling: text,

@@ -1,10 +1,12 @@
 import { mixHash } from '../../src/speech/pronunciation/hash';
 import { choose, MOST_CHOICES, rowMask } from '../../src/speech/pronunciation/perceptron';
 
-const PASSES = 6;
+const PASSES = 4;
+// The answer must win by this much, which makes the weights hold up better on unseen words.
+const MARGIN = 50;
 const LARGEST_WEIGHT = 127;
-// Averaged weights are stored in quarters. Finer steps only make the pack compress worse.
-const STEPS_PER_UNIT = 4;
+// Averaged weights are stored in halves. Finer steps only make the pack compress worse.
+const STEPS_PER_UNIT = 2;
 
 export interface Example {
   features: number[];
@@ -28,7 +30,10 @@ export function trainPerceptron(examples: Example[], tableBits: number): Int8Arr
     }
     for (const index of order) {
       const { features, choiceCount, answer } = examples[index];
+      const handicapped = (features[0] & mask) + answer;
+      weights[handicapped] -= MARGIN;
       const guess = choose(weights, features, choiceCount);
+      weights[handicapped] += MARGIN;
       step++;
       if (guess === answer) continue;
       for (const feature of features) {

@@ -7,10 +7,15 @@ import {
   type PackHeader,
 } from '../../src/speech/pronunciation/packFile';
 
-export function writePackFile<Description>(
-  description: Description,
-  sections: Record<string, ArrayBufferView>,
-): Uint8Array {
+export interface PackContents<Description> {
+  description: Description;
+  sections: Record<string, ArrayBufferView>;
+}
+
+export function writePackFile<Description>({
+  description,
+  sections,
+}: PackContents<Description>): Uint8Array {
   const header: PackHeader<Description> = {
     description,
     sections: Object.entries(sections).map(([name, view]) => ({ name, bytes: view.byteLength })),

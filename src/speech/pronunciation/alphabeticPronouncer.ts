@@ -1,57 +1,66 @@
 import { splitWords } from '../../utils/words';
 import { replaceTerms, spellingOf, splitClauses, type Term } from './clauses';
-import { readAsEnglish, romanise } from './foreignWords';
+import { createEnglishRules, type Readings } from './english/englishRules';
+import { readRomanised } from './foreignWords';
 import { formsInContext, type ContextModel } from './formInContext';
-import { asSigned, type PackFile } from './packFile';
+import { asSigned, type Sections } from './packFile';
 import type { Pronouncer } from './pronouncer';
 import { splitSounds } from './sounds';
 import { openWordReader } from './wordReader';
+
+// What is left over after composing, such as the stress marks of Russian textbooks.
+const LOOSE_ACCENTS = /[\u0300-\u036f]/g;
 
 export interface AlphabeticDescription {
   kind: 'alphabetic';
   /** Letters that are words too, so that a capital alone is no reason to spell them. */
   oneLetterWords: string;
   changes: ContextModel['changes'];
-  englishAccent?: 'us' | 'gb';
+  englishReadings?: Readings;
 }
 
 function isCapitalLetter(term: Term | undefined): boolean {
   return term?.text.length === 1 && term.text !== term.text.toLowerCase();
 }
 
-export function openAlphabeticPack(pack: PackFile<AlphabeticDescription>): Pronouncer {
-  const { description, sections } = pack;
+export function openAlphabeticPack(
+  description: AlphabeticDescription,
+  sections: Sections,
+): Pronouncer {
+  const { oneLetterWords, changes, englishReadings } = description;
   const reader = openWordReader(sections.words);
-  const english = 'englishWords' in sections ? openWordReader(sections.englishWords) : undefined;
-  const context = { changes: description.changes, weights: asSigned(sections.weights) };
+  const latinReader = 'englishWords' in sections ? openWordReader(sections.englishWords) : reader;
+  const context = { changes, weights: asSigned(sections.weights) };
+  const englishRules = englishReadings && createEnglishRules(englishReadings, reader);
 
   function readAlone(spelling: string): string {
-    if (reader.canRead(spelling)) return reader.read(spelling);
-    if (!english) return reader.read(romanise(spelling, reader));
-    return readAsEnglish(spelling, english);
+    const letters = spelling.replace(LOOSE_ACCENTS, '');
+    return reader.canRead(letters) ? reader.read(letters) : readRomanised(letters, latinReader);
   }
 
-  /** The sounds that rules settle, whatever the trained model would make of them. */
-  function settledSounds(clause: Term[], position: number): string | undefined {
-    const spelling = spellingOf(clause[position].text);
-    const isSpelled =
-      isCapitalLetter(clause[position]) &&
-      reader.canRead(spelling) &&
-      (!description.oneLetterWords.includes(spelling) ||
-        isCapitalLetter(clause[position - 1]) ||
-        isCapitalLetter(clause[position + 1]));
-    return isSpelled ? reader.spellOut(spelling) : undefined;
+  function isSpelled(clause: Term[], position: number): boolean {
+    if (!isCapitalLetter(clause[position])) return false;
+    const letter = spellingOf(clause[position].text);
+    const isInRun = isCapitalLetter(clause[position - 1]) || isCapitalLetter(clause[position + 1]);
+    return reader.canRead(letter) && (isInRun || !oneLetterWords.includes(letter));
   }
 
-  function sayClause(clause: Term[]): string[] {
-    const settled = clause.map((_, position) => settledSounds(clause, position));
-    const words = clause.map(({ text, hyphenFollows }, position) => {
-      const spelling = spellingOf(text);
-      const sounds = splitSounds(settled[position] ?? readAlone(spelling));
-      return { spelling, sounds, hyphenFollows };
-    });
+  function sayClause(clause: Term[], sentence: string): string[] {
+    const spellings = clause.map((term) => spellingOf(term.text));
+    // What a rule settles stands, whatever the trained model would make of it.
+    const settled = spellings.map((spelling, position) =>
+      isSpelled(clause, position)
+        ? reader.spellOut(spelling)
+        : englishRules?.(spellings, position, sentence),
+    );
+    const alone = spellings.map((spelling, position) => settled[position] ?? readAlone(spelling));
+    const words = clause.map(({ hyphenFollows }, position) => ({
+      spelling: spellings[position],
+      sounds: splitSounds(alone[position]),
+      hyphenFollows,
+    }));
     return formsInContext(context, words).map(
-      (form, position) => settled[position] ?? (form || words[position].sounds.join('')),
+      (form, position) => settled[position] ?? (form || alone[position]),
     );
   }
 
@@ -59,12 +68,13 @@ export function openAlphabeticPack(pack: PackFile<AlphabeticDescription>): Prono
     findWords: splitWords,
 
     pronounce(words) {
-      const texts = words.map((word) => word.spoken.normalize('NFC'));
-      const said = splitClauses(texts.join(' ')).flatMap(sayClause);
+      const sentence = words.map((word) => word.spoken).join(' ');
+      const lowerCase = spellingOf(sentence);
+      const said = splitClauses(sentence).flatMap((clause) => sayClause(clause, lowerCase));
       let next = 0;
-      return words.map((word, index) => ({
+      return words.map((word) => ({
         ...word,
-        phonemes: replaceTerms(texts[index], () => said[next++]),
+        phonemes: replaceTerms(word.spoken, () => said[next++]),
       }));
     },
   };

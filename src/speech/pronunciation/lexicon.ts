@@ -5,7 +5,7 @@ const NEWLINE = 1;
 
 export const MOST_ONE_BYTE_SYMBOLS = 256;
 
-export interface Lexicon {
+interface Lexicon {
   find(key: string): string | undefined;
   /** Every entry whose key stands in `text` at `start`, shortest first. */
   findAt(text: string, start: number): { length: number; value: string }[];
@@ -17,6 +17,15 @@ export function openLexicon(alphabet: string, bytes: Uint8Array): Lexicon {
     alphabet.length > MOST_ONE_BYTE_SYMBOLS
       ? new Uint16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2)
       : bytes;
+
+  // Chinese has thousands of characters, too many to search more than once each.
+  const places = new Map<string, number>();
+
+  function placeOf(character: string): number {
+    const place = places.get(character) ?? alphabet.indexOf(character, NEWLINE + 1);
+    places.set(character, place);
+    return place;
+  }
 
   /** Zero when the line starts with the key; otherwise negative when the line sorts first. */
   function compare(line: number, key: number[]): number {
@@ -51,7 +60,7 @@ export function openLexicon(alphabet: string, bytes: Uint8Array): Lexicon {
 
   return {
     find(text) {
-      const key = text.split('').map((character) => alphabet.indexOf(character));
+      const key = text.split('').map(placeOf);
       const line = firstLineStartingWith(key);
       return line === undefined ? undefined : valueAfter(line + key.length);
     },
@@ -60,7 +69,7 @@ export function openLexicon(alphabet: string, bytes: Uint8Array): Lexicon {
       const entries = [];
       const key: number[] = [];
       for (let index = start; index < text.length; index++) {
-        key.push(alphabet.indexOf(text[index], NEWLINE + 1));
+        key.push(placeOf(text[index]));
         const line = firstLineStartingWith(key);
         if (line === undefined) break;
         const value = valueAfter(line + key.length);

@@ -10,9 +10,11 @@ export interface PackHeader<Description> {
   sections: { name: string; bytes: number }[];
 }
 
-export interface PackFile<Description> {
+export type Sections = Record<string, Uint8Array>;
+
+interface PackFile<Description> {
   description: Description;
-  sections: Record<string, Uint8Array>;
+  sections: Sections;
 }
 
 export function paddedLength(bytes: number): number {
@@ -30,7 +32,8 @@ export function checksumOf(numbers: Int32Array): number {
 function readUtf16(codes: Uint16Array): string {
   let text = '';
   for (let start = 0; start < codes.length; start += CHARACTERS_PER_CALL) {
-    text += String.fromCharCode(...codes.subarray(start, start + CHARACTERS_PER_CALL));
+    const part = codes.subarray(start, start + CHARACTERS_PER_CALL);
+    text += Reflect.apply(String.fromCharCode, null, part);
   }
   return text;
 }
@@ -44,7 +47,7 @@ export function readPackFile<Description>(given: Uint8Array): PackFile<Descripti
 
   const codes = new Uint16Array(bytes.buffer, bytes.byteOffset + PREFIX_BYTES, numbers[2]);
   const header: PackHeader<Description> = JSON.parse(readUtf16(codes));
-  const sections: Record<string, Uint8Array> = {};
+  const sections: Sections = {};
   let start = PREFIX_BYTES + paddedLength(codes.byteLength);
   for (const section of header.sections) {
     sections[section.name] = bytes.subarray(start, start + section.bytes);

@@ -20,6 +20,10 @@ export interface WordReader {
   spellOut(spelling: string): string;
 }
 
+export function lacksVowels(spelling: string): boolean {
+  return /^[b-df-hj-np-tv-xzб-джзк-нп-тф-щ]+$/.test(spelling);
+}
+
 export function openWordReader(bytes: Uint8Array): WordReader {
   const { description, sections } = readPackFile<WordReaderDescription>(bytes);
   const lexicon = openLexicon(description.lexiconAlphabet, sections.lexicon);
@@ -31,6 +35,7 @@ export function openWordReader(bytes: Uint8Array): WordReader {
   }
 
   function guess(spelling: string): string {
+    if (lacksVowels(spelling)) return spellOut(spelling);
     const sounds = spelling.replace(PIECES_OF_A_WORD, (piece) => soundOut(model, piece));
     return hasVowel(sounds) ? sounds : spellOut(spelling);
   }
