@@ -25,3 +25,17 @@ export async function chooseSpeed(label) {
   await press(label);
   await press('Done');
 }
+
+/** Lets that much audio pass, and then the screen draw a frame. */
+export async function advanceToFrame(app, ms) {
+  await act(async () => {
+    await app.phone.advance(ms);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+/** Read-along's large word: what is before its focal letter, that letter, and the rest. */
+export function focalParts() {
+  const word = screen.queryByTestId('focal-word', { includeHiddenElements: true });
+  return word && word.findAllByType('Text').map((part) => part.props.children);
+}

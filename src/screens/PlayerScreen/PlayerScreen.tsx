@@ -6,41 +6,79 @@ import { usePlayer } from '../../hooks/useStores';
 import type { StackProps } from '../../types/routes';
 import { CoverStage } from './CoverStage';
 import { Dock } from './Dock';
+import { OutpacedNotice } from './OutpacedNotice';
+import { PlayerNotices } from './PlayerNotices';
+import { PlayerTopBar } from './PlayerTopBar';
+import { ReadingStage } from './readAlong/ReadingStage';
 import { Scrubber } from './Scrubber';
 import { SleepSheet } from './SleepSheet';
 import { SpeedSheet } from './SpeedSheet';
 import { StatusLine } from './StatusLine';
 import { ToolRow } from './ToolRow';
 import { TransportRow } from './TransportRow';
+import { usePlayerView } from './usePlayerView';
 
 export function PlayerScreen({ navigation }: StackProps<'Player'>): ReactElement {
   const book = usePlayer((state) => state.book);
+  const { view, show } = usePlayerView();
   const [sheet, setSheet] = useState<'speed' | 'sleep' | null>(null);
-  const [readingAlong, setReadingAlong] = useState(false);
+  const [expandedView, setExpandedView] = useState<typeof view | null>(null);
+  const isExpanded = expandedView === view;
   const closeSheet = (): void => setSheet(null);
+
+  if (!book) {
+    return (
+      <Screen>
+        <TopBar leaveIcon="down" onLeave={navigation.popToTop} />
+        <EmptyState
+          picture="book"
+          headline="Nothing is playing"
+          actions={[
+            {
+              label: 'Choose a book',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Library' }),
+            },
+          ]}
+        />
+      </Screen>
+    );
+  }
+
+  const leaveFor = (screen: 'VoicePicker' | 'BookDetail'): void => {
+    closeSheet();
+    navigation.navigate(screen, { bookId: book.id });
+  };
+
   return (
     <Screen docked>
-      <TopBar leaveIcon="down" onLeave={navigation.goBack} />
-      {book ? (
+      <PlayerTopBar book={book} />
+      {view === 'cover' ? (
         <CoverStage book={book} />
       ) : (
-        <EmptyState picture="book" headline="Nothing is playing" />
+        <ReadingStage
+          synced={view === 'readAlong'}
+          expanded={isExpanded}
+          onToggleExpanded={() => setExpandedView(isExpanded ? null : view)}
+        />
       )}
-      {book && (
-        <Dock>
-          <StatusLine />
-          <Scrubber />
-          <TransportRow />
+      <PlayerNotices bookId={book.id} isChoosingSpeed={sheet === 'speed'} />
+      <Dock>
+        {!isExpanded && <StatusLine />}
+        {!isExpanded && <Scrubber />}
+        <TransportRow />
+        {!isExpanded && (
           <ToolRow
-            readingAlong={readingAlong}
+            readingAlong={view === 'readAlong'}
             onSpeed={() => setSheet('speed')}
             onSleep={() => setSheet('sleep')}
-            onBolt={() => setReadingAlong(!readingAlong)}
-            onVoice={() => navigation.navigate('VoicePicker', { bookId: book.id })}
+            onBolt={() => show(view === 'readAlong' ? 'cover' : 'readAlong')}
+            onVoice={() => leaveFor('VoicePicker')}
           />
-        </Dock>
+        )}
+      </Dock>
+      {sheet === 'speed' && (
+        <SpeedSheet warning={<OutpacedNotice onLeaveFor={leaveFor} />} onClose={closeSheet} />
       )}
-      {sheet === 'speed' && <SpeedSheet onClose={closeSheet} />}
       {sheet === 'sleep' && <SleepSheet onClose={closeSheet} />}
     </Screen>
   );

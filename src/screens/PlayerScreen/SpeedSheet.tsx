@@ -10,28 +10,35 @@ import { useServices } from '../../hooks/useServices';
 import { usePlayer, useSettings } from '../../hooks/useStores';
 import { SPEED } from '../../types/settings';
 import { formatSpeed } from '../../utils/format';
-import { findProfile } from '../../voices/findProfile';
 import { styles } from './SpeedSheet.styles';
 
 const SHORTCUTS = [1, 1.2, 1.5, 2, 3];
 
-export function SpeedSheet({ onClose }: { onClose(): void }): ReactElement {
+interface SpeedSheetProps {
+  /** Shown while the speed is more than the voice can hold. */
+  warning?: ReactElement;
+  onClose(): void;
+}
+
+export function SpeedSheet({ warning, onClose }: SpeedSheetProps): ReactElement {
   const { player } = useServices();
   const speed = useSettings((settings) => settings.speed);
-  const voice = findProfile(usePlayer((state) => state.voiceId));
-  const topSpeed = usePlayer(({ keepsUpTo }) => (voice ? keepsUpTo[voice.id] : undefined));
+  const topSpeed = usePlayer(({ keepsUpTo, voiceId }) =>
+    voiceId ? keepsUpTo[voiceId] : undefined,
+  );
   const isOutpaced = usePlayer((state) => state.outpaced);
   const [dragged, setDragged] = useState<number | null>(null);
   return (
     <Sheet title="Speed" onClose={onClose}>
+      {/* Above the controls, so that they stay under the finger when it appears. */}
+      {isOutpaced && warning}
       <View>
         <AppText variant="display" centered>
           {formatSpeed(dragged ?? speed)}
         </AppText>
-        {voice && topSpeed !== undefined && (
-          <AppText variant="supporting" color={isOutpaced ? 'alert' : 'inkSoft'} centered>
-            {isOutpaced ? `Too fast for ${voice.name}` : voice.name} · Keeps up to{' '}
-            {formatSpeed(Math.min(topSpeed, SPEED.max))} here
+        {topSpeed !== undefined && (
+          <AppText variant="supporting" color="inkSoft" centered>
+            Keeps up to {formatSpeed(topSpeed)} here
           </AppText>
         )}
       </View>

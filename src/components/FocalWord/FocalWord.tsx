@@ -1,0 +1,53 @@
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { Text, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { motionMs, useTheme } from '../../theme';
+import { splitAtFocalLetter } from '../../utils/focalLetter';
+import { fitWord } from './fitWord';
+import { useStyles } from './FocalWord.styles';
+
+const PARTS = ['before', 'focal', 'after'] as const;
+/** At 3x a word can be gone before its fade ends, so it is legible from its first frame. */
+const ENTERING_OPACITY = 0.55;
+const NARROWEST_STAGE = 280;
+
+interface FocalWordProps {
+  /** A new object for each word, so that one said twice fades in twice. */
+  word: { text: string };
+}
+
+/** One word, with its focal letter held between two ticks. Screen readers pass over it. */
+export function FocalWord({ word }: FocalWordProps): ReactElement {
+  const styles = useStyles();
+  const { reading, reducedMotion } = useTheme();
+  const [width, setWidth] = useState(0);
+  const opacity = useSharedValue(1);
+  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useLayoutEffect(() => {
+    if (reducedMotion) return;
+    opacity.set(ENTERING_OPACITY);
+    opacity.set(withTiming(1, { duration: motionMs.quick }));
+  }, [word, reducedMotion, opacity]);
+
+  const parts = splitAtFocalLetter(word.text);
+  const fontSize = fitWord(parts, Math.max(width, NARROWEST_STAGE));
+  return (
+    <View aria-hidden onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View style={styles.tick} />
+      <Animated.View testID="focal-word" style={[styles.line, fade]}>
+        {PARTS.map((part) => (
+          <Text
+            key={part}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.letters, styles[part], { fontFamily: reading.fontFamily, fontSize }]}
+          >
+            {parts[part]}
+          </Text>
+        ))}
+      </Animated.View>
+      <View style={styles.tick} />
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { corner, shadow, space, themedStyles } from '../../../theme';
+
+export const useStyles = themedStyles((colors) => ({
+  stage: { flex: 1 },
+  spotlight: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    overflow: 'hidden',
+    paddingHorizontal: space.lg,
+  },
+  page: { flex: 6 },
+  text: { paddingTop: space.md, paddingBottom: space.vast },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xl,
+    paddingRight: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  chapter: { flex: 1 },
+  wayBack: {
+    position: 'absolute',
+    bottom: space.md,
+    alignSelf: 'center',
+    borderRadius: corner.control,
+    boxShadow: shadow.floating,
+  },
+}));
