@@ -1,12 +1,15 @@
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
+import { nativeStore } from '../../modules/store-billing';
 import type { Device } from '../types/device';
+import { createStoreBilling } from './billing';
 import { startCrashReports } from './crashReports';
 import { phoneFiles } from './files';
 import { phoneOnnx } from './onnx';
 import { onBookOpened } from './openedBooks';
 import { createWebViewPdf } from './pdf';
 import { createPortableAdapters } from './portableAdapters';
+import { createPhoneReminders } from './reminders';
 
 /** `HiddenView` holds the WebView that reads PDFs, and must be mounted beside the screens. */
 export function createPhone(): { device: Device; HiddenView: ComponentType } {
@@ -22,6 +25,8 @@ export function createPhone(): { device: Device; HiddenView: ComponentType } {
     clipEncoder: null,
     pdfHost,
     onBookOpened,
+    billing: createStoreBilling(nativeStore, Platform.OS === 'ios' ? 'apple' : 'google'),
+    reminders: createPhoneReminders(),
     limitsBackgroundCpu: Platform.OS === 'ios',
     backendUrl,
   };
