@@ -15,7 +15,11 @@ export function hasRoomForBook(plan: PlanState, bookCount: number): boolean {
 }
 
 /** Without premium, books after the third still open, but no new audio is made for them. */
-export function isReadOnly(plan: PlanState, books: Book[], bookId: string): boolean {
+export function isReadOnly(
+  plan: Pick<PlanState, 'isPremium'>,
+  books: Book[],
+  bookId: string,
+): boolean {
   if (plan.isPremium) return false;
   const oldestFirst = [...books].sort((a, b) => a.addedAt - b.addedAt);
   return oldestFirst.findIndex((book) => book.id === bookId) >= FREE_BOOKS;

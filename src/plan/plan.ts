@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { ListeningRules } from '../playback/player';
 import type { PlanState, PlanStore } from '../stores/plan';
+import { readStored } from '../stores/readStored';
 import type { Book } from '../types/book';
 import type { Sql } from '../types/sqlite';
 import type { Condition, KeyValueStore } from '../types/system';
@@ -11,6 +13,7 @@ import { isReadOnly, lockOnVoice, mayUseTurbo } from './gates';
 import { createSubscription, type Subscription, type SubscriptionParts } from './subscription';
 import { openUsageMeter } from './usageMeter';
 
+const CELEBRATED_KEY = 'celebratedHours';
 const VERIFY_WHILE_LISTENING_EVERY_MS = 6 * HOUR_MS;
 
 export interface Plan extends Subscription {
@@ -18,6 +21,7 @@ export interface Plan extends Subscription {
   listeningRules: ListeningRules;
   /** Read-along counts against its daily limit only while it is on screen. */
   setReadAlongShown(shown: boolean): void;
+  markCelebrated(hours: number): Promise<void>;
   /** Looks at the clock again. Playing and returning to the app do so by themselves. */
   refresh(): void;
 }
@@ -33,9 +37,11 @@ export async function openPlan(parts: PlanParts): Promise<Plan> {
   const { db, storage, billing, clock, foreground, reportError, books } = parts;
   const meter = await openUsageMeter(db, clock);
   const cache = await openEntitlementCache(storage, clock, reportError);
+  const celebratedHours = (await readStored(storage, CELEBRATED_KEY, z.number())) ?? 0;
   const store = createStore<PlanState>(() => ({
     ...cache.current(),
     awaiting: null,
+    celebratedHours,
     usage: meter.today(),
   }));
   const subscription = createSubscription(parts, cache, (awaiting) =>
@@ -64,6 +70,10 @@ export async function openPlan(parts: PlanParts): Promise<Plan> {
     refresh,
     setReadAlongShown(shown) {
       readAlongShown = shown;
+    },
+    markCelebrated(hours) {
+      store.setState({ celebratedHours: hours });
+      return storage.setItem(CELEBRATED_KEY, JSON.stringify(hours));
     },
     listeningRules: {
       refusalFor(voiceId) {

@@ -1,6 +1,9 @@
 import { type Api, createApi } from '../api/api';
 import { createLibrary, type Library } from '../books/library';
 import { openDatabase } from '../db/database';
+import { startAnalytics } from '../outreach/analytics';
+import { type EmailSync, startEmailSync } from '../outreach/emailSync';
+import { startTrialReminder, type TrialReminder } from '../outreach/trialReminder';
 import { hasRoomForBook, hasRoomForVoice, lockOnVoice } from '../plan/gates';
 import { openPlan, type Plan } from '../plan/plan';
 import { createPlayer } from '../playback/createPlayer';
@@ -21,6 +24,8 @@ export interface Services {
   library: Library;
   voices: VoiceShelf;
   player: Player;
+  emailSync: EmailSync;
+  trialReminder: TrialReminder;
   toasts: Toasts;
   /** Tells the listener that what they asked for was not done, and reports it if unexpected. */
   showFailure(error: unknown): void;
@@ -99,14 +104,47 @@ export async function startServices(device: Device): Promise<Services> {
   await library.load();
   await player.restore();
 
+  const emailSync = startEmailSync({ api, settings, storage, reportError });
+  const trialReminder = startTrialReminder({
+    settings,
+    clock,
+    reportError,
+    reminders: device.reminders,
+    plan: plan.store,
+  });
+  startAnalytics({
+    api,
+    settings,
+    clock,
+    foreground,
+    reportError,
+    library: library.store,
+    voices: voices.store,
+    player: player.store,
+    plan: plan.store,
+  });
+
   function catchUpWithBackend(): void {
     if (!online.holds() || !foreground.holds()) return;
     plan.verify().catch(reportError);
     voices.catchUp().catch(reportError);
+    emailSync.catchUp().catch(reportError);
   }
   online.subscribe(catchUpWithBackend);
   foreground.subscribe(catchUpWithBackend);
   catchUpWithBackend();
 
-  return { device, api, settings, plan, library, voices, player, toasts, showFailure };
+  return {
+    device,
+    api,
+    settings,
+    plan,
+    library,
+    voices,
+    player,
+    emailSync,
+    trialReminder,
+    toasts,
+    showFailure,
+  };
 }

@@ -11,6 +11,8 @@ export interface PlanState {
   awaiting: Awaiting | null;
   /** Today's. */
   usage: Usage;
+  /** The listener has been told of the voices earned up to this many hours. */
+  celebratedHours: number;
 }
 
 export type PlanStore = StoreApi<PlanState>;

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { createApp } from '../../App';
 import { saveUsage } from '../../src/db/usage';
 import { startServices } from '../../src/services/services';
+import { HOUR_MS } from '../../src/utils/time';
 import { incomingFile, SHORT_NOVEL, shortNovel } from './epubs';
 import { createTestPhone } from './testPhone';
 
@@ -40,6 +41,7 @@ async function prepare(phone, options) {
   }
   for (const voiceId of voices) expect(await services.voices.download(voiceId)).toBe('ready');
   await saveUsage(phone.sqlite, { ...services.plan.store.getState().usage, ...usage });
+  await services.plan.markCelebrated((usage.totalListenedMs ?? 0) / HOUR_MS);
 
   if (plan === 'lapsed') phone.billing.lapse();
   await services.plan.verify();
