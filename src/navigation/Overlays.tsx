@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Toast } from '../components/Toast';
 import { useServices } from '../hooks/useServices';
+import { EarnedVoice } from './EarnedVoice';
 import { OpenedBooks } from './OpenedBooks';
 import { PlaybackPrompt } from './PlaybackPrompt';
 
@@ -12,6 +13,7 @@ export function Overlays(): ReactElement {
   return (
     <>
       <OpenedBooks />
+      <EarnedVoice />
       <PlaybackPrompt />
       {toast && <Toast toast={toast} onDismiss={toasts.dismiss} />}
     </>

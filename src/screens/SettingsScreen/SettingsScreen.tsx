@@ -14,6 +14,8 @@ import { READING_FONTS, themeName } from '../../theme';
 import { formatSize, formatSpeed } from '../../utils/format';
 import { findProfile } from '../../voices/findProfile';
 import { SpeedSheet } from '../PlayerScreen/SpeedSheet';
+import { PlanSection } from './PlanSection';
+import { PrivacySection } from './PrivacySection';
 
 function ListeningSection(): ReactElement {
   const { settings } = useServices();
@@ -92,9 +94,11 @@ export function SettingsScreen(): ReactElement {
     <Screen docked>
       <TopBar title="Settings" />
       <ScrollBody>
+        <PlanSection />
         <ListeningSection />
         <AppearanceSection />
         <StorageSection />
+        <PrivacySection />
         <RowGroup label="About">
           <Row
             icon="shield"
