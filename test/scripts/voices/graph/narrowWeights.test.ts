@@ -1,0 +1,57 @@
+import {
+  narrowKokoroWeights,
+  narrowPiperWeights,
+} from '../../../../scripts/voices/graph/steps/narrowWeights';
+import { tileConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
+import { conv, difference, randomTensor, rewritten, run, tinyModel } from './tinyGraph';
+
+const layer = tinyModel((graph, input) => conv(graph, input, { channels: 128, taps: 3 }));
+const signal = randomTensor([1, 128, 9]);
+
+test("Piper's weights take half the room and change the result by under a ten-thousandth", async () => {
+  const narrowed = rewritten(layer, narrowPiperWeights);
+
+  expect(narrowed.length / layer.length).toBeCloseTo(0.5, 1);
+  expect(await difference(layer, narrowed, signal)).toBeLessThan(1e-4);
+});
+
+test("the later of Piper's gates take a quarter of the room", () => {
+  const model = tinyModel((graph, input) => {
+    const gate = () => conv(graph, input, { channels: 128, outChannels: 256, taps: 5 });
+    return graph.add('Add', [gate(), gate()]);
+  });
+
+  expect(rewritten(model, narrowPiperWeights).length / model.length).toBeCloseTo((0.5 + 0.25) / 2);
+});
+
+test('weights that are all zero stay zero', async () => {
+  const model = tinyModel((graph, input) =>
+    graph.add('Conv', [input, graph.floats(new Float32Array(128 * 128), [128, 128, 1])]),
+  );
+
+  const { output } = await run(rewritten(model, narrowPiperWeights), signal);
+
+  expect(new Set(output.data)).toEqual(new Set([0]));
+});
+
+test("Kokoro's plain layers take a quarter of the room", async () => {
+  const narrowed = rewritten(layer, narrowKokoroWeights);
+
+  expect(narrowed.length / layer.length).toBeCloseTo(0.25, 1);
+  expect(await difference(layer, narrowed, signal)).toBeLessThan(0.01);
+});
+
+test("Kokoro's tiled layers keep 16 bits", async () => {
+  const narrowed = rewritten(layer, tileConvolutions, narrowKokoroWeights);
+
+  expect(narrowed.length / layer.length).toBeCloseTo(0.5, 1);
+  expect(await difference(layer, narrowed, signal)).toBeLessThan(5e-4);
+});
+
+test("Kokoro's pitch comes out exactly as before", async () => {
+  const model = tinyModel((graph, input) =>
+    graph.add('CumSum', [conv(graph, input, { channels: 128, taps: 3 }), 2]),
+  );
+
+  expect(await difference(model, rewritten(model, narrowKokoroWeights), signal)).toBe(0);
+});
