@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const metroForEntry = require('./metroForEntry');
 
-const config = getDefaultConfig(__dirname);
+const config = metroForEntry(__dirname);
 
 // In a browser, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');

@@ -16,6 +16,7 @@ export function startMetro(
       NODE_ENV: 'development',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
       ...env,
     },
   });
