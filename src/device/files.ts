@@ -1,9 +1,16 @@
-import { Directory, File, Paths } from 'expo-file-system';
-import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
-import type { FileStore } from '../types/files';
+import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
+import { copyAsync, deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+import type { DownloadRequest, FileStore, IncomingFile } from '../types/files';
 import { DiskFullError } from '../utils/errors';
 import { resumeDownload } from '../utils/resumeDownload';
 import { noticingFullDisk } from './diskFull';
+
+/** Where iOS and its picker leave a copy of a book, which is then ours to remove. */
+export const HANDOVER_FOLDERS = ['documents/Inbox', 'cache/DocumentPicker'];
+
+/** A file system refuses to write a little before it reports no room at all. */
+const RESERVED_BYTES = 50_000_000;
+const READ_SLICE_BYTES = 4_000_000;
 
 function uri(path: string): string {
   const [area, ...names] = path.split('/');
@@ -21,8 +28,12 @@ function makeRoomFor(path: string): File {
   return file;
 }
 
+function writing(byteCount: number, work: () => void | Promise<void>): Promise<void> {
+  return noticingFullDisk(work, () => Paths.availableDiskSpace < byteCount + RESERVED_BYTES);
+}
+
 function write(path: string, content: Uint8Array | string): Promise<void> {
-  return noticingFullDisk(() => {
+  return writing(content.length, () => {
     const file = makeRoomFor(path);
     file.write(content);
     // Android writes as many bytes as fit and reports nothing.
@@ -30,26 +41,66 @@ function write(path: string, content: Uint8Array | string): Promise<void> {
   });
 }
 
+/** In slices, because `File.bytes` needs twice the file's size in Android's small Java heap. */
+async function readStart(path: string, byteCount: number): Promise<Uint8Array> {
+  const file = new File(uri(path));
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const bytes = new Uint8Array(Math.min(byteCount, file.size));
+    for (let offset = 0; offset < bytes.length; offset += READ_SLICE_BYTES) {
+      bytes.set(handle.readBytes(Math.min(READ_SLICE_BYTES, bytes.length - offset)), offset);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
+}
+
+function isHandedOver(file: IncomingFile): boolean {
+  // iOS names the same folder with and without `/private`.
+  const plain = (address: string): string => address.replace('file:///private/', 'file:///');
+  return HANDOVER_FOLDERS.some((folder) => plain(file.uri).startsWith(`${plain(uri(folder))}/`));
+}
+
+function copyIn(file: IncomingFile, path: string): Promise<void> {
+  return writing(file.bytes, () => {
+    const target = makeRoomFor(path);
+    if (isHandedOver(file)) return new File(file.uri).move(target, { overwrite: true });
+    // `File.copy` makes an empty file of whatever an Android provider sends through a pipe.
+    return copyAsync({ from: file.uri, to: target.uri });
+  });
+}
+
+/** Appends through a handle: on a full disk, `File.write` with `append` crashes an iOS app. */
+async function download(request: DownloadRequest): Promise<void> {
+  let handle: FileHandle | undefined;
+  try {
+    await resumeDownload(request, {
+      keptBytes: size(request.path) ?? 0,
+      empty: () => write(request.path, ''),
+      append: (bytes) =>
+        writing(bytes.length, () => {
+          handle ??= new File(uri(request.path)).open(FileMode.Append);
+          handle.writeBytes(bytes);
+        }),
+    });
+  } finally {
+    handle?.close();
+  }
+}
+
 export const phoneFiles: FileStore = {
   uri,
   write,
+  readStart,
+  copyIn,
+  download,
   size: async (path) => size(path),
-  readBytes: async (path) => new File(uri(path)).bytes(),
+  readBytes: (path) => readStart(path, Infinity),
   readText: async (path) => new File(uri(path)).text(),
   move: (from, to) =>
-    noticingFullDisk(() => new File(uri(from)).move(makeRoomFor(to), { overwrite: true })),
-  copyIn: (file, path) =>
-    noticingFullDisk(() => new File(file.uri).copy(makeRoomFor(path), { overwrite: true })),
+    writing(0, () => new File(uri(from)).move(makeRoomFor(to), { overwrite: true })),
   freeBytes: async () => Paths.availableDiskSpace,
-
-  async readStart(path, byteCount) {
-    const handle = new File(uri(path)).open();
-    try {
-      return handle.readBytes(byteCount);
-    } finally {
-      handle.close();
-    }
-  },
 
   async list(folder) {
     const directory = new Directory(uri(folder));
@@ -62,14 +113,5 @@ export const phoneFiles: FileStore = {
     const info = await getInfoAsync(uri(path), { md5: true });
     if (!info.exists || !info.md5) throw new Error('There is no file to take a digest of');
     return info.md5;
-  },
-
-  download(request) {
-    const file = new File(uri(request.path));
-    return resumeDownload(request, {
-      keptBytes: size(request.path) ?? 0,
-      empty: () => write(request.path, ''),
-      append: (bytes) => noticingFullDisk(() => file.write(bytes, { append: true })),
-    });
   },
 };
