@@ -1,4 +1,4 @@
-import type { ReactElement, RefObject } from 'react';
+import { type ReactElement, type RefObject, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -16,6 +16,9 @@ export interface HiddenPageProps {
 const EVERY_ORIGIN = ['*'];
 
 export function HiddenPage({ uri, folderUri, events, webView }: HiddenPageProps): ReactElement {
+  // Android may tear the screens down mid-import, and a page loaded again has forgotten its file.
+  useEffect(() => () => events.onStopped('The page was taken down'), [events]);
+
   return (
     <View style={styles.hidden} aria-hidden>
       <WebView

@@ -4,7 +4,7 @@ import { PdfHostStoppedError, type PdfHost } from '../../types/pdf';
 import type { PdfAnswers, PdfReply, PdfRequest } from './messages';
 
 // Far above any real page. Without it, a file that sends pdf.js into a loop would never end.
-const REPLY_LIMIT_MS = 90_000;
+const REPLY_LIMIT_SECONDS = 90;
 
 export interface ChannelEvents {
   onMessage(message: string): void;
@@ -62,11 +62,16 @@ async function converse(start: StartChannel, uri: string): Promise<Conversation>
   }
 
   async function nextAnswer(): Promise<unknown> {
-    const timer = setTimeout(() => stop('pdf.js did not answer'), REPLY_LIMIT_MS);
+    // Counted a second at a time, so that the minutes an app spends suspended count as one.
+    let waitedSeconds = 0;
+    const timer = setInterval(() => {
+      waitedSeconds++;
+      if (waitedSeconds >= REPLY_LIMIT_SECONDS) stop('pdf.js did not answer');
+    }, 1000);
     const message = await new Promise<string>((resolve, reject) => {
       waiting = { resolve, reject };
       if (stopped) reject(stopped);
-    }).finally(() => clearTimeout(timer));
+    }).finally(() => clearInterval(timer));
     const reply: PdfReply = JSON.parse(message);
     if ('error' in reply) throw new Error(reply.error);
     return reply.answer;
