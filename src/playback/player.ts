@@ -51,7 +51,7 @@ export interface ShownWord extends Place {
 /** A number is minutes. */
 export type SleepChoice = 'off' | 'endOfChapter' | number;
 
-export interface ChapterOverview {
+interface ChapterOverview {
   /** At 1x. */
   lengthMs: number;
   heardFraction: number;

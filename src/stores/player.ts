@@ -34,7 +34,7 @@ export type PreparationStatus =
   | { kind: 'done' }
   | { kind: 'stopped'; problem: PreparationProblem };
 
-export interface Preparation {
+interface Preparation {
   bookId: string;
   voiceId: string;
   fraction: number;

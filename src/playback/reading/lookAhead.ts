@@ -12,7 +12,7 @@ const HEAVY_VOICE_HORIZON_MS = 30 * 60_000;
 const HEAD_START_AT_HALF_LOAD_MS = 1_200;
 const LONGEST_HEAD_START_MS = 3_000;
 /** A render's length and its time are both estimates. */
-const SAFETY_FACTOR = 1.5;
+const SAFETY_FACTOR = 2;
 
 /** How much to render, and how urgently. */
 export interface LookAhead {
