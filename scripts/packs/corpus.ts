@@ -10,7 +10,7 @@ const LONGEST_CLAUSE_TERMS = 20;
 const LONGEST_WORD_LETTERS = 30;
 const MOST_WORDS = 150_000;
 
-export interface Corpus {
+interface Corpus {
   /** Commonest first. */
   words: string[];
   clauses: string[];

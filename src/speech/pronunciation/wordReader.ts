@@ -1,7 +1,7 @@
 import { soundOut, type LetterModel } from './letterToSound';
 import { openLexicon } from './lexicon';
 import { asSigned, readPackFile } from './packFile';
-import { hasVowel } from './sounds';
+import { hasVowel, withMainStress } from './sounds';
 
 // Sounding out slows down as words grow, and nothing longer than this is one word.
 const PIECES_OF_A_WORD = /.{1,40}/g;
@@ -37,7 +37,7 @@ export function openWordReader(bytes: Uint8Array): WordReader {
   function guess(spelling: string): string {
     if (lacksVowels(spelling)) return spellOut(spelling);
     const sounds = spelling.replace(PIECES_OF_A_WORD, (piece) => soundOut(model, piece));
-    return hasVowel(sounds) ? sounds : spellOut(spelling);
+    return hasVowel(sounds) ? withMainStress(sounds) : spellOut(spelling);
   }
 
   return {
