@@ -78,8 +78,8 @@ export async function locateFiles(
     if ((await files.size(storedPath(file))) !== file.bytes) return null;
     paths[file.role] = storedPath(file);
   }
-  const { model, config, pack, style } = paths;
-  return model && config && pack ? { model, config, pack, style } : null;
+  const { model, config, pack } = paths;
+  return model && config && pack ? { ...paths, model, config, pack } : null;
 }
 
 /** Removes every file, whole or partial, that is not one of `wanted`. */
