@@ -120,6 +120,8 @@ const android: ExpoConfig['android'] = {
 };
 
 const plugins: ExpoConfig['plugins'] = [
+  // Built with Xcode 27, an app without scenes is stopped before its first frame.
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
   [
     'expo-audio',
     { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

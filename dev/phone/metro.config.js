@@ -1,0 +1,3 @@
+const metroForEntry = require('../metroForEntry');
+
+module.exports = metroForEntry(__dirname);

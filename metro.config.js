@@ -1,0 +1,4 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+// Expo's own config, plus the id by which Sentry matches a crash to its source map.
+module.exports = getSentryExpoConfig(__dirname);
