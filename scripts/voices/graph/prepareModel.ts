@@ -1,6 +1,7 @@
 import type { EngineId } from '../../../src/types/voice';
 import type { Graph } from './graph';
 import { readModel, writeModel } from './modelFile';
+import { convolveInWindows } from './steps/convolveInWindows';
 import { convolveSpectrum } from './steps/convolveSpectrum';
 import { decodeInWindows } from './steps/decodeInWindows';
 import { exposeTiming } from './steps/exposeTiming';
@@ -9,7 +10,7 @@ import { fuseNorms } from './steps/fuseNorms';
 import { mixSourceEarly } from './steps/mixSourceEarly';
 import { narrowKokoroWeights, narrowPiperWeights } from './steps/narrowWeights';
 import { tabulateSnake } from './steps/tabulateSnake';
-import { tileConvolutions, tilePiperConvolutions } from './steps/tileConvolutions';
+import { tileConvolutions, tileLoneConvolutions } from './steps/tileConvolutions';
 import { upsampleByProduct } from './steps/upsampleByProduct';
 
 /**
@@ -17,18 +18,13 @@ import { upsampleByProduct } from './steps/upsampleByProduct';
  * docs/voice-graphs.md says what each gains.
  */
 const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
-  piper: [
-    exposeTiming,
-    decodeInWindows,
-    upsampleByProduct,
-    tilePiperConvolutions,
-    narrowPiperWeights,
-  ],
+  piper: [exposeTiming, decodeInWindows, upsampleByProduct, tileConvolutions, narrowPiperWeights],
   kokoro: [
     exposeTiming,
     convolveSpectrum,
     fuseNorms,
     tabulateSnake,
+    convolveInWindows,
     upsampleByProduct,
     tileConvolutions,
     narrowKokoroWeights,
@@ -40,7 +36,7 @@ const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
     fuseNorms,
     tabulateSnake,
     upsampleByProduct,
-    tileConvolutions,
+    tileLoneConvolutions,
   ],
 };
 

@@ -1,3 +1,4 @@
+import { Float16Array } from '@petamoriken/float16';
 import { onnx } from 'onnx-proto';
 
 export const { BOOL, FLOAT, FLOAT16, INT8, INT16, INT32, INT64 } = onnx.TensorProto.DataType;
@@ -40,12 +41,13 @@ export function integerTensor(numbers: number | number[]): onnx.TensorProto {
   return rawTensor(INT64, BigInt64Array.from([numbers].flat(), BigInt), dims);
 }
 
-/** The contents of a float32 or int64 tensor; none for any other type. */
+/** The contents of a float or int64 tensor; none for any other type. */
 export function numbersIn(tensor: onnx.TensorProto): ArrayLike<number> {
   // Copied, because a tensor may lie at any offset of the file and typed arrays must be aligned.
   const { buffer } = new Uint8Array(tensor.rawData);
   const isRaw = buffer.byteLength > 0;
   if (tensor.dataType === FLOAT) return isRaw ? new Float32Array(buffer) : tensor.floatData;
+  if (tensor.dataType === FLOAT16) return new Float16Array(buffer);
   if (tensor.dataType !== INT64) return [];
   return isRaw ? Array.from(new BigInt64Array(buffer), Number) : tensor.int64Data.map(Number);
 }

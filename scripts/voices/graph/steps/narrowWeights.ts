@@ -2,54 +2,27 @@ import { Float16Array } from '@petamoriken/float16';
 import type { onnx } from 'onnx-proto';
 import { dependents, type Graph, type Value } from '../graph';
 import { FLOAT, FLOAT16, INT16, INT8, numbersIn, rawTensor, sizeOf } from '../protos';
+import { quantise } from '../quantise';
 import { timingAndPitchNodes } from '../signal';
 
 const FEWEST_WEIGHTS = 4096;
 
-const FORMATS = {
-  8: { dataType: INT8, Integers: Int8Array, largest: 127 },
-  16: { dataType: INT16, Integers: Int16Array, largest: 32_767 },
-};
-
-type Bits = keyof typeof FORMATS;
-
-/** Each row along the first dimension is its integers times its scale. */
-interface Narrowed {
-  integers: Value;
-  scales: number[];
-}
-
-function narrow(graph: Graph, tensor: onnx.TensorProto, bits: Bits): Narrowed {
-  const { dataType, Integers, largest } = FORMATS[bits];
-  const weights = numbersIn(tensor);
+function widenedAtLoad(graph: Graph, tensor: onnx.TensorProto, bits: 8 | 16): Value {
+  const { integers, scales } = quantise(tensor, bits);
   const dims = tensor.dims.map(Number);
-  const rowLength = weights.length / dims[0];
-  const integers = new Integers(weights.length);
-  const scales: number[] = [];
-  for (let start = 0; start < weights.length; start += rowLength) {
-    const end = start + rowLength;
-    let peak = 0;
-    for (let at = start; at < end; at++) peak = Math.max(peak, Math.abs(weights[at]));
-    const scale = peak / largest || 1;
-    for (let at = start; at < end; at++) integers[at] = Math.round(weights[at] / scale);
-    scales.push(scale);
-  }
-  return { integers: graph.constant(rawTensor(dataType, integers, dims)), scales };
-}
-
-function widenedAtLoad(graph: Graph, tensor: onnx.TensorProto, bits: Bits): Value {
-  const { integers, scales } = narrow(graph, tensor, bits);
-  const column = tensor.dims.map((_, axis) => (axis === 0 ? scales.length : 1));
+  const stored = graph.constant(rawTensor(bits === 8 ? INT8 : INT16, integers, dims));
+  const column = dims.map((dim, axis) => (axis === 0 ? dim : 1));
   return graph.add('Mul', [
-    graph.add('Cast', [integers], { to: FLOAT }),
+    graph.add('Cast', [stored], { to: FLOAT }),
     graph.floats(scales, column),
   ]);
 }
 
 /** onnxruntime never works out DequantizeLinear at load, so these stay small in memory too. */
 function widenedOnEachRun(graph: Graph, tensor: onnx.TensorProto): Value {
-  const { integers, scales } = narrow(graph, tensor, 8);
-  return graph.add('DequantizeLinear', [integers, graph.floats(scales)], { axis: 0 });
+  const { integers, scales } = quantise(tensor, 8);
+  const stored = graph.constant(rawTensor(INT8, integers, tensor.dims.map(Number)));
+  return graph.add('DequantizeLinear', [stored, graph.floats(scales)], { axis: 0 });
 }
 
 /** Widening takes one step, not two, and onnxruntime holds each step's result while it loads. */
@@ -91,7 +64,7 @@ export function narrowPiperWeights(graph: Graph): void {
 
 /**
  * Leaves Kokoro's timing and pitch exact. Weights that earlier steps rework at load make the
- * waveform itself, and get 16 bits. The rest, half of the model, work once a frame and bear 8.
+ * waveform itself, and get 16 bits. The rest work once a frame or less, and bear 8.
  */
 export function narrowKokoroWeights(graph: Graph): void {
   const inputs = graph.inputs.map(({ name }) => name);

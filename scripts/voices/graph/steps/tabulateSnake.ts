@@ -1,11 +1,12 @@
+import { type Convolution, readConvolution } from '../convolution';
 import type { Graph, Value } from '../graph';
-import { matchAll, type Pattern } from '../match';
-import { FLOAT, INT32 } from '../protos';
+import { match, matchAll, type Pattern } from '../match';
+import { INT32, numbersIn } from '../protos';
 
 const SINE_SQUARED: Pattern = ['Pow', ['Sin', ['Mul', 'alpha', 'signal']], 2];
 const SNAKE_THEN_CONV: Pattern = ['Conv', ['Add', 'signal', ['Mul', 'inverseAlpha', SINE_SQUARED]]];
 
-const ENTRIES_PER_RADIAN = 1024;
+const ENTRIES_PER_RADIAN = 512;
 /** Speech reaches about 130. A lookup far past the table's end fails the run. */
 const LARGEST_ANGLE = 1024;
 const MIDDLE_ENTRY = LARGEST_ANGLE * ENTRIES_PER_RADIAN;
@@ -14,21 +15,31 @@ const SMALLEST_ALPHA = 0.01;
 
 /** angle + sin²(angle), worked out when the model loads. */
 function snakeTable(graph: Graph): Value {
-  const entries = graph.add('Cast', [graph.add('Range', [-MIDDLE_ENTRY, MIDDLE_ENTRY, 1])], {
-    to: FLOAT,
-  });
-  const angles = graph.add('Div', [entries, graph.scalar(ENTRIES_PER_RADIAN)]);
+  const range = [-LARGEST_ANGLE, LARGEST_ANGLE, 1 / ENTRIES_PER_RADIAN];
+  const angles = graph.add(
+    'Range',
+    range.map((number) => graph.scalar(number)),
+  );
   const sines = graph.add('Sin', [angles]);
   return graph.add('Add', [angles, graph.add('Mul', [sines, sines])]);
 }
 
-function awayFromZero(graph: Graph, alpha: Value): Value {
-  const smallest = graph.scalar(SMALLEST_ALPHA);
-  return graph.add('Where', [
-    graph.add('Less', [graph.add('Abs', [alpha]), smallest]),
-    smallest,
-    alpha,
-  ]);
+/** One for each channel. Kitten stores them as float16, behind a Cast. */
+function readAlphas(graph: Graph, alpha: Value): number[] {
+  const tensor = graph.constants.get(match(graph, alpha, ['Cast', 'stored'])?.stored ?? alpha);
+  const alphas = Array.from(tensor ? numbersIn(tensor) : []);
+  return alphas.map((number) => (Math.abs(number) < SMALLEST_ALPHA ? SMALLEST_ALPHA : number));
+}
+
+function scaleByInputChannel(graph: Graph, layer: Convolution, factors: number[]): Value {
+  const tensor = graph.constants.get(layer.weights);
+  // Packed weights can only be scaled once the model loads, which costs a copy of them in memory.
+  if (!tensor) return graph.add('Mul', [layer.weights, graph.floats(factors, [factors.length, 1])]);
+
+  const scaled = new Float32Array(numbersIn(tensor)).map(
+    (weight, at) => weight * factors[Math.floor(at / layer.taps) % layer.inChannels],
+  );
+  return graph.floats(scaled, tensor.dims.map(Number));
 }
 
 /**
@@ -41,26 +52,27 @@ export function tabulateSnake(graph: Graph): void {
   for (const snake of matchAll(graph, SNAKE_THEN_CONV)) {
     const norm = graph.producer(snake.signal);
     const conv = graph.producer(snake.result);
-    if (norm?.op !== 'InstanceNormalization' || !conv) continue;
+    const layer = conv && readConvolution(graph, conv);
+    const alphas = readAlphas(graph, snake.alpha);
+    if (norm?.op !== 'InstanceNormalization' || !conv || layer?.inChannels !== alphas.length)
+      continue;
 
-    const alpha = awayFromZero(graph, snake.alpha);
-    const scale = graph.add('Mul', [
-      graph.add('Reshape', [alpha, [-1]]),
-      graph.scalar(ENTRIES_PER_RADIAN),
-    ]);
     const [signal, gain, shift] = norm.inputs;
-    const scaledGain = graph.add('Mul', [gain, scale]);
+    const scale = graph.floats(alphas.map((alpha) => alpha * ENTRIES_PER_RADIAN));
     // The half makes the Cast, which cuts fractions off, round to the nearest entry.
-    const scaledShift = graph.add('Add', [
-      graph.add('Mul', [shift, scale]),
-      graph.scalar(MIDDLE_ENTRY + 0.5),
-    ]);
+    const middle = graph.scalar(MIDDLE_ENTRY + 0.5);
+    const scaledGain = graph.add('Mul', [gain, scale]);
+    const scaledShift = graph.add('Add', [graph.add('Mul', [shift, scale]), middle]);
     const positions = graph.newValue();
     graph.insert({ ...norm, inputs: [signal, scaledGain, scaledShift], outputs: [positions] });
 
     const entries = graph.add('Reshape', [graph.add('Cast', [positions], { to: INT32 }), [-1]]);
     const looked = graph.add('GatherElements', [table, entries]);
-    conv.inputs[0] = graph.add('Reshape', [looked, graph.add('Shape', [signal])]);
-    conv.inputs[1] = graph.add('Mul', [conv.inputs[1], graph.add('Reciprocal', [alpha])]);
+    conv.inputs[0] = graph.add('Reshape', [looked, graph.add('Shape', [positions])]);
+    conv.inputs[1] = scaleByInputChannel(
+      graph,
+      layer,
+      alphas.map((alpha) => 1 / alpha),
+    );
   }
 }

@@ -14,7 +14,7 @@ const FEWEST_PRODUCTS_AN_OUTPUT = 200;
 const MOST_CHANNEL_PAIRS = 192 * 512;
 /** Past this a layer's signals are short, and small tiles give its products more to work on. */
 const MOST_CHANNEL_PAIRS_FOR_LARGE_TILES = 256 * 256;
-const MOST_CHANNELS_IN_A_CHAIN = 128;
+const MOST_CHANNELS_TO_PUT_LAST = 128;
 
 type Convolve = typeof convolveChannelsFirst;
 
@@ -54,16 +54,17 @@ function forLoneLayer({ inChannels, taps }: Convolution): Convolve | null {
   return inChannels * taps >= FEWEST_PRODUCTS_AN_OUTPUT ? convolveChannelsFirst : null;
 }
 
-export function tileConvolutions(graph: Graph): void {
+/** For Kitten, whose signals are too narrow for windows to pay. */
+export function tileLoneConvolutions(graph: Graph): void {
   tile(graph, forLoneLayer);
 }
 
-/** Piper's narrow layers, those of its decoder, form chains that share one reordering. */
-export function tilePiperConvolutions(graph: Graph): void {
+/** For Piper and Kokoro, whose narrow layers are quickest with their channels last. */
+export function tileConvolutions(graph: Graph): void {
   tile(graph, (layer) => {
     const { inChannels, dilation, padBefore, padAfter } = layer;
     const padsWholeRows = padBefore % dilation === 0 && padAfter % dilation === 0;
-    return inChannels <= MOST_CHANNELS_IN_A_CHAIN && padsWholeRows
+    return inChannels <= MOST_CHANNELS_TO_PUT_LAST && padsWholeRows
       ? convolveChannelsLast
       : forLoneLayer(layer);
   });

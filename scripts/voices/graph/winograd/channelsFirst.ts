@@ -4,8 +4,8 @@ import { winogradMatrices } from './matrices';
 import { tiledLengths } from './tiling';
 
 /**
- * A tiled convolution that never leaves [1, channels, time]. It suits Kokoro and Kitten, where a
- * norm that needs this order follows every convolution.
+ * A tiled convolution that keeps time innermost. It suits a layer on its own, and a wide one, since
+ * MatMul reads weights on its left in place and copies those on its right.
  */
 export function convolveChannelsFirst(
   graph: Graph,

@@ -1,5 +1,5 @@
 import { decodeInWindows } from '../../../../scripts/voices/graph/steps/decodeInWindows';
-import { tilePiperConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
+import { tileConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
 import { upsampleByProduct } from '../../../../scripts/voices/graph/steps/upsampleByProduct';
 import { conv, difference, opsIn, randomTensor, rewritten, tinyModel, upsample } from './tinyGraph';
 
@@ -32,7 +32,7 @@ test.each([1, 160, 161, 400])('windows over %i frames join without a seam', asyn
 test('later steps rewrite the layers inside the loop', async () => {
   const model = decoder();
 
-  const all = rewritten(model, decodeInWindows, upsampleByProduct, tilePiperConvolutions);
+  const all = rewritten(model, decodeInWindows, upsampleByProduct, tileConvolutions);
 
   expect(Buffer.from(all).includes('ConvTranspose')).toBe(false);
   expect(await difference(model, all, randomTensor([1, 128, 200]))).toBeLessThan(1e-4);

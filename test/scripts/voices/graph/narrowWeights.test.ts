@@ -2,7 +2,7 @@ import {
   narrowKokoroWeights,
   narrowPiperWeights,
 } from '../../../../scripts/voices/graph/steps/narrowWeights';
-import { tileConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
+import { tileLoneConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
 import { conv, difference, randomTensor, rewritten, run, tinyModel } from './tinyGraph';
 
 const layer = tinyModel((graph, input) => conv(graph, input, { channels: 128, taps: 3 }));
@@ -42,7 +42,7 @@ test("Kokoro's plain layers take a quarter of the room", async () => {
 });
 
 test("Kokoro's tiled layers keep 16 bits", async () => {
-  const narrowed = rewritten(layer, tileConvolutions, narrowKokoroWeights);
+  const narrowed = rewritten(layer, tileLoneConvolutions, narrowKokoroWeights);
 
   expect(narrowed.length / layer.length).toBeCloseTo(0.5, 1);
   expect(await difference(layer, narrowed, signal)).toBeLessThan(5e-4);

@@ -1,12 +1,12 @@
 import {
+  tileLoneConvolutions,
   tileConvolutions,
-  tilePiperConvolutions,
 } from '../../../../scripts/voices/graph/steps/tileConvolutions';
 import { conv, difference, opsIn, randomTensor, rewritten, tinyModel } from './tinyGraph';
 
 describe.each([
-  ['channels first', tileConvolutions, 72],
-  ['channels last', tilePiperConvolutions, 16],
+  ['channels first', tileLoneConvolutions, 72],
+  ['channels last', tileConvolutions, 16],
 ])('with %s', (_, step, channels) => {
   test.each([
     { taps: 3, dilation: 1, length: 1 },
@@ -46,7 +46,7 @@ test('a wide layer with many taps gets tiles long enough for them', async () => 
     conv(graph, input, { channels: 192, outChannels: 512, taps: 7 }),
   );
 
-  const tiled = rewritten(model, tilePiperConvolutions);
+  const tiled = rewritten(model, tileConvolutions);
 
   expect(await difference(model, tiled, randomTensor([1, 192, 20]))).toBeLessThan(1e-4);
 });
@@ -59,7 +59,7 @@ test.each([
 ])('a convolution %s is left as it is', (_, layer) => {
   const model = tinyModel((graph, input) => conv(graph, input, layer));
 
-  expect(opsIn(rewritten(model, tileConvolutions))).toEqual(['Conv']);
+  expect(opsIn(rewritten(model, tileLoneConvolutions))).toEqual(['Conv']);
 });
 
 test('a convolution that predicts pitch is left as it is', () => {
@@ -67,5 +67,5 @@ test('a convolution that predicts pitch is left as it is', () => {
     graph.add('CumSum', [conv(graph, input, { channels: 72, taps: 3 }), 2]),
   );
 
-  expect(opsIn(rewritten(model, tileConvolutions))).toEqual(['Conv', 'CumSum']);
+  expect(opsIn(rewritten(model, tileLoneConvolutions))).toEqual(['Conv', 'CumSum']);
 });

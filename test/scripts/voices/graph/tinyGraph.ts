@@ -51,6 +51,18 @@ export function upsample(graph, signal, { channels, stride, taps = 2 * stride, p
   });
 }
 
+export function snake(graph, signal, alphas) {
+  const alpha = graph.floats(alphas, [1, alphas.length, 1]);
+  const sineSquared = graph.add('Pow', [
+    graph.add('Sin', [graph.add('Mul', [alpha, signal])]),
+    graph.scalar(2),
+  ]);
+  return graph.add('Add', [
+    signal,
+    graph.add('Mul', [graph.add('Reciprocal', [alpha]), sineSquared]),
+  ]);
+}
+
 export function rewritten(model, ...steps) {
   const graph = readModel(model);
   for (const step of steps) step(graph);

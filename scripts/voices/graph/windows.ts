@@ -1,0 +1,69 @@
+import type { Convolution } from './convolution';
+import { dependents, type Graph, type GraphNode, redirect, type Value } from './graph';
+import { BOOL, declareFloatSequence, declareTensor, INT64 } from './protos';
+import { lengthAlong } from './signal';
+
+const TIME_AXIS = 2;
+
+/** How a signal relates to the window that it is made from. */
+export interface Stretch {
+  /** Its moments for each one of the window. */
+  rate: number;
+  /** How many of its moments at either end come out wrong for lack of neighbours. */
+  spoiled: number;
+}
+
+/** Null if the layer would shift or shorten a window. */
+export function stretchThrough(
+  node: GraphNode,
+  layer: Convolution,
+  before: Stretch,
+): Stretch | null {
+  const { taps, dilation, stride, padBefore, padAfter } = layer;
+  const isCentred = padBefore === padAfter && (taps - 1) * dilation + 1 === stride + 2 * padBefore;
+  if (!isCentred || (node.op === 'Conv' && stride > 1)) return null;
+  return { rate: before.rate * stride, spoiled: before.spoiled * stride + padBefore };
+}
+
+/** Moves the nodes between `source` and `result` into a Loop that takes `moments` at a time. */
+export function computeInWindows(
+  graph: Graph,
+  source: Value,
+  result: Value,
+  stretch: Stretch,
+  moments: number,
+): void {
+  const [index, goesOn, pieces] = [graph.newValue(), graph.newValue(), graph.newValue()];
+  const margin = Math.ceil(stretch.spoiled / stretch.rate);
+
+  const start = graph.add('Mul', [index, [moments]]);
+  const from = graph.add('Max', [graph.add('Sub', [start, margin]), 0]);
+  const to = graph.add('Add', [start, moments + margin]);
+  const window = graph.add('Slice', [source, from, to, [TIME_AXIS]]);
+  redirect(dependents(graph.nodesBehind([result]), [source]), source, window);
+
+  const keptFrom = graph.add('Mul', [graph.add('Sub', [start, from]), stretch.rate]);
+  const keptTo = graph.add('Add', [keptFrom, moments * stretch.rate]);
+  const piece = graph.add('Slice', [result, keptFrom, keptTo, [TIME_AXIS]]);
+
+  const roundedUp = graph.add('Add', [lengthAlong(graph, source, TIME_AXIS), moments - 1]);
+  const allPieces = graph.newValue();
+  graph.insert({
+    op: 'Loop',
+    inputs: [graph.add('Div', [roundedUp, moments]), '', graph.add('SequenceEmpty', [])],
+    outputs: [allPieces],
+    attributes: [],
+    body: {
+      inputs: [
+        declareTensor(index, INT64, 0),
+        declareTensor(goesOn, BOOL, 0),
+        declareFloatSequence(pieces),
+      ],
+      outputs: [
+        declareTensor(graph.add('Identity', [goesOn]), BOOL, 0),
+        declareFloatSequence(graph.add('SequenceInsert', [pieces, piece])),
+      ],
+    },
+  });
+  graph.replace(result, graph.add('ConcatFromSequence', [allPieces], { axis: TIME_AXIS }));
+}
