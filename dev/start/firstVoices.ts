@@ -4,7 +4,13 @@ import { constants, setPriority } from 'node:os';
 import { PROJECT_ROOT } from '../../scripts/voices/folders';
 
 export const FIRST_VOICE_ID = 'piper-ljspeech';
-const LATER_VOICE_IDS = ['kitten-eleanor', 'piper-john', 'kokoro-af-heart'];
+const LATER_VOICE_IDS = [
+  'kitten-eleanor',
+  'piper-john',
+  'kokoro-af-heart',
+  'kokoro-am-michael',
+  'kokoro-af-nicole',
+];
 
 /** Builds in another process, because preparing a model would hold up the backend. */
 async function build(voiceIds: string[]): Promise<boolean> {
@@ -19,7 +25,7 @@ async function build(voiceIds: string[]): Promise<boolean> {
   return exitCode === 0;
 }
 
-/** The first voice, and then one model of each engine while the app is already in use. */
+/** The first voice, and then a voice of each engine and tier while the app is already in use. */
 export async function prepareFirstVoices(): Promise<void> {
   console.log('Preparing the first voice…');
   if (!(await build([FIRST_VOICE_ID]))) {

@@ -1,4 +1,4 @@
-/* global jest, nodeNetworking */
+/* global beforeEach, jest, nodeNetworking */
 require('react-native-gesture-handler/jestSetup');
 const { configure } = require('@testing-library/react-native');
 
@@ -17,3 +17,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 Object.assign(globalThis, nodeNetworking);
 configure({ asyncUtilTimeout: 10_000 });
+
+// The whole app runs here, and its real I/O ends when it will, not inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,99 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { incomingFile, shortNovel } from '../support/epubs';
+import { launchApp, press } from '../support/launchApp';
+import { playBook } from '../support/listening';
+
+const shownTitles = () =>
+  screen
+    .queryAllByRole('button', { name: /Mara Quill/ })
+    .map((tile) => tile.props.accessibilityLabel.split(',')[0]);
+
+async function longPressBook() {
+  fireEvent(await screen.findByRole('button', { name: /^The Lantern Keeper/ }), 'longPress');
+}
+
+async function listenFor(app, ms) {
+  await playBook(app);
+  await app.advance(ms);
+  await app.restart();
+}
+
+test('a new title is still there after a restart', async () => {
+  const app = await launchApp({ books: 1 });
+  await longPressBook();
+  await press('Rename');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Island Light');
+  await press('Save');
+
+  await app.restart();
+
+  await waitFor(() => expect(shownTitles()).toEqual(['Island Light']));
+});
+
+test('a blank title is refused beside the field', async () => {
+  await launchApp({ books: 1 });
+  await longPressBook();
+  await press('Rename');
+
+  fireEvent.changeText(screen.getByLabelText('Title'), '  ');
+  await press('Save');
+
+  expect(screen.getByText('Enter a title')).toBeVisible();
+});
+
+test('deleting a book removes its audio too', async () => {
+  const app = await launchApp({ books: 1, voices: ['piper-ljspeech'] });
+  await listenFor(app, 3000);
+  const [{ filePath }] = await app.phone.sqlite.all('SELECT filePath FROM chunks');
+
+  await longPressBook();
+  await press('Delete');
+  await press('Delete book');
+
+  await screen.findByText('Import a book or browse free books');
+  expect(await app.phone.files.size(filePath)).toBeNull();
+});
+
+test('a file that is not a book gets a message', async () => {
+  const app = await launchApp();
+
+  await app.importBook(new TextEncoder().encode('a shopping list'));
+
+  expect(await screen.findByText("This book wasn't added")).toBeVisible();
+});
+
+test('a file opened from another app is imported', async () => {
+  const app = await launchApp({ firstRun: true });
+  const file = await incomingFile(shortNovel());
+
+  act(() => app.phone.openWithInkhum(file));
+
+  await waitFor(() => expect(shownTitles()).toEqual(['The Lantern Keeper']));
+});
+
+test('the same file again opens the book already there', async () => {
+  const epub = await shortNovel();
+  const app = await launchApp({ books: [epub] });
+
+  await app.importBook(epub);
+
+  expect(await screen.findByText('3 chapters')).toBeVisible();
+});
+
+test('search narrows the library, whatever the case', async () => {
+  await launchApp({ books: 3 });
+  await press('Search library');
+
+  fireEvent.changeText(screen.getByLabelText('Title or author'), 'quill THIRD');
+
+  await waitFor(() => expect(shownTitles()).toEqual(['Third Book']));
+});
+
+test('the in-progress filter keeps only a book that has been started', async () => {
+  const app = await launchApp({ books: 2, voices: ['piper-ljspeech'] });
+  await listenFor(app, 12_000);
+
+  await press('In progress');
+
+  await waitFor(() => expect(shownTitles()).toEqual(['The Lantern Keeper']));
+});

@@ -1,0 +1,50 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { PALETTES } from '../../src/theme';
+import { launchApp, press } from '../support/launchApp';
+import { playBook } from '../support/listening';
+
+const heading = (name) => screen.findByRole('heading', { name });
+
+async function chooseTheme(name) {
+  await press('Settings', 'tab');
+  await press(/^Theme/);
+  await press(name, 'radio');
+}
+
+test('a chosen theme colours the screen at once', async () => {
+  await launchApp();
+
+  await chooseTheme('Dark');
+
+  expect(await heading('Appearance')).toHaveStyle({ color: PALETTES.dark.colors.ink });
+});
+
+test('a premium theme leads a free listener to the paywall', async () => {
+  await launchApp();
+
+  await chooseTheme('Vellum, Premium');
+
+  expect(await screen.findByRole('button', { name: /^Restore/ })).toBeVisible();
+});
+
+test('a premium theme gives way while premium has lapsed', async () => {
+  await launchApp({ plan: 'lapsed', settings: { themeId: 'pinewood' } });
+
+  expect(await heading('Library')).toHaveStyle({ color: PALETTES.light.colors.ink });
+});
+
+test('clearing the cache removes the audio that was heard', async () => {
+  const app = await launchApp({ books: 1, voices: ['piper-ljspeech'] });
+  await playBook(app);
+  await app.advance(20_000);
+  await app.restart();
+  const [{ filePath }] = await app.phone.sqlite.all(
+    'SELECT filePath FROM chunks ORDER BY createdAt, rowid',
+  );
+  await press('Settings', 'tab');
+
+  await press('Clear cache');
+  await press('Clear audio');
+
+  await waitFor(async () => expect(await app.phone.files.size(filePath)).toBeNull());
+});
