@@ -56,7 +56,7 @@ export function useEmailForm({ trialOnOffer = false } = {}): EmailFormState {
 
   function status(): string | null {
     if (isBehind)
-      return "Your choice is saved on this phone. We'll get it when you're next online.";
+      return "Your choice is saved, but it hasn't reached us yet. Inkhum will try again.";
     if (!saved.email || !wantsMail) return null;
     return 'Saved. We write only once you have followed the link in our confirmation e-mail.';
   }

@@ -29,7 +29,7 @@ export function describeHoldUp({ awaiting, daysToVerify }: PlanState): string | 
     return 'Your purchase is waiting for approval. Premium starts as soon as it goes through.';
   }
   if (awaiting === 'verification') {
-    return "Your purchase is safe, but we couldn't confirm it yet. Inkhum will try again by itself.";
+    return "Your purchase is safe, but we couldn't confirm it yet. We try again each time you open Inkhum.";
   }
   return null;
 }

@@ -44,10 +44,15 @@ export async function createTestPhone() {
     fileToPick: null,
     openWithInkhum: null,
 
-    /** The device of a new app process. The one before it hears nothing more. */
-    newDevice() {
+    /** The running app hears nothing more from the phone. */
+    killApp() {
       for (const unsubscribe of subscriptions) unsubscribe();
       subscriptions = [];
+    },
+
+    /** The device of a new app process. */
+    newDevice() {
+      phone.killApp();
       const reportError = (error) => phone.reportedErrors.push(error);
       const { output, sampleOutput } = simulated.launchAudio(reportError);
       return {

@@ -5,20 +5,14 @@ import { Icon, type IconName } from '../../components/Icon';
 import { useVoices } from '../../hooks/useStores';
 import type { PaywallReason } from '../../types/routes';
 import { PREMIUM_FONT_IDS, PREMIUM_THEME_IDS } from '../../types/settings';
-import { formatCount } from '../../utils/format';
 import { styles } from './PaywallScreen.styles';
 
 /** The one that the listener reached for is set in bold. */
 export function Benefits({ reason }: { reason: PaywallReason | undefined }): ReactElement {
   const voices = useVoices();
-  const languageCount = new Set(voices.map(({ language }) => language)).size;
   const benefits: { answers: PaywallReason; icon: IconName; text: string }[] = [
     { answers: 'books', icon: 'library', text: 'An unlimited library' },
-    {
-      answers: 'voices',
-      icon: 'voice',
-      text: `All ${voices.length} voices, in ${formatCount(languageCount, 'language')}`,
-    },
+    { answers: 'voices', icon: 'voice', text: `All ${voices.length} voices to choose from` },
     { answers: 'readAlong', icon: 'bolt', text: 'Read-along with no daily limit' },
     { answers: 'turbo', icon: 'gauge', text: 'Turbo voices with no daily limit' },
     {

@@ -33,7 +33,7 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
 
   return (
     <Screen>
-      <TopBar title="Inkhum Premium" leaveIcon="close" onLeave={navigation.goBack} />
+      <TopBar title="Premium" leaveIcon="close" onLeave={navigation.goBack} />
       <ScrollBody>
         <Masthead {...pitch} />
         <Benefits reason={reason} />
@@ -43,7 +43,7 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
           <PlanChoice />
         )}
         <RowGroup
-          label="If you like"
+          label="Stay in touch"
           footnote="Premium needs no address. We use yours only for what you tick."
         >
           <EmailForm {...form.props} />

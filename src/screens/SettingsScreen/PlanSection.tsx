@@ -37,7 +37,7 @@ function StatusRow(): ReactElement {
       value="See Premium"
       detail={
         hasLapsed
-          ? 'Premium has ended. Nothing was deleted.'
+          ? 'Premium ended. Nothing was deleted.'
           : `${FREE_BOOKS} books, ${FREE_VOICES} voices and unlimited listening`
       }
       onPress={() => navigation.navigate('Paywall')}
