@@ -7,7 +7,8 @@ const TIE = /\u0361/g;
 /** Piper learned from eSpeak's clauses: the only mark it has seen is one at each clause's end. */
 const PIPER: Respelling[] = [
   [TIE, ''],
-  [/["“”„«»‹›¿¡]/g, ''],
+  // eSpeak writes the Russian vowel after a soft consonant as u", which is no quotation.
+  [/[“”„«»‹›¿¡]|(?<![ʲjɕ][ˈˌ]?u)"/g, ''],
   [/—/g, ';'],
   [/[()[\]…]/g, ','],
   [/[,.;:!?]*([.!?])[,;:]*|([,;:])[,;:]*/g, '$1$2 '],

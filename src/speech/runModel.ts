@@ -4,6 +4,8 @@ import { peakOf, type Sound } from './samples';
 import type { LoadedVoice } from './voiceData';
 
 const UNLIMITED_FRAMES = 10_000;
+/** The end of the opening silence, in which the first sound already begins. */
+const PART_LEAD_IN_FRAMES = 4;
 /** This many symbols past a cut are voiced too and then dropped, so that sounds run on into it. */
 const OVERLAP_SYMBOLS = 4;
 
@@ -41,7 +43,7 @@ function writeScore({ beats, from, to }: Part, engine: Engine): Score {
   const before = symbolsOf(beats.slice(0, from)).slice(-engine.contextSymbols);
   const after = symbolsOf(beats.slice(to)).slice(0, engine.contextSymbols);
   // The silence that we trim also shapes the speech, so a whole segment keeps all of it.
-  const leadInFrames = to - from < beats.length ? engine.partLeadInFrames : UNLIMITED_FRAMES;
+  const leadInFrames = to - from < beats.length ? PART_LEAD_IN_FRAMES : UNLIMITED_FRAMES;
 
   addTokens(engine.startTokens, leadInFrames);
   addSymbols(before.slice(0, -OVERLAP_SYMBOLS), 0);

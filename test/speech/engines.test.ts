@@ -33,6 +33,7 @@ test.each([
   ['piper', 't͡ʃˈa͡ɪld', 'tʃˈaɪld'],
   ['piper', 'ɪç', 'ɪc\u0327'],
   ['piper', '“wˈɛl—”', 'wˈɛl; '],
+  ['piper', '"ɭʲˈu"dʲɪ"', 'ɭʲˈu"dʲɪ'],
   ['piper', 'wˈɒt?)', 'wˈɒt? '],
   ['misaki-american', 't͡ʃˈe͡ɪnd͡ʒ', 'ʧˈAnʤ'],
   ['misaki-american', 'wˈɔːɾɚ', 'wˈɔTəɹ'],

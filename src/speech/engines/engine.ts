@@ -19,11 +19,9 @@ export interface Engine {
   maxSymbols: number;
   /** How much it reads, unvoiced, on each side of a part, to give the part its sentence's tune. */
   contextSymbols: number;
-  /** The most frames to spend on the silence before a part of a segment. */
-  partLeadInFrames: number;
   /** How long before its first token a word is heard, as `bench speech` measures it. */
   wordLeadMs: number;
-  /** The least share of a segment that plays for as long as the rest takes to render. */
+  /** The least share of a segment that plays for as long as the next part takes to render. */
   openingShare: number;
   inputs(request: EngineRequest): Record<string, Tensor>;
 }

@@ -11,7 +11,6 @@ export const kitten: Engine = {
   endTokens: [END, BOUNDARY],
   maxSymbols: 300,
   contextSymbols: 40,
-  partLeadInFrames: 6,
   wordLeadMs: 40,
   openingShare: 0.15,
   inputs: (request) => styledInputs(request, request.segmentSymbols + TOKENS_AROUND_TEXT - 1),

@@ -9,8 +9,7 @@ export const kokoro: Engine = {
   endTokens: [BOUNDARY],
   maxSymbols: 180,
   contextSymbols: 70,
-  partLeadInFrames: 16,
   wordLeadMs: 45,
-  openingShare: 0.3,
+  openingShare: 0.2,
   inputs: (request) => styledInputs(request, request.segmentSymbols - 1),
 };

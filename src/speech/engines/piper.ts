@@ -10,7 +10,6 @@ export const piper: Engine = {
   endTokens: [END],
   maxSymbols: 300,
   contextSymbols: 25,
-  partLeadInFrames: 4,
   wordLeadMs: 20,
   openingShare: 0.15,
   inputs: ({ tokens, config: { scales, speakerId } }) => ({

@@ -1,6 +1,6 @@
 import type { Credit, VoiceFacts } from './voiceFacts';
 
-const SIZE_MB = 10;
+const SIZE_MB = 7;
 const MODEL: Credit = { work: 'Kitten TTS 2 Pico by KittenML', licence: 'Apache 2.0' };
 
 const GROUPS: [language: string, accent: string, names: string][] = [

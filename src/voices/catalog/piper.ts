@@ -1,6 +1,6 @@
 import type { Credit, VoiceFacts } from './voiceFacts';
 
-const MEDIUM_SIZE_MB = 34;
+const MEDIUM_SIZE_MB = 31;
 const HIGH_SIZE_MB = 60;
 const HIGH_QUALITY_DATASETS = ['cori'];
 

@@ -1,0 +1,78 @@
+import fs from 'node:fs/promises';
+import { join } from 'node:path';
+import { buildVoices } from '../../../scripts/voices/buildVoices';
+import { ModelUnavailableError } from '../../../scripts/voices/hub';
+import { publish, readManifest } from '../../../scripts/voices/manifest';
+import { recipeOf } from '../../../scripts/voices/recipe';
+import { findVoice } from '../../../scripts/voices/sources';
+import { describeBuilt, writeVoiceFile } from '../../../scripts/voices/voiceFiles';
+import { scratchFolder } from '../../support/scratch';
+
+async function publishVoice(voicesDir, id, model, recipe = recipeOf(findVoice(id).source)) {
+  const draftDir = scratchFolder();
+  const file = await writeVoiceFile(draftDir, 'model', 'piper', model);
+  await publish({ ...describeBuilt(findVoice(id).profile, [file]), recipe }, draftDir, voicesDir);
+  return file.name;
+}
+
+/** With nowhere to get a model from, any attempt to build fails. */
+function buildWithoutModels(voicesDir, ids, options) {
+  const nowhere = { modelsDir: undefined, cacheDir: scratchFolder(), hubUrl: 'none:' };
+  return buildVoices(ids, { voicesDir, ...nowhere, ...options });
+}
+
+test('voices published at the same moment are all listed', async () => {
+  const voicesDir = scratchFolder();
+  const ids = ['piper-cori', 'piper-john', 'piper-ljspeech'];
+
+  await Promise.all(ids.map((id) => publishVoice(voicesDir, id, id)));
+
+  expect((await readManifest(voicesDir)).map(({ id }) => id).sort()).toEqual(ids);
+});
+
+test('a replaced file goes with the last voice that used it', async () => {
+  const voicesDir = scratchFolder();
+  const oldName = await publishVoice(voicesDir, 'piper-john', 'old');
+  await publishVoice(voicesDir, 'piper-cori', 'old');
+
+  const newName = await publishVoice(voicesDir, 'piper-john', 'new');
+  expect(await fs.readdir(join(voicesDir, 'files'))).toContain(oldName);
+
+  await publishVoice(voicesDir, 'piper-cori', 'new');
+  expect(await fs.readdir(join(voicesDir, 'files'))).toEqual([newName]);
+});
+
+test('a voice that is up to date is not built again', async () => {
+  const voicesDir = scratchFolder();
+  await publishVoice(voicesDir, 'piper-john', 'weights');
+
+  expect(await buildWithoutModels(voicesDir, ['piper-john'])).toMatchObject([{ id: 'piper-john' }]);
+});
+
+test('a voice that other code made is built again', async () => {
+  const voicesDir = scratchFolder();
+  await publishVoice(voicesDir, 'piper-john', 'weights', { model: 'earlier', voice: 'earlier' });
+
+  await expect(buildWithoutModels(voicesDir, ['piper-john'])).rejects.toThrow(
+    ModelUnavailableError,
+  );
+});
+
+test('a voice that has lost a file is built again', async () => {
+  const voicesDir = scratchFolder();
+  await fs.rm(join(voicesDir, 'files', await publishVoice(voicesDir, 'piper-john', 'weights')));
+
+  await expect(buildWithoutModels(voicesDir, ['piper-john'])).rejects.toThrow(
+    ModelUnavailableError,
+  );
+});
+
+test('a voice that fails leaves nothing behind, and the next is still tried', async () => {
+  const voicesDir = scratchFolder();
+  const onFailure = jest.fn();
+
+  await buildWithoutModels(voicesDir, ['piper-john', 'piper-cori'], { onFailure });
+
+  expect(onFailure.mock.calls.map(([id]) => id)).toEqual(['piper-john', 'piper-cori']);
+  expect(await fs.readdir(voicesDir)).toEqual([]);
+});
