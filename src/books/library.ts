@@ -9,6 +9,7 @@ import {
   updateBook,
 } from '../db/books';
 import { listChapters } from '../db/chapters';
+import { deleteWithFiles } from '../db/deleteWithFiles';
 import { listSegments } from '../db/segments';
 import type { Book, Chapter, Segment } from '../types/book';
 import type { IncomingFile } from '../types/files';
@@ -90,6 +91,12 @@ export function createLibrary(tools: LibraryTools): Library {
     return files.remove(bookFolder(bookId)).catch(reportError);
   }
 
+  async function forget(bookId: string): Promise<void> {
+    await releaseBook(bookId);
+    await deleteBook(db, bookId);
+    changeBooks((books) => books.filter((book) => book.id !== bookId));
+  }
+
   async function load(): Promise<void> {
     const books = await listBooks(db);
     store.setState({ books });
@@ -162,12 +169,8 @@ export function createLibrary(tools: LibraryTools): Library {
       const cleanTitle = cleanText(title);
       if (cleanTitle !== '') await edit(bookId, 'title', cleanTitle);
     },
-    async remove(bookId) {
-      await releaseBook(bookId);
-      await deleteBook(db, bookId);
-      changeBooks((books) => books.filter((book) => book.id !== bookId));
-      await removeFolder(bookId);
-    },
+    remove: (bookId) =>
+      deleteWithFiles({ rows: () => forget(bookId), files: () => removeFolder(bookId) }),
     markOpened: (bookId) => edit(bookId, 'lastOpenedAt', clock.now()),
     setVoice: (bookId, voiceId) => edit(bookId, 'voiceId', voiceId),
     chapters: (bookId) => listChapters(db, bookId),

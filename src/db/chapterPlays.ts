@@ -1,18 +1,6 @@
 import type { Sql } from '../types/sqlite';
 
-export function saveChapterPlay(
-  sql: Sql,
-  chapterId: string,
-  heardFraction: number,
-  playedAt: number,
-): Promise<void> {
-  return sql.run(
-    'INSERT OR REPLACE INTO chapterPlays (chapterId, heardFraction, lastPlayedAt) VALUES (?, ?, ?)',
-    [chapterId, heardFraction, playedAt],
-  );
-}
-
-/** Sends chapters to the back of the line for eviction, without marking any of them as heard. */
+/** Sends chapters to the back of the line for eviction. */
 export function touchChapters(sql: Sql, chapterIds: string[], playedAt: number): Promise<void> {
   return sql.run(
     `INSERT INTO chapterPlays (chapterId, lastPlayedAt)
@@ -20,14 +8,4 @@ export function touchChapters(sql: Sql, chapterIds: string[], playedAt: number):
      ON CONFLICT (chapterId) DO UPDATE SET lastPlayedAt = excluded.lastPlayedAt`,
     [playedAt, JSON.stringify(chapterIds)],
   );
-}
-
-/** By chapter index. */
-export async function listHeardFractions(sql: Sql, bookId: string): Promise<number[]> {
-  const rows = await sql.all<{ heardFraction: number | null }>(
-    `SELECT heardFraction FROM chapters LEFT JOIN chapterPlays ON chapterId = id
-     WHERE bookId = ? ORDER BY "index"`,
-    [bookId],
-  );
-  return rows.map((row) => row.heardFraction ?? 0);
 }

@@ -2,11 +2,15 @@ import type { AudioChunk } from '../types/speech';
 import type { Sql } from '../types/sqlite';
 import { wordKey } from '../utils/words';
 
-/** A row is written only once its file is whole. One that is `queued` is due to be made again. */
+/**
+ * A row comes before its files and goes after them, so a crash leaves no file that is not known.
+ * It is `rendering` until its file is whole, and `queued` when it is due to be made again.
+ */
 export interface Chunk extends AudioChunk {
   chapterId: string;
   narrated: boolean;
-  format: 'wav' | 'aac';
+  /** `both`: it is compressed, but its WAV has not been removed yet. */
+  format: 'wav' | 'both' | 'aac';
   bytes: number;
   /** An encoder's silence at the start of the file. The other times count from its end. */
   leadInMs: number;
@@ -14,7 +18,10 @@ export interface Chunk extends AudioChunk {
 
 type ChunkRow = Omit<Chunk, 'narrated' | 'wordTimings'> & { narrated: number; wordTimings: string };
 
-export type ChunkFile = Pick<Chunk, 'id' | 'segmentId' | 'filePath' | 'durationMs'>;
+export type ChunkFile = Pick<Chunk, 'id' | 'segmentId' | 'filePath' | 'format' | 'durationMs'>;
+
+const SELECT_WAV_OWNERS = `SELECT id, segmentId, filePath, format, durationMs FROM chunks
+  WHERE format != 'aac'`;
 
 /** Spaces part the words, at apostrophes too, so that a name is found in its possessive. */
 function searchable(words: string[]): string {
@@ -58,6 +65,18 @@ export function saveChunk(sql: Sql, chunk: Chunk): Promise<void> {
   );
 }
 
+export function markChunkReady(sql: Sql, id: string): Promise<void> {
+  return sql.run(`UPDATE chunks SET state = 'ready' WHERE id = ?`, [id]);
+}
+
+export function listUnfinishedChunks(sql: Sql): Promise<ChunkFile[]> {
+  return sql.all<ChunkFile>(`${SELECT_WAV_OWNERS} AND state = 'rendering'`);
+}
+
+export function deleteChunk(sql: Sql, id: string): Promise<void> {
+  return sql.run('DELETE FROM chunks WHERE id = ?', [id]);
+}
+
 export async function readDurationsBySegment(
   sql: Sql,
   chapterId: string,
@@ -84,13 +103,13 @@ export function requeueChunk(sql: Sql, segmentId: string, voiceId: string): Prom
   ]);
 }
 
-export async function findOldestWav(
+export async function findOldestWithWav(
   sql: Sql,
   exceptSegmentIds: string[],
 ): Promise<ChunkFile | null> {
   const [row] = await sql.all<ChunkFile>(
-    `SELECT id, segmentId, filePath, durationMs FROM chunks
-     WHERE format = 'wav' AND segmentId NOT IN (SELECT value FROM json_each(?))
+    `${SELECT_WAV_OWNERS} AND state != 'rendering'
+       AND segmentId NOT IN (SELECT value FROM json_each(?))
      ORDER BY createdAt LIMIT 1`,
     [JSON.stringify(exceptSegmentIds)],
   );
@@ -103,56 +122,13 @@ export async function switchChunkToAac(
   { id, filePath, bytes, leadInMs }: Pick<Chunk, 'id' | 'filePath' | 'bytes' | 'leadInMs'>,
 ): Promise<boolean> {
   const changed = await sql.all(
-    `UPDATE chunks SET format = 'aac', filePath = ?, bytes = ?, leadInMs = ?
+    `UPDATE chunks SET format = 'both', filePath = ?, bytes = ?, leadInMs = ?
      WHERE id = ? RETURNING id`,
     [filePath, bytes, leadInMs, id],
   );
   return changed.length > 0;
 }
 
-/** One chapter's chunks in one voice. They share a folder, and are removed together. */
-export interface Recording {
-  bookId: string;
-  bookTitle: string;
-  chapterId: string;
-  chapterIndex: number;
-  voiceId: string;
-  bytes: number;
-}
-
-/** Least recently played first. */
-export function listRecordings(sql: Sql): Promise<Recording[]> {
-  return sql.all<Recording>(
-    `SELECT bookId, books.title AS bookTitle, chapterId, "index" AS chapterIndex,
-       sizes.voiceId, bytes
-     FROM (SELECT chapterId, voiceId, SUM(bytes) AS bytes FROM chunks GROUP BY 1, 2) AS sizes
-     JOIN chapters ON chapters.id = chapterId
-     JOIN books ON books.id = bookId
-     LEFT JOIN chapterPlays USING (chapterId)
-     ORDER BY lastPlayedAt NULLS FIRST, chapterIndex DESC`,
-  );
-}
-
-export function deleteRecording(sql: Sql, { chapterId, voiceId }: Recording): Promise<void> {
-  return sql.run('DELETE FROM chunks WHERE chapterId = ? AND voiceId = ?', [chapterId, voiceId]);
-}
-
-export interface CachedNarration {
-  segmentCount: number;
-  durationMs: number;
-}
-
-/** By chapter index. */
-export function listCachedNarration(
-  sql: Sql,
-  bookId: string,
-  voiceId: string | null,
-): Promise<CachedNarration[]> {
-  return sql.all<CachedNarration>(
-    `SELECT COUNT(chapterId) AS segmentCount, TOTAL(durationMs) AS durationMs
-     FROM chapters
-     LEFT JOIN chunks ON chapterId = chapters.id AND voiceId = ? AND state = 'ready' AND narrated
-     WHERE bookId = ? GROUP BY "index" ORDER BY "index"`,
-    [voiceId, bookId],
-  );
+export function markWavRemoved(sql: Sql, id: string): Promise<void> {
+  return sql.run(`UPDATE chunks SET format = 'aac' WHERE id = ?`, [id]);
 }

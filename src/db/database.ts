@@ -12,7 +12,10 @@ export async function openDatabase(
   connection: Sql,
   migrations: string[] = MIGRATIONS,
 ): Promise<Database> {
-  await connection.exec('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;');
+  // NORMAL spares each write a flush. A killed app loses nothing by it; a power cut, the last writes.
+  await connection.exec(
+    'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL; PRAGMA foreign_keys = ON;',
+  );
   await migrate(connection, migrations);
 
   const queue = new Mutex();

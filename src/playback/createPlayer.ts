@@ -65,7 +65,7 @@ export function createPlayer(given: PlayerParts): Player {
   async function restore(): Promise<void> {
     await Promise.all([paces.load(), clearScratchAudio(files)]);
     const bookId = await findLastHeardBookId(db);
-    if (bookId) await session.open(bookId);
+    if (bookId) await session.reopen(bookId);
     // The first screen waits for neither.
     inBackground(cache.reconcile(), reportError);
     inBackground(turns.take(preparer.resume), reportError);

@@ -36,13 +36,15 @@ export function createHousekeeping(parts: Parts): Housekeeping {
     }
 
     const { book, voiceId, preparation } = store.getState();
-    if (preparation && isMeant(preparation)) await preparer.stop();
+    const isPreparationMeant = preparation !== null && isMeant(preparation);
+    if (isPreparationMeant) preparer.halt();
     const isOpenBookMeant = book !== null && isMeant({ bookId: book.id, voiceId });
     await (isOpenBookMeant ? session.restartAfter(remove, 'whenPlayed') : remove());
+    if (isPreparationMeant) await preparer.stop();
   };
 
   async function releaseBook(bookId: string): Promise<void> {
-    if (session.isOpen(bookId)) session.close();
+    session.close(bookId);
     await clearCache({ bookId });
   }
 

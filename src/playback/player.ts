@@ -54,6 +54,7 @@ export type SleepChoice = 'off' | 'endOfChapter' | number;
 interface ChapterOverview {
   /** At 1x. */
   lengthMs: number;
+  /** Of the segments that have really sounded. Jumping past one does not count. */
   heardFraction: number;
   /** Exactly 1 when every narrated segment is cached in the book's voice. */
   cachedFraction: number;

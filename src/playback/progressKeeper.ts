@@ -1,14 +1,14 @@
-import { saveChapterPlay } from '../db/chapterPlays';
+import { touchChapters } from '../db/chapterPlays';
+import { markSegmentsHeard } from '../db/heardSegments';
 import { saveProgress } from '../db/progress';
-import type { PlayerState, PlayerStore } from '../stores/player';
+import type { PlayerStore } from '../stores/player';
+import type { Segment } from '../types/book';
 import type { Deck } from './deck';
 import { placeOf } from './narration/timedChapter';
 import type { PlayerParts } from './player';
 import { problemFrom } from './problems';
 
 const SAVE_EVERY_MS = 5_000;
-/** A chapter left for the next within one skip of its end has been heard. */
-const AS_GOOD_AS_HEARD_MS = 15_000;
 
 export interface ProgressKeeper {
   /** Counts clock time with sound, and saves when enough has gone by. */
@@ -21,16 +21,9 @@ type Parts = Pick<PlayerParts, 'db' | 'clock' | 'rules' | 'reportError'> & {
   deck: Deck;
 };
 
-function completedChapter(state: PlayerState, before: PlayerState): boolean {
-  return (
-    state.book?.id === before.book?.id &&
-    state.place.chapterIndex === before.place.chapterIndex + 1 &&
-    before.chapterLengthMs - before.chapterPositionMs <= AS_GOOD_AS_HEARD_MS
-  );
-}
-
 export function createProgressKeeper(parts: Parts, onDiskFull: () => void): ProgressKeeper {
   const { db, clock, rules, reportError, store, deck } = parts;
+  const unsavedHeard = new Set<Segment>();
   let unsavedListeningMs = 0;
 
   async function seeThrough(writes: Promise<void>[]): Promise<void> {
@@ -40,6 +33,14 @@ export function createProgressKeeper(parts: Parts, onDiskFull: () => void): Prog
     } catch (error) {
       if (problemFrom(error, reportError) === 'diskFull') onDiskFull();
     }
+  }
+
+  function saveHeard(): Promise<void>[] {
+    const heard = [...unsavedHeard];
+    unsavedHeard.clear();
+    if (heard.length === 0) return [];
+    const chapterIds = heard.map(({ chapterId }) => chapterId);
+    return [markSegmentsHeard(db, heard), touchChapters(db, chapterIds, clock.now())];
   }
 
   function save(): void {
@@ -52,18 +53,17 @@ export function createProgressKeeper(parts: Parts, onDiskFull: () => void): Prog
     unsavedListeningMs = 0;
 
     const place = { bookId: chapter.bookId, ...placeOf(spot), offsetMs };
-    const writes = [saveProgress(db, { ...place, listenedMs, finished, updatedAt })];
-    if (listenedMs > 0 || finished) {
-      const heard = finished ? 1 : chapter.positionOf(segment, offsetMs) / chapter.lengthMs();
-      writes.push(saveChapterPlay(db, chapter.id, heard, updatedAt));
-    }
-    void seeThrough([...writes, rules.saveUsage()]);
+    void seeThrough([
+      saveProgress(db, { ...place, listenedMs, finished, updatedAt }),
+      rules.saveUsage(),
+      ...saveHeard(),
+    ]);
   }
 
-  store.subscribe((state, before) => {
-    if (!completedChapter(state, before)) return;
-    const { id } = before.chapters[before.place.chapterIndex];
-    void seeThrough([saveChapterPlay(db, id, 1, clock.now())]);
+  deck.subscribe(() => {
+    const reading = deck.reading();
+    const segment = reading?.isSounding() ? reading.spot().segment : null;
+    if (segment && !segment.skipped) unsavedHeard.add(segment);
   });
 
   return {

@@ -20,8 +20,11 @@ const LONG_PAUSE_MS = 5 * 60_000;
 export interface Session {
   isOpen(bookId: string): boolean;
   open(bookId: string): Promise<void>;
+  /** As `open`, but not at the listener's wish, so the Library's order stays as it is. */
+  reopen(bookId: string): Promise<void>;
   warmUp(bookId: string): Promise<void>;
-  close(): void;
+  /** Lets go of that book, whether it is open or being warmed up. */
+  close(bookId: string): void;
   moveTo(spot: Spot): void;
   /** Silences the book while its voice or audio is changed, then takes its segment from the top. */
   restartAfter(change: () => Promise<void>, render?: RenderTime): Promise<void>;
@@ -47,10 +50,13 @@ export function createSession(parts: Parts): Session {
   const { db, clock, settings, rules, reportError } = parts;
   const { store, deck, studio, transport, progress, wayBack } = parts;
   let idleSince = clock.now();
+  let warmingBookId: string | null = null;
 
   store.subscribe(({ status }, before) => {
     if (before.status.kind === 'playing' && status.kind !== 'playing') idleSince = clock.now();
   });
+
+  const isOpen = (bookId: string): boolean => deck.reading()?.narration.book.id === bookId;
 
   function load(narration: Narration, spot: Spot, render?: RenderTime): void {
     deck.load(narration, spot, render);
@@ -59,8 +65,7 @@ export function createSession(parts: Parts): Session {
     inBackground(studio.loadVoice(narration.voiceId, isWanted), reportError);
   }
 
-  async function open(bookId: string): Promise<void> {
-    inBackground(parts.markOpened(bookId), reportError);
+  async function reopen(bookId: string): Promise<void> {
     const current = deck.reading()?.narration;
     if (current?.book.id === bookId) {
       current.book = (await findBook(db, bookId)) ?? current.book;
@@ -80,8 +85,10 @@ export function createSession(parts: Parts): Session {
   }
 
   async function warmUp(bookId: string): Promise<void> {
+    warmingBookId = bookId;
     const readingBefore = deck.reading();
-    const isWanted = (): boolean => !transport.isPlaying() && deck.reading() === readingBefore;
+    const isWanted = (): boolean =>
+      warmingBookId === bookId && !transport.isPlaying() && deck.reading() === readingBefore;
     if (!isWanted() || !rules.mayRender(bookId)) return;
 
     const narration = await openNarration(parts, bookId);
@@ -90,7 +97,7 @@ export function createSession(parts: Parts): Session {
     const saved = await findProgress(db, bookId);
     const passage = await resumePoint(narration, saved?.finished ? null : saved);
     await studio.loadVoice(voiceId, isWanted);
-    if (await findBook(db, bookId)) await studio.record({ passage, voiceId, isWanted });
+    await studio.record({ passage, voiceId, isWanted });
   }
 
   function moveTo(spot: Spot): void {
@@ -118,10 +125,13 @@ export function createSession(parts: Parts): Session {
   async function play(isStillWished: () => boolean): Promise<void> {
     const opened = deck.reading()?.narration;
     if (!opened) return;
-    const voiceId = opened.book.voiceId ?? settings.getState().activeVoiceId;
+    // Preparing ahead may have given the book a voice since it was opened.
+    const ownVoiceId = opened.book.voiceId ?? (await findBook(db, opened.book.id))?.voiceId;
+    const voiceId = ownVoiceId ?? settings.getState().activeVoiceId;
     const problem = await transport.problemWith(voiceId);
     if (problem || voiceId === null) return transport.pause(problem);
-    if (opened.book.voiceId === null) await adoptVoice(opened, voiceId);
+    const hasItsVoice = opened.book.voiceId === voiceId && opened.voiceId === voiceId;
+    if (!hasItsVoice) await adoptVoice(opened, voiceId);
 
     await rewindIfDue();
     if (isStillWished()) transport.start();
@@ -148,10 +158,16 @@ export function createSession(parts: Parts): Session {
   }
 
   return {
-    isOpen: (bookId) => deck.reading()?.narration.book.id === bookId,
-    open,
+    isOpen,
+    open(bookId) {
+      inBackground(parts.markOpened(bookId), reportError);
+      return reopen(bookId);
+    },
+    reopen,
     warmUp,
-    close() {
+    close(bookId) {
+      if (warmingBookId === bookId) warmingBookId = null;
+      if (!isOpen(bookId)) return;
       transport.pause();
       wayBack.forget();
       deck.unload();

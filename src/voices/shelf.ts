@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Api } from '../api/api';
 import { publishedVoiceSchema } from '../api/contract';
 import { isBackendFailure } from '../api/errors';
+import { deleteWithFiles } from '../db/deleteWithFiles';
 import { deleteHeldVoice, listHeldVoices, saveHeldVoice } from '../db/voices';
 import { readStored } from '../stores/readStored';
 import type { DownloadFailure, VoicesState, VoicesStore } from '../stores/voices';
@@ -13,7 +14,12 @@ import type { InstalledVoice, PublishedVoice, VoiceProfile } from '../types/voic
 import { DiskFullError, RefusedError, stopIfCancelled } from '../utils/errors';
 import { describeShelf, type ShelfContents } from './describeShelf';
 import { findProfile } from './findProfile';
-import { DamagedDownloadError, fetchVoiceFiles, locateFiles, removeOtherFiles } from './voiceFiles';
+import {
+  DamagedDownloadError,
+  fetchVoiceFiles,
+  locateFiles,
+  removeFilesUnless,
+} from './voiceFiles';
 
 const PUBLISHED_KEY = 'publishedVoices';
 const NOT_FOUND = 404;
@@ -64,10 +70,12 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
     show();
   }
 
-  const tidy = (): Promise<void> =>
-    removeOtherFiles(
-      files,
-      contents.held.flatMap((voice) => voice.files),
+  /** Removes the files that no voice uses, or that only the one on its way out does. */
+  const tidy = (leavingId?: string): Promise<void> =>
+    removeFilesUnless(files, (name) =>
+      contents.held.some(
+        (voice) => voice.id !== leavingId && voice.files.some((file) => file.name === name),
+      ),
     );
 
   async function askWhatIsOffered(): Promise<PublishedVoice[]> {
@@ -155,7 +163,23 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
     return outcome;
   }
 
-  await tidy();
+  async function remove(voiceId: string): Promise<void> {
+    underWay.get(voiceId)?.cancel();
+    contents.failures.delete(voiceId);
+    endAttempt(voiceId);
+    await deleteWithFiles({
+      rows: () => deleteHeldVoice(db, voiceId).then(rereadHeld),
+      files: () => tidy(voiceId),
+    });
+  }
+
+  /** Half a voice is on no list, so one that the plan no longer allows would hold its space for good. */
+  async function carryOnWith(voiceId: string): Promise<void> {
+    const outcome = await download(voiceId);
+    if (outcome === 'locked' || outcome === 'voiceLimit') await remove(voiceId);
+  }
+
+  await tidy().catch(reportError);
 
   return {
     store,
@@ -166,17 +190,10 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
       );
       await Promise.all([
         askWhatIsOffered().catch(nameFailure),
-        ...cutOff.map((voice) => download(voice.id)),
+        ...cutOff.map((voice) => carryOnWith(voice.id)),
       ]);
     },
-    async remove(voiceId) {
-      underWay.get(voiceId)?.cancel();
-      contents.failures.delete(voiceId);
-      endAttempt(voiceId);
-      await deleteHeldVoice(db, voiceId);
-      await rereadHeld();
-      await tidy();
-    },
+    remove,
     async locate(voiceId) {
       const profile = findProfile(voiceId);
       const held = contents.held.find(({ id, state }) => id === voiceId && state === 'ready');

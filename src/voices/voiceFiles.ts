@@ -82,12 +82,14 @@ export async function locateFiles(
   return model && config && pack ? { ...paths, model, config, pack } : null;
 }
 
-/** Removes every file, whole or partial, that is not one of `wanted`. */
-export async function removeOtherFiles(files: FileStore, wanted: VoiceFile[]): Promise<void> {
-  const wantedNames = new Set(wanted.map((file) => file.name));
+/** Whole or partial. `isWanted` is asked at the last moment, since a download may begin meanwhile. */
+export async function removeFilesUnless(
+  files: FileStore,
+  isWanted: (name: string) => boolean,
+): Promise<void> {
   for (const folder of [VOICES_FOLDER, PARTIAL_FOLDER]) {
     for (const name of await files.list(folder)) {
-      if (!wantedNames.has(name)) await files.remove(`${folder}/${name}`);
+      if (!isWanted(name)) await files.remove(`${folder}/${name}`);
     }
   }
 }

@@ -17,11 +17,10 @@ export const AUDIO = `
     UNIQUE (segmentId, voiceId)
   );
   CREATE INDEX chunksByChapter ON chunks (chapterId, voiceId, state, narrated, bytes, durationMs);
-  CREATE INDEX chunksToCompress ON chunks (createdAt) WHERE format = 'wav';
+  CREATE INDEX chunksToCompress ON chunks (createdAt) WHERE format != 'aac';
 
   CREATE TABLE chapterPlays (
     chapterId TEXT PRIMARY KEY REFERENCES chapters ON DELETE CASCADE,
-    heardFraction REAL NOT NULL DEFAULT 0,
     lastPlayedAt INTEGER NOT NULL
   );
 

@@ -2,20 +2,21 @@ import { Mutex } from 'async-mutex';
 import { nanoid } from 'nanoid/non-secure';
 import {
   type Chunk,
-  deleteRecording,
+  deleteChunk,
   findChunk,
-  listRecordings,
-  type Recording,
+  listUnfinishedChunks,
+  markChunkReady,
   saveChunk,
 } from '../../db/chunks';
+import { deleteRecordings, listRecordings, type Recording } from '../../db/recordings';
 import { encodeWav } from '../../speech/encodeWav';
 import type { Speech } from '../../speech/speaker';
 import { noteCacheChanged, type PlayerStore } from '../../stores/player';
 import type { Segment } from '../../types/book';
 import type { Passage } from '../narration/timedChapter';
 import type { PlayerParts } from '../player';
+import { CLIPS_FOLDER, folderNameOf, withExtension } from './clipPaths';
 
-const CLIPS_FOLDER = 'cache/clips';
 const DEFAULT_LIMIT_BYTES = 2_000_000_000;
 
 /** One render of a segment. It is discarded if its book or its words change meanwhile. */
@@ -50,10 +51,6 @@ type Parts = Pick<PlayerParts, 'db' | 'files' | 'clock' | 'cacheLimitBytes'> & {
   store: PlayerStore;
 };
 
-function folderNameOf(recording: Pick<Recording, 'bookId' | 'chapterIndex' | 'voiceId'>): string {
-  return `${recording.bookId}.${recording.chapterIndex}.${recording.voiceId}`;
-}
-
 export function totalBytes(recordings: Recording[]): number {
   return recordings.reduce((total, { bytes }) => total + bytes, 0);
 }
@@ -64,10 +61,19 @@ export function createClipCache(parts: Parts, users: CacheUsers): ClipCache {
   // Never below the truth, so the real total is only read when the limit may have been reached.
   let atMostBytes = Infinity;
 
-  async function removeRecording(recording: Recording): Promise<void> {
-    // Files first: on a full disk the database cannot even delete until there is room.
-    await files.remove(`${CLIPS_FOLDER}/${folderNameOf(recording)}`);
-    await deleteRecording(db, recording);
+  async function removeRecordings(recordings: Recording[]): Promise<void> {
+    if (recordings.length === 0) return;
+    for (const recording of recordings) {
+      await files.remove(`${CLIPS_FOLDER}/${folderNameOf(recording)}`);
+    }
+    await deleteRecordings(db, recordings);
+  }
+
+  async function removeUnfinished(): Promise<void> {
+    for (const { id, filePath } of await listUnfinishedChunks(db)) {
+      await files.remove(filePath);
+      await deleteChunk(db, id);
+    }
   }
 
   async function makeRoom(bytes: number): Promise<boolean> {
@@ -79,7 +85,7 @@ export function createClipCache(parts: Parts, users: CacheUsers): ClipCache {
     for (const recording of recordings) {
       if (fits()) break;
       if (users.isChapterInUse(recording.chapterId)) continue;
-      await removeRecording(recording);
+      await removeRecordings([recording]);
       atMostBytes -= recording.bytes;
     }
     return fits();
@@ -97,7 +103,6 @@ export function createClipCache(parts: Parts, users: CacheUsers): ClipCache {
       voiceId,
       state: 'ready',
       narrated: !segment.skipped,
-      // Nothing knows this name until the row is saved, so half a file is never played.
       filePath: `${CLIPS_FOLDER}/${folder}/${id}.wav`,
       format: 'wav',
       bytes: wav.length,
@@ -109,34 +114,40 @@ export function createClipCache(parts: Parts, users: CacheUsers): ClipCache {
 
     await makeRoom(chunk.bytes);
     const replaced = await findChunk(db, segment.id, voiceId);
+    if (replaced) {
+      await files.remove(withExtension(replaced.filePath, 'wav'));
+      await files.remove(withExtension(replaced.filePath, 'm4a'));
+    }
+    await saveChunk(db, { ...chunk, state: 'rendering' });
+    atMostBytes += chunk.bytes;
     try {
       await files.write(chunk.filePath, wav);
-      await saveChunk(db, chunk);
+      await markChunkReady(db, id);
     } catch (error) {
-      await files.remove(chunk.filePath);
+      await removeUnfinished();
       throw error;
     }
-    atMostBytes += chunk.bytes;
-    if (replaced) await files.remove(replaced.filePath);
     users.onStored(chunk);
     noteCacheChanged(store);
     return chunk;
   }
 
   async function remove(isUnwanted: (recording: Recording) => boolean): Promise<void> {
-    for (const recording of await listRecordings(db)) {
-      if (isUnwanted(recording)) await removeRecording(recording);
-    }
+    await removeRecordings((await listRecordings(db)).filter(isUnwanted));
     noteCacheChanged(store);
   }
 
   async function reconcile(): Promise<void> {
-    const unclaimed = new Set(await files.list(CLIPS_FOLDER));
-    await remove((recording) => {
-      const hasFolder = unclaimed.delete(folderNameOf(recording));
-      return !hasFolder;
-    });
-    for (const name of unclaimed) await files.remove(`${CLIPS_FOLDER}/${name}`);
+    await removeUnfinished();
+    const recordings = await listRecordings(db);
+    const claimed = new Set(recordings.map(folderNameOf));
+    const onDisk = new Set(await files.list(CLIPS_FOLDER));
+    for (const name of onDisk) {
+      if (!claimed.has(name)) await files.remove(`${CLIPS_FOLDER}/${name}`);
+    }
+    await removeRecordings(recordings.filter((recording) => !onDisk.has(folderNameOf(recording))));
+    atMostBytes = totalBytes(recordings);
+    noteCacheChanged(store);
   }
 
   return {

@@ -1,4 +1,9 @@
-import { type ChunkFile, findOldestWav, switchChunkToAac } from '../../db/chunks';
+import {
+  type ChunkFile,
+  findOldestWithWav,
+  markWavRemoved,
+  switchChunkToAac,
+} from '../../db/chunks';
 import { noteCacheChanged, type PlayerStore } from '../../stores/player';
 import type { ClipEncoder } from '../../types/audio';
 import type { Deck } from '../deck';
@@ -6,6 +11,7 @@ import type { PlayerParts } from '../player';
 import { problemFrom } from '../problems';
 import type { CpuBudget } from '../rendering/cpuBudget';
 import { createWorker } from '../worker';
+import { withExtension } from './clipPaths';
 
 /** Files round their length. Anything more is lost speech. */
 const LENGTH_TOLERANCE_MS = 5;
@@ -24,8 +30,6 @@ export function compressClips(parts: Parts, encoder: ClipEncoder): void {
   const failedSegmentIds: string[] = [];
   let failuresInARow = 0;
   let mayHaveWavs = false;
-  /** Compressed, but lined up as a WAV while that was under way. */
-  let leftovers: ChunkFile[] = [];
 
   const segmentIdsInUse = (): string[] =>
     (deck.reading()?.passagesInUse() ?? []).map(({ segment }) => segment.id);
@@ -42,12 +46,12 @@ export function compressClips(parts: Parts, encoder: ClipEncoder): void {
     if (!bytes || durationMs - leadInMs < wav.durationMs - LENGTH_TOLERANCE_MS) {
       throw new Error('An encoded clip is shorter than its WAV');
     }
-    if (await switchChunkToAac(db, { id: wav.id, filePath, bytes, leadInMs })) leftovers.push(wav);
-    else await files.remove(filePath);
+    const isStillCached = await switchChunkToAac(db, { id: wav.id, filePath, bytes, leadInMs });
+    if (!isStillCached) await files.remove(filePath);
   }
 
   async function tryToCompress(wav: ChunkFile): Promise<void> {
-    const filePath = wav.filePath.replace(/\.wav$/, '.m4a');
+    const filePath = withExtension(wav.filePath, 'm4a');
     try {
       await compress(wav, filePath);
       failuresInARow = 0;
@@ -59,21 +63,19 @@ export function compressClips(parts: Parts, encoder: ClipEncoder): void {
     }
   }
 
-  async function removeLeftovers(): Promise<void> {
-    const inUse = segmentIdsInUse();
-    const unused = leftovers.filter(({ segmentId }) => !inUse.includes(segmentId));
-    leftovers = leftovers.filter((wav) => !unused.includes(wav));
-    for (const { filePath } of unused) await files.remove(filePath);
+  /** A step of its own, because the WAV may have been lined up while it was being encoded. */
+  async function removeWav({ id, filePath }: ChunkFile): Promise<void> {
+    await files.remove(withExtension(filePath, 'wav'));
+    await markWavRemoved(db, id);
+    noteCacheChanged(store);
   }
 
   async function compressOldest(): Promise<void> {
     mayHaveWavs = false;
-    await removeLeftovers();
-    const wav = await findOldestWav(db, [...segmentIdsInUse(), ...failedSegmentIds]);
-    if (!wav) return;
+    const chunk = await findOldestWithWav(db, [...segmentIdsInUse(), ...failedSegmentIds]);
+    if (!chunk) return;
     mayHaveWavs = true;
-    await tryToCompress(wav);
-    noteCacheChanged(store);
+    await (chunk.format === 'wav' ? tryToCompress(chunk) : removeWav(chunk));
   }
 
   const worker = createWorker({

@@ -1,4 +1,4 @@
-import { listRecordings } from '../../db/chunks';
+import { listRecordings } from '../../db/recordings';
 import type { Sql } from '../../types/sqlite';
 import type { CacheUsage } from '../player';
 import { totalBytes } from './clipCache';

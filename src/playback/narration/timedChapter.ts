@@ -90,10 +90,9 @@ export function createTimedChapter(
     spotAt(positionMs) {
       const { startsMs, lengthMs } = currentLayout();
       const targetMs = Math.max(0, Math.min(positionMs, lengthMs - 1));
-      const begun = segments.filter(
-        ({ skipped, index }) => !skipped && startsMs[index] <= targetMs,
-      );
-      const segment = begun[begun.length - 1];
+      const hasBegun = ({ skipped, index }: Segment): boolean =>
+        !skipped && startsMs[index] <= targetMs;
+      const segment = segments[segments.findLastIndex(hasBegun)];
       return { chapter: timed, segment, offsetMs: targetMs - startsMs[segment.index] };
     },
     isCachedFrom: (segment) => currentLayout().lastUncachedIndex < segment.index,

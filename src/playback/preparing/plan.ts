@@ -1,6 +1,6 @@
-import { listCachedNarration } from '../../db/chunks';
 import type { PreparationOrder } from '../../db/preparations';
 import { findProgress } from '../../db/progress';
+import { readCachedNarration } from '../../db/recordings';
 import type { Chapter } from '../../types/book';
 import type { Sql } from '../../types/sqlite';
 import type { ClipCache } from '../cache/clipCache';
@@ -49,12 +49,12 @@ export async function estimatePreparation(
 ): Promise<PreparationEstimate> {
   const { book, voiceId } = narration;
   const chapters = chaptersIn(narration, await chooseChapters(db, narration, scope));
-  const cached = await listCachedNarration(db, book.id, voiceId);
+  const cachedIn = await readCachedNarration(db, book.id, voiceId);
 
   let cachedMs = 0;
   let audioMs = 0;
   for (const chapter of chapters) {
-    const { segmentCount, durationMs } = cached[chapter.index];
+    const { segmentCount, durationMs } = cachedIn(chapter.id);
     cachedMs += durationMs;
     audioMs += narration.estimatedLengthMs(chapter) * (1 - segmentCount / chapter.narratedCount);
   }

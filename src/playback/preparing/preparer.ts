@@ -1,11 +1,11 @@
 import { touchChapters } from '../../db/chapterPlays';
-import { listCachedNarration } from '../../db/chunks';
 import {
   deletePreparation,
   findPreparation,
   insertPreparation,
   type PreparationOrder,
 } from '../../db/preparations';
+import { readCachedNarration } from '../../db/recordings';
 import type { PlayerStore, PreparationProblem, PreparationStatus } from '../../stores/player';
 import type { Chapter } from '../../types/book';
 import type { ClipCache } from '../cache/clipCache';
@@ -26,6 +26,8 @@ export interface Preparer {
   /** Carries on with what the last launch left unfinished. */
   resume(): Promise<void>;
   stop(): Promise<void>;
+  /** The part of stopping that writes nothing, and so works on a full disk. */
+  halt(): void;
   isPreparing(chapterId: string): boolean;
 }
 
@@ -33,6 +35,7 @@ interface Job {
   narration: Narration;
   voiceId: string;
   chapters: Chapter[];
+  chapterIds: Set<string>;
   next: Passage;
   segmentCount: number;
   passedCount: number;
@@ -70,17 +73,11 @@ export function createPreparer(parts: Parts): Preparer {
     return !budget.allows('preparing', voiceId, next.chapter.durationOf(next.segment));
   }
 
-  const markAsJustPlayed = ({ chapters }: Job): Promise<void> =>
-    touchChapters(
-      db,
-      chapters.map(({ id }) => id),
-      clock.now(),
-    );
-
+  /** What was prepared counts as just played, so it is the last to be evicted. */
   async function retire(): Promise<void> {
-    const retired = job;
+    const chapterIds = [...(job?.chapterIds ?? [])];
     job = null;
-    await Promise.all([deletePreparation(db), retired && markAsJustPlayed(retired)]);
+    await Promise.all([deletePreparation(db), touchChapters(db, chapterIds, clock.now())]);
   }
 
   function end(current: Job, status: PreparationStatus): void {
@@ -146,15 +143,16 @@ export function createPreparer(parts: Parts): Preparer {
   async function begin(order: PreparationOrder): Promise<void> {
     const narration = await openNarration(parts, order.bookId);
     const chapters = chaptersIn(narration, order);
-    const cached = await listCachedNarration(db, order.bookId, order.voiceId);
+    const cachedIn = await readCachedNarration(db, order.bookId, order.voiceId);
     job = {
       narration,
       voiceId: order.voiceId,
       chapters,
+      chapterIds: new Set(chapters.map(({ id }) => id)),
       next: await chapterStart(narration, order.firstChapterIndex),
       segmentCount: chapters.reduce((count, { narratedCount }) => count + narratedCount, 0),
       passedCount: 0,
-      cachedCount: chapters.reduce((count, { index }) => count + cached[index].segmentCount, 0),
+      cachedCount: chapters.reduce((count, { id }) => count + cachedIn(id).segmentCount, 0),
     };
     carryOn();
   }
@@ -183,6 +181,10 @@ export function createPreparer(parts: Parts): Preparer {
       if (order) await begin(order);
     },
     stop,
-    isPreparing: (chapterId) => job?.chapters.some(({ id }) => id === chapterId) ?? false,
+    halt() {
+      job = null;
+      store.setState({ preparation: null });
+    },
+    isPreparing: (chapterId) => job?.chapterIds.has(chapterId) ?? false,
   };
 }

@@ -145,7 +145,7 @@ export function createFeeder(parts: FeederParts, order: FeederOrder): Feeder {
     ...worker,
     frontier: () => frontier,
     isRendering: () => rendering,
-    problem: () => problem,
+    problem: () => (stopped ? null : problem),
     forgetProblem() {
       problem = null;
     },
