@@ -51,7 +51,12 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/(server|e2e)/'],
     },
     { ...underNode, displayName: 'server', testMatch: ['<rootDir>/test/server/**/*.test.ts'] },
-    { ...underNode, displayName: 'journeys', testMatch: ['<rootDir>/test/e2e/**/*.test.ts'] },
+    {
+      ...underNode,
+      displayName: 'journeys',
+      globalSetup: '<rootDir>/test/e2e/support/buildVoice.js',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+    },
     {
       displayName: 'screens',
       preset: 'jest-expo',

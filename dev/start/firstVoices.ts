@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
 import { PROJECT_ROOT } from '../../scripts/voices/folders';
 
-export const FIRST_VOICE_ID = 'piper-ljspeech';
+const FIRST_VOICE_ID = 'piper-ljspeech';
 const LATER_VOICE_IDS = [
   'kitten-eleanor',
   'piper-john',

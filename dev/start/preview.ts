@@ -12,8 +12,8 @@ interface PreviewOptions {
   phonesDir: string;
   /** Taken if they are free. */
   preferredPorts?: { preview: number; backend: number };
-  /** Keeps Metro's own messages back. */
-  quiet?: boolean;
+  /** Metro prints nothing, and does not reload the page when a file changes. */
+  unattended?: boolean;
 }
 
 export interface Preview {
@@ -24,7 +24,7 @@ export interface Preview {
 
 /** Starts the backend, the device hosts and Metro. */
 export async function startPreview(options: PreviewOptions): Promise<Preview> {
-  const { databaseUrl, voicesDir, phonesDir, preferredPorts, quiet = false } = options;
+  const { databaseUrl, voicesDir, phonesDir, preferredPorts, unattended = false } = options;
   const port = await getPort({ port: preferredPorts?.preview });
   const url = `http://localhost:${port}`;
   const allowedOrigins = [url, `http://127.0.0.1:${port}`];
@@ -52,8 +52,9 @@ export async function startPreview(options: PreviewOptions): Promise<Preview> {
   ]);
 
   const metro = startMetro(['dev', '--web', '--localhost', '--port', String(port)], {
-    stdio: quiet ? 'ignore' : ['ignore', 'inherit', 'inherit'],
+    stdio: unattended ? 'ignore' : ['ignore', 'inherit', 'inherit'],
     env: {
+      ...(unattended && { CI: 'true' }),
       BROWSER: 'none',
       EXPO_PUBLIC_BACKEND_URL: backend.url,
       EXPO_PUBLIC_FILES_URL: filesUrl,
