@@ -1,4 +1,5 @@
-import { JOHN, LINDA, setUpShelf } from './shelfSetUp';
+import { setUpShelf } from './shelfSetUp';
+import { JOHN, LINDA } from './voiceBackend';
 
 const storedNames = async (files) => [
   ...(await files.list('documents/voices')),
@@ -123,4 +124,30 @@ test('with no connection a download says that it is offline', async () => {
   online.set(false);
 
   expect(await shelf.download(LINDA)).toBe('offline');
+});
+
+test('half a voice that the plan no longer allows gives its space back', async () => {
+  const refusalToAdd = jest.fn(() => null);
+  const { backend, files, stallDownload, restart } = await setUpShelf({ refusalToAdd });
+  const { outcome } = await stallDownload(LINDA);
+  backend.server.closeAllConnections();
+  await outcome;
+  refusalToAdd.mockReturnValue('voiceLimit');
+
+  await (await restart()).catchUp();
+
+  expect(await storedNames(files)).toEqual([]);
+});
+
+test('a slow removal spares a download that began meanwhile', async () => {
+  const { shelf, files, backend, stallDownload } = await setUpShelf();
+  let finishListing;
+  jest.spyOn(files, 'list').mockReturnValueOnce(new Promise((done) => (finishListing = done)));
+  const removal = shelf.remove(JOHN);
+  await stallDownload(LINDA);
+
+  finishListing([]);
+  await removal;
+
+  expect(await storedNames(files)).toContain(backend.pack.name);
 });

@@ -1,0 +1,48 @@
+import { deleteBook, findBook } from '../../src/db/books';
+import { MINUTE, SECOND, setUp, word } from './listener';
+
+test("changing voice does not raise the old voice's trouble with a later sentence", async () => {
+  const { player, play, state, speaker } = await setUp();
+  speaker.unspeakable = word(0, 2, 0);
+  await play(2 * SECOND);
+
+  await player.changeVoice('novel', 'birch');
+
+  expect(state().status.kind).toBe('playing');
+});
+
+test('an open book plays in the voice that it was first prepared in', async () => {
+  const { player, settings, listenClosely } = await setUp();
+  await player.open('novel');
+  settings.setState({ activeVoiceId: 'birch' });
+  await player.prepareAhead.start('novel', 'chapter');
+  settings.setState({ activeVoiceId: 'ash' });
+
+  await player.play();
+
+  expect((await listenClosely(2 * SECOND))[0].voiceId).toBe('birch');
+});
+
+test('a book deleted while its warm-up waits for the voice is not rendered', async () => {
+  const { player, listen, speaker, shelve, db } = await setUp({ costs: { ash: 1 } });
+  await shelve('essay', [['Unwanted.']]);
+  await player.open('novel');
+  void player.warmUp('essay');
+  await listen(2 * SECOND);
+
+  await player.release('essay');
+  await deleteBook(db, 'essay');
+  await listen(MINUTE);
+
+  expect(speaker.renders.flatMap(({ words }) => words)).not.toContain('unwanted');
+});
+
+test('launching the app does not count as opening the last book', async () => {
+  const { play, killAndRelaunch, db } = await setUp();
+  await play(6 * SECOND);
+  const { lastOpenedAt } = await findBook(db, 'novel');
+
+  await killAndRelaunch();
+
+  expect(await findBook(db, 'novel')).toMatchObject({ lastOpenedAt });
+});
