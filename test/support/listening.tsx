@@ -6,7 +6,7 @@ import { press } from './launchApp';
 export async function playBook(app, title = SHORT_NOVEL.title) {
   await press(new RegExp(`^${title}`));
   await press('Play');
-  await screen.findByRole('button', { name: 'Read along' });
+  await screen.findByLabelText('Read along');
   await app.advance(100);
 }
 

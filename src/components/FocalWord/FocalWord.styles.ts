@@ -6,13 +6,24 @@ const TICK_WIDTH = 2;
 const LINE_HEIGHT = LARGEST_WORD_SIZE * 1.5;
 
 export const useStyles = themedStyles((colors) => ({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    paddingHorizontal: space.xs,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.panel,
+  },
+  stage: { flexGrow: 1, justifyContent: 'space-between' },
   tick: {
     left: `${100 * FOCAL_POINT}%`,
     width: TICK_WIDTH,
-    height: space.sm,
+    flexGrow: 1,
+    minHeight: space.xs,
+    maxHeight: space.lg,
     marginLeft: -TICK_WIDTH / 2,
-    borderRadius: corner.round,
-    backgroundColor: colors.outline,
+    backgroundColor: colors.accent,
   },
   // Its two sides are equal, so reaching past the left edge puts its middle at the focal point.
   line: {

@@ -47,7 +47,13 @@ export function ChapterPage({
         initialScrollIndex={indexOfParagraph(paragraphs, openedAt.segmentIndex)}
         keyExtractor={([first]) => first.id}
         contentContainerStyle={styles.text}
-        renderItem={({ item }) => <ParagraphText page={page} paragraph={item} />}
+        renderItem={({ item, index }) => (
+          <ParagraphText
+            page={page}
+            paragraph={item}
+            followsSkipped={index > 0 && paragraphs[index - 1][0].skipped}
+          />
+        )}
       />
       {!following.isFollowing && (
         <View style={styles.wayBack}>

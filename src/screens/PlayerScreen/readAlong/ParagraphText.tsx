@@ -17,10 +17,12 @@ const ACTIONS = [
 interface ParagraphTextProps {
   page: OpenPage;
   paragraph: Paragraph;
+  /** A run of skipped paragraphs is labelled once. */
+  followsSkipped: boolean;
 }
 
 export const ParagraphText = memo(function ParagraphText(props: ParagraphTextProps): ReactElement {
-  const { page, paragraph } = props;
+  const { page, paragraph, followsSkipped } = props;
   const styles = useStyles();
   const { reading } = useTheme();
   const [first] = paragraph;
@@ -58,7 +60,7 @@ export const ParagraphText = memo(function ParagraphText(props: ParagraphTextPro
       ]}
     >
       <View style={first.skipped && styles.setBack}>
-        {first.skipped && (
+        {first.skipped && !followsSkipped && (
           <AppText variant="caption" color="inkSoft">
             Skipped · tap to hear
           </AppText>

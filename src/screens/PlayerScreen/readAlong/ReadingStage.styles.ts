@@ -2,12 +2,7 @@ import { corner, shadow, space, themedStyles } from '../../../theme';
 
 export const useStyles = themedStyles((colors) => ({
   stage: { flex: 1 },
-  spotlight: {
-    flexGrow: 1,
-    justifyContent: 'space-evenly',
-    overflow: 'hidden',
-    paddingHorizontal: space.lg,
-  },
+  spotlight: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
   page: { flex: 6 },
   text: { paddingTop: space.md, paddingBottom: space.vast },
   bar: {

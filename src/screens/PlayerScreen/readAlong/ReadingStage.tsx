@@ -40,10 +40,11 @@ export function ReadingStage({
   const spoken = useSpokenWord(synced);
   const respelling = useRespelling();
   const isOnScreen = useIsOnScreen();
+  const isPlaying = usePlayer(({ status }) => status.kind === 'playing');
   return (
     <View style={styles.stage}>
-      {synced && isOnScreen && <ReadingAlong />}
-      {synced && !expanded && <Spotlight spoken={spoken} />}
+      {synced && isOnScreen && isPlaying && <ReadingAlong />}
+      {synced && !expanded && <Spotlight spoken={spoken} onRespell={respelling.open} />}
       <PageBar expanded={expanded} onToggleExpanded={onToggleExpanded} />
       <ChapterPage
         key={segments[0]?.chapterId}

@@ -11,14 +11,15 @@ import type { SpokenWordStore } from './useSpokenWord';
 
 interface SpotlightProps {
   spoken: SpokenWordStore;
+  onRespell(printed: string): void;
 }
 
 /** On its own, so that a new word does not render the dial. */
-function CurrentWord({ spoken }: SpotlightProps): ReactElement {
-  return <FocalWord word={useStore(spoken)} />;
+function CurrentWord({ spoken, onRespell }: SpotlightProps): ReactElement {
+  return <FocalWord word={useStore(spoken)} onHold={onRespell} />;
 }
 
-export function Spotlight({ spoken }: SpotlightProps): ReactElement {
+export function Spotlight(props: SpotlightProps): ReactElement {
   const styles = useStyles();
   const { settings, device } = useServices();
   const offsetMs = useSettings((state) => state.syncOffsetMs);
@@ -30,7 +31,7 @@ export function Spotlight({ spoken }: SpotlightProps): ReactElement {
 
   return (
     <View style={styles.spotlight}>
-      <CurrentWord spoken={spoken} />
+      <CurrentWord {...props} />
       <SyncDial offsetMs={offsetMs} onChange={turnDial} />
     </View>
   );

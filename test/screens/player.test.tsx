@@ -1,0 +1,244 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { selectionAsync } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { shortNovel } from '../support/epubs';
+import { launchApp, press } from '../support/launchApp';
+import { adjust, advanceToFrame, focalParts, playBook } from '../support/listening';
+
+jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+const READY = { books: 1, voices: ['piper-ljspeech'] };
+const TEN_SECONDS_OF_READ_ALONG_LEFT = { readAlongMs: 1_190_000 };
+const LIMIT_NOTICE = /today's 20 minutes of read-along/;
+
+async function play(options = {}) {
+  const app = await launchApp({ ...READY, ...options });
+  await playBook(app);
+  return app;
+}
+
+const readAlong = (options = {}) =>
+  play({ ...options, settings: { playerView: 'readAlong', ...options.settings } });
+const bookOf = (html) => [shortNovel({ chapters: [{ title: 'One', html }] })];
+
+async function tap(app, word) {
+  fireEvent.press(screen.getByText(word));
+  await advanceToFrame(app, 20);
+}
+
+describe('the player', () => {
+  test('asks before a voice reads a book in another language', async () => {
+    const html = `<p>${'Le phare se dressait au bout de la route, et personne ne venait jamais le voir. '.repeat(8)}</p>`;
+    const app = await launchApp({ ...READY, books: bookOf(html) });
+    await press(/^The Lantern Keeper/);
+
+    await press('Play');
+    await app.advance(500);
+    expect(screen.getByText('This book is in French')).toBeVisible();
+    expect(app.phone.sounds).toEqual([]);
+
+    await press('Use Linda anyway');
+    await app.advance(500);
+    expect(app.phone.sounds).not.toEqual([]);
+  });
+
+  test('announces a problem once', async () => {
+    const app = await launchApp({ books: 1 });
+    await press(/^The Lantern Keeper/);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await press('Play');
+    await app.advance(2000);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['Paused. This book needs a voice'],
+    ]);
+  });
+
+  test('offers the way back after a stray jump', async () => {
+    const app = await play();
+    await app.advance(6000);
+    await press('Next chapter');
+    await screen.findByRole('heading', { name: 'The Storm' });
+
+    await press('Go back to where you were');
+
+    expect(await screen.findByRole('heading', { name: 'The Harbor' })).toBeVisible();
+  });
+
+  test('offers a finished book again from its start', async () => {
+    const app = await play({ settings: { speed: 3 } });
+    await app.advance(30_000);
+
+    await press('Listen again');
+
+    expect(await screen.findByRole('heading', { name: 'The Harbor' })).toBeVisible();
+  });
+
+  test('resumes from the mini player after a restart', async () => {
+    const app = await play();
+    await press('Pause');
+    await app.restart();
+
+    await press('Play The Lantern Keeper');
+    await app.advance(500);
+
+    expect(app.phone.soundCount()).toBe(1);
+  });
+});
+
+describe('read-along', () => {
+  test('a tap on a word seeks to it', async () => {
+    const app = await readAlong();
+
+    await tap(app, 'kettle');
+
+    expect(focalParts()).toEqual(['ke', 't', 'tle']);
+    expect(screen.getByTestId('spoken-word')).toHaveTextContent('kettle');
+  });
+
+  test('with double tap on, only the second tap seeks', async () => {
+    const app = await readAlong({ settings: { doubleTapJump: true } });
+
+    await tap(app, 'kettle');
+    expect(focalParts().join('')).toBe('The');
+
+    await tap(app, 'kettle');
+    expect(focalParts().join('')).toBe('kettle');
+  });
+
+  test('a skipped note is on the page, and a tap reads it', async () => {
+    const html = `<p>The tide turned at noon, and the boats came home.</p>
+      <aside epub:type="footnote"><p>Almanacs disagree.</p></aside><p>Nobody was there to meet them.</p>`;
+    const app = await readAlong({ books: bookOf(html) });
+    await press('Pause');
+    expect(screen.getByText('Skipped · tap to hear')).toBeVisible();
+
+    await tap(app, 'Almanacs');
+
+    expect(app.phone.soundCount()).toBe(1);
+    expect(focalParts().join('')).toBe('Almanacs');
+  });
+
+  test('scrolling by hand offers the way back to the voice', async () => {
+    await readAlong();
+    expect(screen.queryByText('Back to the voice')).toBeNull();
+
+    fireEvent(screen.getByTestId('page'), 'scrollBeginDrag');
+    await press('Back to the voice');
+
+    expect(screen.queryByText('Back to the voice')).toBeNull();
+  });
+
+  test('a drag turns the dial, with a haptic at each step', async () => {
+    await readAlong();
+    const drag = [0, 0, 2, 7, 8, 14, 21].map((translationX) => ({ translationX }));
+
+    await act(async () => fireGestureHandler(getByGestureTestId('sync-dial'), drag));
+
+    expect(screen.getByText('Sync +75 ms, words earlier')).toBeVisible();
+    expect(selectionAsync).toHaveBeenCalledTimes(3);
+  });
+
+  test('at the daily limit it gives way to the plain text, and audio goes on', async () => {
+    const app = await readAlong({ usage: TEN_SECONDS_OF_READ_ALONG_LEFT });
+
+    await app.advance(11_000);
+
+    expect(screen.getByText(LIMIT_NOTICE)).toBeVisible();
+    expect(focalParts()).toBeNull();
+    expect(screen.queryByTestId('spoken-word')).toBeNull();
+    expect(screen.getByText('kettle')).toBeVisible();
+    expect(app.phone.soundCount()).toBe(1);
+  });
+
+  test('time under another screen does not count toward the limit', async () => {
+    const app = await readAlong({ usage: TEN_SECONDS_OF_READ_ALONG_LEFT });
+
+    await press(/^Voice/);
+    await app.advance(11_000);
+    await press('Back');
+
+    expect(focalParts()).not.toBeNull();
+  });
+
+  test('it draws nothing while the app is in the background', async () => {
+    const app = await readAlong();
+
+    act(() => app.phone.foreground.set(false));
+    await advanceToFrame(app, 2000);
+
+    expect(focalParts().join('')).toBe('The');
+  });
+
+  test('a respelling that was typed is not dropped without asking', async () => {
+    await readAlong();
+    fireEvent(screen.getByText('kettle'), 'longPress');
+    fireEvent.changeText(await screen.findByLabelText('Say it as'), 'kettul');
+
+    fireEvent(screen.getByText('Respell “kettle”'), 'accessibilityEscape');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Say it as')).toHaveDisplayValue('kettul');
+  });
+});
+
+test('Settings lists a respelling until it is removed', async () => {
+  await launchApp();
+  await press('Settings', 'tab');
+  await press(/^Respellings/);
+  await press('Add a respelling');
+  fireEvent.changeText(screen.getByLabelText('Printed word'), 'Niamh');
+  fireEvent.changeText(screen.getByLabelText('Say it as'), 'neev');
+  await press('Save');
+
+  await press(/Said as “neev”/);
+  await press('Remove this respelling');
+
+  expect(await screen.findByText('Have names said your way')).toBeVisible();
+});
+
+describe('with a screen reader', () => {
+  const valueOf = (name) => screen.getByRole('adjustable', { name }).props['aria-valuetext'];
+
+  test('a swipe on position, the dial or speed takes one step and gives the value', async () => {
+    const app = await readAlong({
+      books: bookOf('<p>The boats came home at noon.</p>'.repeat(600)),
+    });
+
+    await adjust('Position in chapter', 1);
+    await app.advance(300);
+    expect(valueOf('Position in chapter')).toMatch(/^0:15, with \d+:\d\d left$/);
+
+    await adjust('Sync', -1);
+    expect(valueOf('Sync')).toBe('−25 ms, words later');
+
+    await press(/^Speed/);
+    await adjust('Speed', 1);
+    expect(valueOf('Speed')).toBe('1.1x');
+  });
+
+  test('a sheet holds focus, and closes with the escape gesture', async () => {
+    await play();
+    await press(/^Sleep timer/);
+
+    const [sheet] = screen.UNSAFE_getAllByProps({ accessibilityViewIsModal: true });
+    expect(within(sheet).getByText('End of chapter')).toBeVisible();
+    fireEvent(sheet, 'accessibilityEscape');
+
+    expect(screen.queryByText('End of chapter')).toBeNull();
+  });
+
+  test('a paragraph is one stop that plays from its start, and the large word is none', async () => {
+    const app = await readAlong();
+
+    fireEvent(screen.getByText('letter.'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
+    await advanceToFrame(app, 20);
+
+    expect(focalParts().join('')).toBe('On');
+    expect(screen.queryByTestId('focal-word')).toBeNull();
+  });
+});
