@@ -35,6 +35,8 @@ function allPackagesBut(names) {
 const swc = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const underNode = {
+  // Looking a global up through Jest's sandbox is slow, and the number crunching does it often.
+  sandboxInjectedGlobals: ['Math'],
   testEnvironment: '<rootDir>/test/support/nodeEnvironment.js',
   transform: { '\\.m?[jt]s$': swc },
   transformIgnorePatterns: allPackagesBut(ES_MODULE_PACKAGES),

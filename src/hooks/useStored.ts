@@ -1,6 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCondition, usePlayer } from './useStores';
+import { useEffect, useState } from 'react';
+import type { PlayerState } from '../stores/player';
+import { useServices } from './useServices';
+import { useCondition } from './useStores';
+
+// Preparing ahead stores several clips a second, too often to redraw a list for each.
+const LOOK_EVERY_MS = 1000;
+
+const revisionOf = (state: PlayerState): number => state.progressRevision + state.cacheRevision;
 
 /** What is on the phone needs no connection, and is cheap enough to read again. */
 export const ON_THE_PHONE = {
@@ -19,8 +27,19 @@ export function useStored<Value>(
 }
 
 /** A key that changes with saved progress and audio, and stands still while the screen is hidden. */
-export function useStoredRevision(): number | null {
+export function useStoredRevision(): number {
+  const { player } = useServices();
   const isFocused = useIsFocused();
   const isSeen = useCondition('foreground') && isFocused;
-  return usePlayer((state) => (isSeen ? state.progressRevision + state.cacheRevision : null));
+  const [revision, setRevision] = useState(() => revisionOf(player.store.getState()));
+
+  useEffect(() => {
+    if (!isSeen) return;
+    const look = (): void => setRevision(revisionOf(player.store.getState()));
+    look();
+    const timer = setInterval(look, LOOK_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [isSeen, player]);
+
+  return revision;
 }
