@@ -5,7 +5,7 @@ import { numbersIn, sizeOf } from './protos';
  * A formula to look for. `['Mul', 'x', 2]` is a Mul of any value, which is reported as `x`, and
  * the constant 2. A name used twice must be the same value twice.
  */
-export type Pattern = string | number | [op: string, ...inputs: Pattern[]];
+export type Pattern = string | number | [string, ...Pattern[]];
 
 export type Found = Record<string, Value>;
 

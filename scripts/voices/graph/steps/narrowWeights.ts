@@ -1,6 +1,6 @@
 import { Float16Array } from '@petamoriken/float16';
 import type { onnx } from 'onnx-proto';
-import { dependents, type Graph, type Value } from '../graph';
+import type { Graph, Value } from '../graph';
 import { FLOAT, FLOAT16, INT16, INT8, numbersIn, rawTensor, sizeOf } from '../protos';
 import { quantise } from '../quantise';
 import { timingAndPitchNodes } from '../signal';
@@ -50,7 +50,7 @@ function isGate(tensor: onnx.TensorProto): boolean {
 }
 
 /**
- * Stores Piper's weights as 16-bit integers, which shift a duration less often than float16 does.
+ * Stores Piper's weights as 16-bit integers, which are more exact here than float16.
  * That alone just misses half the size, so the later gates, which bear it best, get 8 bits.
  */
 export function narrowPiperWeights(graph: Graph): void {
@@ -63,18 +63,15 @@ export function narrowPiperWeights(graph: Graph): void {
 }
 
 /**
- * Leaves Kokoro's timing and pitch exact. Weights that earlier steps rework at load make the
- * waveform itself, and get 16 bits. The rest work once a frame or less, and bear 8.
+ * Leaves Kokoro's timing and pitch exact. The tiled convolutions, whose weights an Einsum converts
+ * at load, make the waveform itself and get 16 bits. The other layers bear 8.
  */
 export function narrowKokoroWeights(graph: Graph): void {
-  const inputs = graph.inputs.map(({ name }) => name);
   const keptExact = new Set([...timingAndPitchNodes(graph)].flatMap((node) => node.inputs));
-  const usedAsStored = new Set(dependents(graph.nodes(), inputs).flatMap((node) => node.inputs));
+  const tiled = new Set(graph.nodes('Einsum').flatMap((node) => node.inputs));
   for (const [value, tensor] of largeWeights(graph)) {
     if (keptExact.has(value)) continue;
-    graph.replace(
-      value,
-      usedAsStored.has(value) ? widenedOnEachRun(graph, tensor) : asFloat16(graph, tensor),
-    );
+    const narrowed = tiled.has(value) ? asFloat16(graph, tensor) : widenedOnEachRun(graph, tensor);
+    graph.replace(value, narrowed);
   }
 }
