@@ -23,6 +23,14 @@ export async function downloadFromCatalog(
   const epubPath = `${folder}/book.epub`;
   const coverPath = `${folder}/cover.jpg`;
 
+  let reportedPercent = 0;
+
+  function reportWholePercents(bytes: number, totalBytes: number | null): void {
+    const percent = totalBytes ? Math.floor((100 * bytes) / totalBytes) : 0;
+    if (percent !== reportedPercent) onProgress(percent / 100);
+    reportedPercent = percent;
+  }
+
   async function fetchCover(): Promise<{ bytes: Uint8Array; extension: string } | undefined> {
     try {
       await api.download({ url: book.coverUrl, path: coverPath, signal, onProgress() {} });
@@ -40,7 +48,7 @@ export async function downloadFromCatalog(
       url: api.epubUrl(book.id),
       path: epubPath,
       signal,
-      onProgress: (bytes, totalBytes) => onProgress(totalBytes ? bytes / totalBytes : 0),
+      onProgress: reportWholePercents,
     });
     onProgress(1);
     const bytes = (await files.size(epubPath)) ?? 0;
