@@ -11,7 +11,7 @@ export interface ChannelEvents {
   onStopped(reason: string): void;
 }
 
-export interface Channel {
+interface Channel {
   send(message: string): void;
   close(): void;
 }
