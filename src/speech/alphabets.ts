@@ -14,6 +14,19 @@ const PIPER: Respelling[] = [
   [/[,.;:!?]*([.!?])[,;:]*|([,;:])[,;:]*/g, '$1$2 '],
 ];
 
+/** Piper's Brazilian voices learned from a newer eSpeak than the pack, which suits Kokoro's. */
+const PIPER_BRAZILIAN: Respelling[] = [
+  ...PIPER,
+  [/æ/g, 'ɐ'],
+  [/y/g, 'ɪ'],
+  [/r|ɾə/g, 'ɾ'],
+  [/ow/g, 'oʊ'],
+  [/lj/g, 'ʎ'],
+  [/eɪ(?=[ŋm][ptkbdɡszfvʃʒ])/g, 'e\u0303'],
+  [/([iou])ŋ/g, '$1\u0303ŋ'],
+  [/ŋ(?=[tdszfvʃʒ])/g, 'n'],
+];
+
 /** misaki, the phonemizer of Kokoro and Kitten, has one symbol for each of these. */
 const SINGLE_SYMBOLS: Respelling[] = [
   [/a͡ɪ/g, 'I'],
@@ -67,6 +80,7 @@ const MISAKI_ENGLISH: Respelling[] = [
 
 const ALPHABETS: Record<VoiceConfig['alphabet'], Respelling[]> = {
   piper: PIPER,
+  'piper-brazilian': PIPER_BRAZILIAN,
   misaki: MISAKI,
   'misaki-american': [...MISAKI_ENGLISH, [/ɜːɹ?/g, 'ɜɹ'], [/ɪə/g, 'iə'], [/ː/g, '']],
   'misaki-british': [...MISAKI_ENGLISH, [/iə/g, 'ɪə'], [/ɹ(?!\p{L})/gu, '']],
@@ -74,7 +88,7 @@ const ALPHABETS: Record<VoiceConfig['alphabet'], Respelling[]> = {
 
 /** A pack's phonemes as the symbols that a model was trained on. */
 export function inAlphabet(phonemes: string, alphabet: VoiceConfig['alphabet']): string {
-  let symbols = alphabet === 'piper' ? phonemes.normalize('NFD') : phonemes;
+  let symbols = alphabet.startsWith('piper') ? phonemes.normalize('NFD') : phonemes;
   for (const [pattern, replacement] of ALPHABETS[alphabet]) {
     symbols = symbols.replace(pattern, replacement);
   }

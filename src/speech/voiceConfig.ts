@@ -7,13 +7,11 @@ export const voiceConfigSchema = z.object({
   /** Brings the model's output to the loudness that all voices share. */
   gain: z.number().positive(),
   /** How the pack's phonemes are respelled for the model. */
-  alphabet: z.enum(['piper', 'misaki', 'misaki-american', 'misaki-british']),
+  alphabet: z.enum(['piper', 'piper-brazilian', 'misaki', 'misaki-american', 'misaki-british']),
   /** The model's token for each symbol of one or two characters. */
   tokenIds: z.record(z.string(), z.number()),
   /** Piper's noise, length and duration noise. */
   scales: z.array(z.number()).length(3).optional(),
-  /** Set when a Piper model holds several speakers. */
-  speakerId: z.number().optional(),
 });
 
 export type VoiceConfig = z.infer<typeof voiceConfigSchema>;

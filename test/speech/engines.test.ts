@@ -35,6 +35,7 @@ test.each([
   ['piper', '“wˈɛl—”', 'wˈɛl; '],
   ['piper', '"ɭʲˈu"dʲɪ"', 'ɭʲˈu"dʲɪ'],
   ['piper', 'wˈɒt?)', 'wˈɒt? '],
+  ['piper-brazilian', 'frˈe͡ɪŋt͡ʃy', 'fɾˈe\u0303ntʃɪ'],
   ['misaki-american', 't͡ʃˈe͡ɪnd͡ʒ', 'ʧˈAnʤ'],
   ['misaki-american', 'wˈɔːɾɚ', 'wˈɔTəɹ'],
   ['misaki-american', 'ɪɾ ɐwˈo͡ʊk ə bˈɜːd', 'ɪt əwˈOk ɐ bˈɜɹd'],

@@ -5,15 +5,16 @@ import { PIPER_MODELS } from './piperModels';
 import type { ModelConfig, VoiceSource } from './source';
 
 const REPO = 'rhasspy/piper-voices';
+/** The map's names for padding, start and end. eSpeak also writes ^ inside Russian words. */
+const FRAMING_SYMBOLS = ['_', '^', '$'];
 
 const piperConfigSchema = z.object({
   audio: z.object({ sample_rate: z.number() }),
+  espeak: z.object({ voice: z.string() }),
   hop_length: z.number().default(256),
   inference: z.object({ noise_scale: z.number(), length_scale: z.number(), noise_w: z.number() }),
   phoneme_id_map: z.record(z.string(), z.tuple([z.number()])),
   vowel_clusters: z.array(z.array(z.string())).default([]),
-  num_speakers: z.number(),
-  default_speaker_id: z.number().default(0),
 });
 
 export function fromPiperConfig(json: string): ModelConfig {
@@ -23,14 +24,14 @@ export function fromPiperConfig(json: string): ModelConfig {
   const clusters = piper.vowel_clusters.map((vowels) => vowels.join(''));
   const tokens = Object.entries(piper.phoneme_id_map)
     .filter(([symbol]) => symbol.length === 1 || clusters.includes(symbol))
+    .filter(([symbol]) => !FRAMING_SYMBOLS.includes(symbol))
     .map(([symbol, [id]]) => [symbol, id]);
   return {
     sampleRate: piper.audio.sample_rate,
     samplesPerFrame: piper.hop_length,
-    alphabet: 'piper',
+    alphabet: piper.espeak.voice === 'pt-br' ? 'piper-brazilian' : 'piper',
     tokenIds: Object.fromEntries(tokens),
     scales: [noise_scale, length_scale, noise_w],
-    ...(piper.num_speakers > 1 && { speakerId: piper.default_speaker_id }),
   };
 }
 

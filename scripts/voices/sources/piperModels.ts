@@ -14,7 +14,6 @@ export const PIPER_MODELS: Record<string, [name: string, pack: PackId, md5: stri
   'piper-mike': ['en_US-mike-medium', 'en-us', '4d59d1813484bedfb99a44204ce6e991'],
   'piper-norman': ['en_US-norman-medium', 'en-gb', '829cea515dc724d694b83b71e8083f9f'],
   'piper-sam': ['en_US-sam-medium', 'en-us', '30617b087cfcfbb5ec3acfcdbb7da121'],
-  'piper-alba': ['en_GB-alba-medium', 'en-gb', 'b802b4229cf62bb98d53a617dfd8fd4c'],
   'piper-davefx': ['es_ES-davefx-medium', 'es', '0e0aa6d60c4cf692f86c27ee31801e01'],
   'piper-carlfm': ['es_ES-carlfm-medium', 'es', 'd3c716a9ba09f0f67abc5d50308d6c86'],
   'piper-siwis': ['fr_FR-siwis-medium', 'fr', 'bb8456dcd54ce8143ee62c19bf2d4b41'],

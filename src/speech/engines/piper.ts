@@ -12,10 +12,9 @@ export const piper: Engine = {
   contextSymbols: 25,
   wordLeadMs: 20,
   openingShare: 0.15,
-  inputs: ({ tokens, config: { scales, speakerId } }) => ({
+  inputs: ({ tokens, config: { scales } }) => ({
     input: integerTensor(tokens, [1, tokens.length]),
     input_lengths: integerTensor([tokens.length]),
     ...(scales && { scales: floatTensor(scales) }),
-    ...(speakerId !== undefined && { sid: integerTensor([speakerId]) }),
   }),
 };

@@ -1,7 +1,7 @@
 import type { Credit, VoiceFacts } from './voiceFacts';
 
 const MEDIUM_SIZE_MB = 31;
-const HIGH_SIZE_MB = 60;
+const HIGH_SIZE_MB = 57;
 const HIGH_QUALITY_DATASETS = ['cori'];
 
 const RDH: Credit = { work: 'Piper base voice “rdh”', licence: 'CC0' };
@@ -30,7 +30,6 @@ const ROWS: Row[] = [
   ['mike', 'Mike', 'en', 'American', 'CC0', RDH],
   ['norman', 'Norman', 'en', 'American', 'Public domain'],
   ['sam', 'Sam', 'en', 'American', 'Apache 2.0', RDH],
-  ['alba', 'Alba', 'en', 'British', 'CC BY 4.0', HIFI_TTS],
   ['davefx', 'Dave', 'es', 'Castilian', 'CC0', RDH],
   ['carlfm', 'Carl', 'es', 'Castilian', 'Public domain', RDH],
   ['siwis', 'Siwis', 'fr', 'French', 'CC BY 4.0', HIFI_TTS],

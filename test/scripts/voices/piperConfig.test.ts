@@ -6,8 +6,9 @@ function configWith(more) {
   return fromPiperConfig(
     JSON.stringify({
       audio: { sample_rate: 22_050 },
+      espeak: { voice: 'en-us' },
       inference: { length_scale: 1, noise_w: 0.333, noise_scale: 0.5 },
-      phoneme_id_map: { a: [14], n: [26], ɪ: [74], aɪ: [161] },
+      phoneme_id_map: { '^': [1], a: [14], n: [26], ɪ: [74], aɪ: [161] },
       ...more,
     }),
   );
@@ -26,4 +27,8 @@ test('it is two tokens for any other voice, even if its map lists the diphthong'
 
 test('the scales come in the order that the model reads them', () => {
   expect(configWith({}).scales).toEqual([0.5, 1, 0.333]);
+});
+
+test("eSpeak's ^ inside a word is not taken for the start token", () => {
+  expect(idsOf('nɪ^', configWith({}))).toEqual([26, 74]);
 });
