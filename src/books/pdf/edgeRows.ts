@@ -6,6 +6,7 @@ import type { Sheet } from './sheet';
 const ROWS_AT_AN_EDGE = 4;
 const APART_LEADINGS = 1.35;
 const FINE_PRINT_RATIO = 0.6;
+const NARROWEST_MARGIN_POINTS = 20;
 
 export type Edge = 'top' | 'bottom';
 
@@ -18,6 +19,7 @@ export interface EdgeRow {
   fromEdge: number;
   /** It is fine print, or a gap divides it (alone or with the next row) from the page's middle. */
   apart: boolean;
+  /** It is set like a title. Browsers print large headers too, but at the paper's very edge. */
   large: boolean;
   /** The text of the next row towards the middle. */
   inwardText: string;
@@ -49,7 +51,8 @@ export function rowsAtEdge(sheet: Sheet, edge: Edge, body: BodyType): EdgeRow[] 
         hasGapAfter(index + 1) ||
         rows.length === 1 ||
         lines.every((line) => line.size < FINE_PRINT_RATIO * body.size),
-      large: lines.every((line) => isLarge(line, body)),
+      large:
+        distance(lines[0]) > NARROWEST_MARGIN_POINTS && lines.every((line) => isLarge(line, body)),
       inwardText: textOf(rows[index + 1] ?? []),
     }))
     .filter((row) => row.fromEdge < sheet.height / 3);

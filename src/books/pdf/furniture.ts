@@ -5,11 +5,14 @@ import type { Line } from './line';
 import { Tally } from './lists';
 import { isPageNumber, numbersAtEnds } from './pageNumbers';
 import type { Sheet } from './sheet';
+import { findSideFurniture } from './sideFurniture';
 import { endsSentence, lettersOf, startsInLowerCase } from './wording';
 
 const RUNNING_SHARE = 0.6;
 const NEARBY_PAGES = 4;
 const BAND_POINTS = 3;
+// What OCR makes of dirt at the edge of a scan.
+const SPECK = /^[!-~]{1,2}$/;
 const NUMBERED_HEADING = /^(?:chapter|part|book|act|lesson|kapitel|chapitre|cap[ií]tulo) \w+$/i;
 
 interface Candidate extends EdgeRow {
@@ -34,7 +37,7 @@ export async function findFurniture(
   body: BodyType,
   job: ImportJob,
 ): Promise<Set<Line>> {
-  const furniture = new Set<Line>();
+  const furniture = new Set(await findSideFurniture(sheets, body, job));
   for (const edge of ['top', 'bottom'] as const) {
     const pages: Candidate[][] = [];
     for (const sheet of sheets.filter(({ lines }) => lines.length > 0)) {
@@ -42,15 +45,33 @@ export async function findFurniture(
       await job.breathe();
     }
     const survey = await surveyRows(pages, job);
-    for (const rows of pages) {
-      for (const row of rows) {
-        if (!isRunning(row, survey) && !isLonePageNumber(row, rows)) break;
+    for (const [index, rows] of pages.entries()) {
+      for (const row of furnitureAmong(rows, pages[index - 1] ?? [], survey)) {
         for (const line of row.lines) furniture.add(line);
       }
       await job.breathe();
     }
   }
   return furniture;
+}
+
+/** The rows from the edge inwards, up to the first that is text. */
+function furnitureAmong(rows: Candidate[], rowsBefore: Candidate[], survey: Survey): Candidate[] {
+  let count = 0;
+  for (const [index, row] of rows.entries()) {
+    const isFurniture =
+      isRunning(row, survey) ||
+      repeatsTitle(row, rowsBefore[index]) ||
+      (count === 0 && isLonePageNumber(row));
+    if (isFurniture) count = index + 1;
+    else if (!SPECK.test(row.text)) break;
+  }
+  return rows.slice(0, count);
+}
+
+/** A section's title may be printed again, as large as before, on each page that it runs on to. */
+function repeatsTitle(row: Candidate, rowBefore: Candidate | undefined): boolean {
+  return row.edge === 'top' && row.large && row.text === rowBefore?.text;
 }
 
 function toCandidate(row: EdgeRow): Candidate {
@@ -115,8 +136,8 @@ function isRunning(row: Candidate, survey: Survey): boolean {
 }
 
 /** A page number, alone or in a header, that no nearby page bears out. */
-function isLonePageNumber(row: Candidate, rows: Candidate[]): boolean {
-  if (row !== rows[0] || !row.apart || row.large || endsSentence(row.text)) return false;
+function isLonePageNumber(row: Candidate): boolean {
+  if (!row.apart || row.large || endsSentence(row.text)) return false;
   if (row.edge === 'bottom') return isPageNumber(row.text);
   const cutsSentence = startsInLowerCase(row.inwardText) && !startsInLowerCase(row.text);
   return row.offsets.length > 0 && cutsSentence && row.text.length < 50;

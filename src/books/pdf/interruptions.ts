@@ -1,4 +1,4 @@
-import { isLarge, matchInSize, type BodyType } from './bodyType';
+import { isLarge, isSmall, matchInSize, type BodyType } from './bodyType';
 import { widthOf } from './line';
 import { lastOf } from './lists';
 import { BULLET, isCaption, isFull, isIndented, type SetLine } from './paragraphs';
@@ -21,14 +21,15 @@ export function findInterrupted(
   const [resuming] = rest;
   if (isIndented(resuming) || isLarge(resuming, body)) return null;
   if (isCaption(resuming) || BULLET.test(resuming.text)) return null;
-  if (rest.length === 1 && !endsSentence(resuming.text)) return null;
+  const isProse = rest.length > 1 ? isFull(resuming, rest[1], body) : endsSentence(resuming.text);
+  if (!isProse) return null;
 
   const earliest = Math.max(0, earlier.length - MOST_INTERRUPTING_PARAGRAPHS);
   for (let index = earlier.length - 1; index >= earliest; index -= 1) {
     const paragraph = earlier[index];
     const cut = lastOf(paragraph);
     if (resuming.pageIndex - cut.pageIndex > MOST_PAGES_APART) return null;
-    if (isSetLike(paragraph, resuming, body)) {
+    if (isSetLike(paragraph, resuming, body) && !isWiderBox(paragraph, rest)) {
       return resumes(cut, earlier.slice(index + 1), resuming, body) ? paragraph : null;
     }
   }
@@ -45,14 +46,25 @@ function isSetLike(paragraph: SetLine[], line: SetLine, body: BodyType): boolean
   );
 }
 
+/** A box in the type of the text gives itself away by running across the text's columns. */
+function isWiderBox(paragraph: SetLine[], rest: SetLine[]): boolean {
+  const isWider = rest.length > 1 && widthOf(paragraph[0]) > 1.5 * widthOf(rest[0]);
+  return isWider && endsSentence(lastOf(paragraph).text);
+}
+
 function resumes(cut: SetLine, between: SetLine[][], line: SetLine, body: BodyType): boolean {
   if (between.length === 0 || endsSentence(cut.text) || !isFull(cut, line, body)) return false;
 
   const hasCaption = between.some(([first]) => isCaption(first));
-  if (!startsInLowerCase(line.text)) return hasCaption && isCaption(lastOf(between)[0]);
+  if (!startsInLowerCase(line.text)) {
+    const [last] = lastOf(between);
+    return hasCaption && (isCaption(last) || isSmall(last, body));
+  }
   // A formula, a quotation or a line of code set right under the words is part of their sentence.
   const [[next]] = between;
   const drop = next.baseline - cut.baseline;
   const isDisplayed = next.pageIndex === cut.pageIndex && drop > 0 && drop < 3.5 * cut.size;
-  return hasCaption || !isDisplayed || brokenWord(cut.text) !== '';
+  const endsColumn = line.pageIndex > cut.pageIndex || line.baseline < cut.baseline;
+  const isFinePrint = endsColumn && between.every(([first]) => isSmall(first, body));
+  return hasCaption || !isDisplayed || isFinePrint || brokenWord(cut.text) !== '';
 }

@@ -18,6 +18,8 @@ import type { Sheet } from './sheet';
 import { gatherVocabulary, type Vocabulary } from './vocabulary';
 import { endsSentence } from './wording';
 
+const LEADER = /(?: ?\.){4,} ?/g;
+
 /** Turns a book's pages into its chapters: first learns how it is set, then reads it through. */
 export async function layOut(
   sheets: Sheet[],
@@ -51,7 +53,7 @@ export async function layOut(
     };
     lines.forEach((line, lineIndex) => {
       startChapterAt(lineIndex);
-      if (contents.has(line)) writer.addSkipped(line.text.replace(/(?: ?\.){4,} ?/g, ' … '));
+      if (contents.has(line)) writer.addSkipped(line.text.replace(LEADER, ' … '));
       else writer.addLine(line);
     });
 
@@ -59,6 +61,9 @@ export async function layOut(
     if (!stamps.has(sheet.crosswiseText)) writer.addSkipped(sheet.crosswiseText);
     stamps.add(sheet.crosswiseText);
     startChapterAt(lines.length);
+    if (sheet.isDamaged) {
+      writer.addNotice(`Page ${pageIndex + 1} is damaged and can’t be read.`);
+    }
     await job.breathe();
   }
   return writer.finish(job);

@@ -3,6 +3,7 @@ import { cleanText } from '../cleanText';
 import { withPlainForms } from './eastAsian';
 import type { Line } from './line';
 import { groupNeighbours } from './lists';
+import { withoutMisprints } from './misprints';
 import { isRightToLeft, isUnspaced } from './wording';
 
 const WORD_GAP_EMS = 0.14;
@@ -30,7 +31,9 @@ type Setting = Pick<Line, 'baseline' | 'size'>;
 /** Spells out runs that are sorted by position. Raised numbers become superscript digits. */
 export function spellLine(runs: TextRun[], line: Setting, mirrored: boolean): string {
   const ordered = inSpokenOrder(runs, mirrored);
-  const pieces = ordered.map((run) => (isRaisedNumber(run, line) ? raise(run.text) : run.text));
+  const pieces = ordered.map((run) =>
+    isRaisedNumber(run, line) ? raise(run.text) : withoutMisprints(run.text),
+  );
 
   for (let index = 1; index < ordered.length; index += 1) {
     const before = pieces[index - 1];

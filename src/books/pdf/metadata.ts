@@ -7,15 +7,17 @@ const FILE_PATH = /^(?:[a-z]:\\|\\\\|\/|file:|https?:)/i;
 const PLACEHOLDER =
   /^[([]?(?:untitled(?: document)?|unknown|unspecified|no ?title|title|none|(?:new )?do[ck]ument|layout|slide|powerpoint presentation|sans titre|unbenannt|scan(?:ned document)?)[\s\d_-]*[)\]]?$/i;
 const IDENTIFIER = /^(?=\S*(?:_|\d{5}))\S+$/;
+// A typesetter's job name, with its range of pages.
+const JOB_NAME = /\d\.\.\d+$/;
 const ACCOUNT =
-  /^(?:admin(?:istrator)?|user|owner|author|(?:microsoft office|windows) user)$|^\S*[\d_\\@]/i;
+  /^(?:admin(?:istrator)?|(?:local)?user|owner|author|(?:microsoft office|windows) user)$|^\S*[\d_\\@:]/i;
 // Libraries file a writer as "Surname, Given name, 1650-1678".
 const CATALOGUED_NAME = /^([^,]+), ([^,]+), \d{3,4}\??-(?:\d{3,4})?\.?$/;
 
 /** Null for what programs put there unasked, such as "Microsoft Word - draft3.doc". */
 export function believableTitle(claimed: string | null): string | null {
   const title = cleanText(claimed ?? '');
-  const junk = [PRINTED_FROM, FILE_NAME, FILE_PATH, PLACEHOLDER, IDENTIFIER];
+  const junk = [PRINTED_FROM, FILE_NAME, FILE_PATH, PLACEHOLDER, IDENTIFIER, JOB_NAME];
   return title === '' || junk.some((pattern) => pattern.test(title)) ? null : title;
 }
 

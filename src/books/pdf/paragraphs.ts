@@ -7,8 +7,11 @@ import { brokenWord } from './vocabulary';
 import { endsSentence, isUnspaced, startsInLowerCase } from './wording';
 
 export const BULLET = /^[•●○◦▪■□‣⁃►▶➢✓❖·]\s*/;
-const LIST_NUMBER = /^(?:\(?(?:\d{1,3}|[a-z])[.)]|\[\d{1,3}\]|[-–—*]) /;
-const CAPTION = /^(?:fig(?:ure|ura|\.)|tab(?:le|elle|la|leau)|abbildung|[图表図]) ?[\d.]*\d[:.] /i;
+export const LIST_NUMBER = /^(?:\(?(?:\d{1,3}|[a-z])[.)]|\[\d{1,3}\]|[-–—*]) /;
+const CAPTION_LABEL =
+  /^(?:fig(?:ure|ura|\.)|tab(?:le|elle|la|leau)|abb(?:ildung|\.)|listing|algorithm|chart|[图表図]) ?\d+(?:[.-]\d+)*/i;
+// "Figure 2 shows" opens a sentence of the text.
+const AFTER_CAPTION_LABEL = /^(?:[:.] | [A-Z|–—]|:?$)/;
 // A question or a cry may be followed by who said it.
 const FIRM_STOP = /[.:]/;
 const NEIGHBOURING_LINES = 3;
@@ -61,7 +64,8 @@ function carriesOver(above: SetLine, line: SetLine, body: BodyType): boolean {
 }
 
 export function isCaption(line: Line): boolean {
-  return CAPTION.test(line.text);
+  const label = CAPTION_LABEL.exec(line.text)?.[0];
+  return label !== undefined && AFTER_CAPTION_LABEL.test(line.text.slice(label.length));
 }
 
 export function isIndented(line: SetLine): boolean {
@@ -93,7 +97,7 @@ function endsEarly(line: SetLine, next: Line): boolean {
   return line.roomLeft > 1.25 * wordWidth + 1.5 * line.size;
 }
 
-function followsGap(above: Line, line: Line, body: BodyType): boolean {
+export function followsGap(above: Line, line: Line, body: BodyType): boolean {
   const size = matchInSize(line, body, body) ? body.size : line.size;
   return (dropBetween(above, line) ?? Infinity) > PARAGRAPH_GAP_LEADINGS * body.leading * size;
 }

@@ -5,7 +5,7 @@ import { ImportError, PROTECTED_MESSAGE } from '../importError';
 import type { ImportJob, Manuscript } from '../manuscript';
 import { layOut } from './layOut';
 import { believableAuthor, believableTitle } from './metadata';
-import { toSheet, type Sheet } from './sheet';
+import { damagedSheet, toSheet, type Sheet } from './sheet';
 import { lettersOf } from './wording';
 
 const NO_TEXT_MESSAGE = 'This PDF has no readable text';
@@ -16,6 +16,8 @@ const STOPPED_MESSAGE =
 const READING_SHARE = 0.9;
 // A scan without a text layer may still open with a typed notice from its library.
 const LEAST_LEGIBLE_SHARE = 0.03;
+// Up to this, the book is worth hearing, and the narrator says which pages are missing.
+const MOST_DAMAGED_SHARE = 0.1;
 const SAMPLE_LINES = 10;
 
 /** Rejects with `ImportError` when the file cannot become a book. */
@@ -59,10 +61,14 @@ async function readSheets(pdf: OpenPdf, job: ImportJob): Promise<Sheet[]> {
   const { pageCount } = pdf.facts;
   const sheets: Sheet[] = [];
   let legiblePages = 0;
+  let damagedPages = 0;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     const page = await pdf.page(pageIndex);
-    if (!page) throw new ImportError('unreadable', DAMAGED_MESSAGE);
-    const sheet = toSheet(page, pageIndex);
+    if (!page) damagedPages += 1;
+    if (damagedPages > MOST_DAMAGED_SHARE * pageCount) {
+      throw new ImportError('unreadable', DAMAGED_MESSAGE);
+    }
+    const sheet = page ? toSheet(page, pageIndex) : damagedSheet(pageIndex);
     sheets.push(sheet);
     if (isLegible(sheet)) legiblePages += 1;
     job.report((READING_SHARE * sheets.length) / pageCount);

@@ -1,9 +1,12 @@
 import { dropBetween, shareColumn, spanOf, type Line, type Span } from './line';
 import { groupNeighbours, lastOf } from './lists';
+import { endsSentence, startsInLowerCase } from './wording';
 
 const STACK_GAP_EMS = 2.6;
 // Stacks are compared in pairs. A page with more than this is a table, a map or a chart.
 const MOST_STACKS = 200;
+const LEAST_HOPS = 3;
+const LEAST_PROSE_CHARACTERS = 20;
 
 /** Lines drawn one under another. */
 interface Stack extends Span {
@@ -17,7 +20,7 @@ interface Stack extends Span {
  * and boxes. So that order stands, but for text drawn after what it is plainly above or left of.
  */
 export function inReadingOrder(lines: Line[]): Line[] {
-  const stacks = groupNeighbours(lines, isStackedUnder).map(toStack);
+  const stacks = (interleavedColumns(lines) ?? groupNeighbours(lines, isStackedUnder)).map(toStack);
   if (stacks.length > MOST_STACKS) return lines;
 
   const seen = new Set<Stack>();
@@ -30,6 +33,32 @@ export function inReadingOrder(lines: Line[]): Line[] {
   }
   stacks.forEach(place);
   return ordered.flatMap((stack) => stack.lines);
+}
+
+/**
+ * Some files hop from column to column as they go down the page. Null unless sentences show it, by
+ * carrying on right under a line that was drawn earlier.
+ */
+function interleavedColumns(lines: Line[]): Line[][] | null {
+  const columns: Line[][] = [];
+  let hops = 0;
+  for (const [index, line] of lines.entries()) {
+    if (columns.length > MOST_STACKS) return null;
+    const column = columns.findLast((earlier) => isStackedUnder(lastOf(earlier), line));
+    if (!column) {
+      columns.push([line]);
+      continue;
+    }
+    if (lastOf(column) !== lines[index - 1] && carriesOn(lastOf(column), line)) hops += 1;
+    column.push(line);
+  }
+  return hops >= LEAST_HOPS ? columns : null;
+}
+
+function carriesOn(above: Line, line: Line): boolean {
+  const isProse = Math.min(above.text.length, line.text.length) >= LEAST_PROSE_CHARACTERS;
+  const isFlush = Math.abs(above.left - line.left) < 1;
+  return isProse && isFlush && startsInLowerCase(line.text) && !endsSentence(above.text);
 }
 
 export function isStackedUnder(above: Line, line: Line): boolean {

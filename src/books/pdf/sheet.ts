@@ -10,10 +10,12 @@ import { setUpright, type UprightPage } from './upright';
 
 export const DROP_CAP_SIZE_RATIO = 1.9;
 const CELL_GAP_EMS = 2;
+const FAR_BACK_EMS = 6;
 
 /** A page as lines. */
 export interface Sheet extends Omit<UprightPage, 'runs'> {
   lines: Line[];
+  isDamaged?: boolean;
 }
 
 interface Fragment extends Pick<Line, 'left' | 'right' | 'baseline' | 'size'> {
@@ -40,11 +42,18 @@ export function toSheet(page: PdfPage, pageIndex: number): Sheet {
   };
 }
 
+/** Stands in for a page that pdf.js could not parse. */
+export function damagedSheet(pageIndex: number): Sheet {
+  return { ...toSheet({ width: 0, height: 0, runs: [] }, pageIndex), isDamaged: true };
+}
+
 function shareRow(before: TextRun, run: TextRun): boolean {
   const [smaller, larger] = before.size < run.size ? [before, run] : [run, before];
   const isDropCap =
     larger.size > DROP_CAP_SIZE_RATIO * smaller.size && larger.y - smaller.y > smaller.size;
-  const reach = Math.min(0.65 * larger.size, 1.1 * smaller.size);
+  // Columns need not be level, so what lies far back, other than a note mark, may be another line.
+  const stepsBack = before.x - run.x > FAR_BACK_EMS * larger.size && !/^\d+ ?$/.test(run.text);
+  const reach = stepsBack ? 0.2 * smaller.size : Math.min(0.65 * larger.size, 1.1 * smaller.size);
   return Math.abs(run.y - before.y) <= reach && !isDropCap;
 }
 

@@ -83,3 +83,20 @@ test('a killed web process ends the import with a message', async () => {
 
   await expect(readPdf(host, 'book.pdf', quietJob)).rejects.toThrow('stopped partway');
 });
+
+function withDamagedPages(damaged) {
+  const page = async (index) =>
+    damaged.includes(index) ? null : { width: 612, height: 792, runs: column(prose(index)) };
+  return { ...openPdf({ pageCount: 10 }), page };
+}
+
+test('the narrator names one damaged page and reads on', async () => {
+  const [{ blocks }] = (await read(withDamagedPages([3]))).chapters;
+  const said = blocks.filter((block) => !block.skipped).map((block) => block.text);
+
+  expect(said.join(' ')).toContain(`Page 4 is damaged and can’t be read. ${prose(4)[0]}`);
+});
+
+test('a PDF with many damaged pages is refused', async () => {
+  await expect(read(withDamagedPages([3, 4]))).rejects.toThrow('damaged or incomplete');
+});

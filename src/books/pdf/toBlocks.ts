@@ -4,6 +4,7 @@ import { isLarge, isSmall, type BodyType } from './bodyType';
 import { joinLines } from './joinLines';
 import type { Line } from './line';
 import { BULLET } from './paragraphs';
+import { isStanza } from './verse';
 import type { Vocabulary } from './vocabulary';
 import { isInCapitals, startsInLowerCase } from './wording';
 
@@ -13,7 +14,14 @@ const SCENE_BREAK = /^(?:[*∗⁂❦§~#•·] ?)+$/;
 const NUMBERED_DIVISION = /^(?:chapter|part|book|kapitel|chapitre|cap[ií]tulo|глава) \S+$/i;
 const NOT_A_TITLE = /[.,;:!?。，；：]["'’”)]*$|[=<>{}[\]\\_|#$]|^["'“‘(]/;
 
-export function toBlock(lines: Line[], body: BodyType, vocabulary: Vocabulary): Block {
+/** Takes paragraphs that follow one another. Those that are lines of verse become one block. */
+export function toBlocks(paragraphs: Line[][], body: BodyType, vocabulary: Vocabulary): Block[] {
+  if (!isStanza(paragraphs)) return paragraphs.map((lines) => toBlock(lines, body, vocabulary));
+  const verses = paragraphs.flat().map((line) => line.text);
+  return [{ kind: 'verse', text: verses.join('\n'), skipped: false }];
+}
+
+function toBlock(lines: Line[], body: BodyType, vocabulary: Vocabulary): Block {
   const printed = joinLines(
     lines.map((line) => line.text),
     vocabulary,
