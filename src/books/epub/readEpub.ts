@@ -16,6 +16,7 @@ import { isContentsName, isCoverName } from './sectionNames';
 
 /** A comic's credits come to less than this for each of its pictures. */
 const CREDIT_CHARS_PER_PICTURE = 10;
+const LONGEST_CREDITS_PAGE_CHARS = 1_500;
 const FEWEST_COMIC_PAGES = 8;
 
 export async function readEpub(bytes: Uint8Array, job: ImportJob): Promise<Manuscript> {
@@ -69,7 +70,9 @@ function isPictureBook({ spine }: PackageFile, pages: Page[], narratedChars: num
     pages.filter((page) => page.firstPicturePath !== null && narratedLength(page.blocks) === 0)
       .length;
   if (narratedChars === 0) return pictureCount > 0;
-  return (
-    pictureCount >= FEWEST_COMIC_PAGES && narratedChars < pictureCount * CREDIT_CHARS_PER_PICTURE
-  );
+  const textPageCount = pages.filter((page) => narratedLength(page.blocks) > 0).length;
+  const isOnlyCredits =
+    narratedChars < pictureCount * CREDIT_CHARS_PER_PICTURE ||
+    (textPageCount === 1 && narratedChars < LONGEST_CREDITS_PAGE_CHARS);
+  return pictureCount >= FEWEST_COMIC_PAGES && isOnlyCredits;
 }

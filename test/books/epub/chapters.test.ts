@@ -172,3 +172,32 @@ test("a fixed layout says a chapter's title first, even when its frame comes las
 
   expect(said).toEqual(['FROST.', 'It froze.']);
 });
+
+test('the picture inside an SVG cover is the cover', async () => {
+  const { cover } = await readPackage({
+    items: `<item id="frame" href="art/frame.svg" media-type="image/svg+xml" properties="cover-image"/>
+      <item id="art" href="art/sea.png" media-type="image/png"/>`,
+    entries: {
+      'book/art/frame.svg': '<svg><image xlink:href="sea.png"/></svg>',
+      'book/art/sea.png': ONE_PIXEL_PNG,
+    },
+  });
+
+  expect([...cover.bytes]).toEqual([...ONE_PIXEL_PNG]);
+});
+
+test('a comic with one page of credits has only pictures', async () => {
+  const credits = `<p>${'Inked and lettered by hand. '.repeat(20)}</p>`;
+
+  await expect(readHtml(...Array(9).fill('<img src="a.png"/>'), credits)).rejects.toThrow(
+    'only pictures',
+  );
+});
+
+test('an author’s dates are no part of the name', async () => {
+  const { author } = await readPackage({
+    metadata: '<dc:creator>Ada Reed (1801–1870)</dc:creator>',
+  });
+
+  expect(author).toBe('Ada Reed');
+});

@@ -14,7 +14,9 @@ export function attachDropCaps(blocks: MarkedBlock[]): void {
     .join(' ')
     .slice(0, SAMPLED_CHARS)
     .toLowerCase();
-  const timesUsed = (word: string): number => sample.split(` ${word.toLowerCase()} `).length - 1;
+  const uses = new Map<string, number>();
+  sample.split(' ').forEach((word) => uses.set(word, (uses.get(word) ?? 0) + 1));
+  const timesUsed = (word: string): number => uses.get(word.toLowerCase()) ?? 0;
   for (const block of capped) block.text = withDropCap(block, timesUsed);
 }
 

@@ -8,9 +8,11 @@ const NOTE_SHARE = 0.5;
 /** The title over a list of notes, and the later paragraphs of notes, which nothing points at. */
 export function skipNoteSections(blocks: MarkedBlock[], labels: Labels): void {
   const pathsWithNotes = new Set(blocks.filter(isNote).map((block) => block.path));
+  let notesEnd = 0;
 
   blocks.forEach((title, index) => {
-    if (!pathsWithNotes.has(title.path) || !isNamed(title, labels, isNotesName)) return;
+    if (index < notesEnd || !pathsWithNotes.has(title.path)) return;
+    if (!isNamed(title, labels, isNotesName)) return;
 
     const section = sectionAt(
       blocks,
@@ -19,10 +21,11 @@ export function skipNoteSections(blocks: MarkedBlock[], labels: Labels): void {
       (block) =>
         isHeading(block) && !block.skipped && block.headingRank <= (title.headingRank || Infinity),
     );
-    const notes = section
-      .slice(0, section.findLastIndex(isNote) + 1)
-      .filter((block) => block.text !== '');
-    if (notes.filter(isNote).length >= notes.length * NOTE_SHARE) skipBlocks(notes, 'note');
+    const length = section.findLastIndex(isNote) + 1;
+    const notes = section.slice(0, length).filter((block) => block.text !== '');
+    if (notes.filter(isNote).length < notes.length * NOTE_SHARE) return;
+    skipBlocks(notes, 'note');
+    notesEnd = index + length;
   });
 }
 

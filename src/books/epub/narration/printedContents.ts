@@ -14,6 +14,7 @@ const NUMBERED_ENTRY = /^(\d+|[IVXLC]+\b[.:\n])|\b(\d+|[ivx]+)\.?$/;
 /** A contents list, a list of pictures or an index, as printed among the pages. */
 export function skipPrintedContents(blocks: MarkedBlock[], labels: Labels): void {
   let linkRun: MarkedBlock[] = [];
+  let listEnd = 0;
 
   function endLinkRun(): void {
     const targets = new Set(linkRun.flatMap((block) => block.links));
@@ -22,8 +23,11 @@ export function skipPrintedContents(blocks: MarkedBlock[], labels: Labels): void
   }
 
   blocks.forEach((block, index) => {
-    if (isNamed(block, labels, isContentsName))
-      skipBlocks(namedListAt(blocks, labels, index), 'contents');
+    if (index >= listEnd && isNamed(block, labels, isContentsName)) {
+      const list = namedListAt(blocks, labels, index);
+      skipBlocks(list, 'contents');
+      listEnd = index + list.length;
+    }
     if (isLinkedEntry(block) && !(isHeading(block) && labels.has(block))) linkRun.push(block);
     else if (linkRun.length > 0) endLinkRun();
   });
@@ -62,7 +66,7 @@ function namedListAt(blocks: MarkedBlock[], labels: Labels, start: number): Mark
   let firstEntry: string | undefined;
   let endsAtProse = false;
 
-  const list = sectionAt(blocks, labels, start, (block) => {
+  const list = sectionAt(blocks, labels, start, (block, index) => {
     if (isHeading(block) && RUN_OF_NUMERALS.test(block.text)) return false;
     const isTrueHeading =
       isHeading(block) && block.headingRank < STYLED_RANK.large && !block.isLink;
@@ -71,7 +75,7 @@ function namedListAt(blocks: MarkedBlock[], labels: Labels, start: number): Mark
     if (
       isListedPlace ||
       repeatsFirstEntry ||
-      (isTrueHeading && !headsMoreEntries(blocks, block, start))
+      (isTrueHeading && !headsMoreEntries(blocks[index + 1]))
     )
       return true;
 
@@ -87,8 +91,7 @@ function namedListAt(blocks: MarkedBlock[], labels: Labels, start: number): Mark
 }
 
 /** A part's name can stand between the entries, as a heading. */
-function headsMoreEntries(blocks: MarkedBlock[], heading: MarkedBlock, from: number): boolean {
-  const next = blocks[blocks.indexOf(heading, from) + 1];
+function headsMoreEntries(next: MarkedBlock | undefined): boolean {
   return next !== undefined && (isLinkedEntry(next) || next.matter === 'contents');
 }
 

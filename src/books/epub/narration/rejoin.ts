@@ -5,6 +5,8 @@ import type { Labels } from './sections';
 /** A shorter line without a full stop is a title, a greeting or a line of verse. */
 const SHORTEST_BROKEN_CHARS = 45;
 const SHORTEST_FULL_PAGE_END_CHARS = 100;
+/** Each join copies the paragraph, so one that never ends must be stopped. */
+const LONGEST_JOINED_CHARS = 20_000;
 const CLOSING_SIGNS = '.!?…:”"»’)]。！？」';
 
 /** Joins the halves of a paragraph that a page's end, a picture or a note cut in mid-sentence. */
@@ -18,7 +20,9 @@ export function rejoinParagraphs(
   let isInterrupted = false;
 
   function continues(first: MarkedBlock, second: MarkedBlock): boolean {
-    if (!isProse(second) || labels.has(second)) return false;
+    if (!isProse(second) || labels.has(second) || first.text.length > LONGEST_JOINED_CHARS) {
+      return false;
+    }
     const isNewPage = second.path !== openPath;
     if (isFixedLayout && isNewPage && first.text.length >= SHORTEST_FULL_PAGE_END_CHARS)
       return true;

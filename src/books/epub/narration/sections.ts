@@ -8,14 +8,14 @@ export function sectionAt(
   blocks: MarkedBlock[],
   labels: Labels,
   start: number,
-  endsAt: (block: MarkedBlock) => boolean,
+  endsAt: (block: MarkedBlock, index: number) => boolean,
 ): MarkedBlock[] {
   let end = start + 1;
   while (
     end < blocks.length &&
     blocks[end].path === blocks[start].path &&
     !labels.has(blocks[end]) &&
-    !endsAt(blocks[end])
+    !endsAt(blocks[end], end)
   ) {
     end += 1;
   }

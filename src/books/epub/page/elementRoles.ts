@@ -37,7 +37,7 @@ const ROLE_BY_TAG = new Map<string, Role>([
 const ROLE_BY_TYPE: [RegExp, Role][] = [
   [/^(doc-)?(pagebreak|noteref|annoref|backlink|referrer)$/, 'mark'],
   [/^(doc-)?((foot|end|rear)notes?|note|annotation|marginalia)$/, 'note'],
-  [/^(doc-)?(toc(-brief)?|landmarks|page-?list|lo[aitv]|index)$/, 'contents'],
+  [/^(doc-)?(toc(-brief)?|landmarks|page-?list|lo[aitv]|index(-group|-entry)?)$/, 'contents'],
   [/^(doc-)?(copyright-page|imprint|colophon|pullquote|page-?(header|footer))$/, 'boilerplate'],
 ];
 
