@@ -2,6 +2,6 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 
 export const styles = StyleSheet.create({
-  tile: { alignSelf: 'center', gap: space.sm, marginTop: space.sm, marginBottom: space.lg },
+  tile: { gap: space.sm, margin: space.sm, marginBottom: space.lg },
   status: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
 });

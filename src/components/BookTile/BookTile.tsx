@@ -16,7 +16,7 @@ interface BookTileProps {
   coverUri: string | null;
   fraction: number;
   readOnly: boolean;
-  width: number;
+  coverWidth: number;
   onOpen(): void;
   onManage(): void;
 }
@@ -27,7 +27,7 @@ function describeProgress(fraction: number): string {
 }
 
 export function BookTile(props: BookTileProps): ReactElement {
-  const { title, author, coverUri, fraction, readOnly, width, onOpen, onManage } = props;
+  const { title, author, coverUri, fraction, readOnly, coverWidth, onOpen, onManage } = props;
   const progress = describeProgress(fraction);
   return (
     <Tappable
@@ -36,9 +36,9 @@ export function BookTile(props: BookTileProps): ReactElement {
       onAccessibilityAction={onManage}
       onPress={onOpen}
       onLongPress={onManage}
-      style={[styles.tile, { width }]}
+      style={styles.tile}
     >
-      <BookCover title={title} uri={coverUri} width={width} />
+      <BookCover title={title} uri={coverUri} width={coverWidth} />
       <ProgressBar fraction={fraction} label={`Progress in ${title}`} />
       <View>
         <AppText variant="bookTitle" numberOfLines={3}>

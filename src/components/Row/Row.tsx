@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, View } from 'react-native';
+import { type AccessibilityProps, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
 import { useStyles } from './Row.styles';
+
+// Past this, the words need the icon's room.
+const LARGEST_TEXT_WITH_ICON = 1.5;
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -20,10 +23,11 @@ export interface RowProps extends AccessibilityProps {
 export function Row(props: RowProps): ReactElement {
   const { title, detail, value, icon, destructive, trailing, onPress, ...accessibility } = props;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const chevron = onPress && <Icon name="forward" size={18} color="inkSoft" />;
   const content = (
     <>
-      {icon && (
+      {icon && fontScale <= LARGEST_TEXT_WITH_ICON && (
         <View style={[styles.badge, destructive && styles.quietBadge]}>
           <Icon name={icon} size={20} color={destructive ? 'alert' : 'accent'} />
         </View>

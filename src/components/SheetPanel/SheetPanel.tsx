@@ -48,7 +48,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
         <View>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
+            <AppText role="heading" variant="title" numberOfLines={4} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />

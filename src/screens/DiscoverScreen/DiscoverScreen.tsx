@@ -35,7 +35,7 @@ export function DiscoverScreen(): ReactElement {
       {isOnline ? (
         <>
           <Inset>
-            <SearchField label="Search free books" value={typed} onChange={setTyped} />
+            <SearchField label="Find a free book" value={typed} onChange={setTyped} />
           </Inset>
           <ChipStrip options={LANGUAGE_FILTERS} selected={language} onSelect={setLanguage} />
           <CatalogResults query={query} language={language} downloads={downloads} />

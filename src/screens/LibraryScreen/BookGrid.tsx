@@ -14,7 +14,6 @@ import { ManageBookSheet } from './ManageBookSheet';
 
 const GUTTER = space.lg;
 const NARROWEST_TILE = 110;
-const WIDEST_TILE = 260;
 
 const NOTHING_HERE: Record<LibraryShelf, string> = {
   all: 'No book matches',
@@ -25,7 +24,7 @@ const NOTHING_HERE: Record<LibraryShelf, string> = {
 interface GridTileProps {
   book: Book;
   fraction: number;
-  width: number;
+  coverWidth: number;
   onManage(): void;
 }
 
@@ -54,9 +53,9 @@ export function BookGrid({ query, shelf }: { query: string; shelf: LibraryShelf 
   const { data: progress = {} } = useStored(['progress', revision], player.progressByBook);
 
   const books = arrangeBooks(allBooks, { query, shelf, order, progress });
+  const coverWidth = (width - 3 * GUTTER) / 2;
   // With large text, a title needs the whole width.
-  const columnCount = (width - 3 * GUTTER) / 2 >= NARROWEST_TILE * fontScale ? 2 : 1;
-  const tileWidth = Math.min(WIDEST_TILE, (width - GUTTER) / columnCount - GUTTER);
+  const columnCount = coverWidth >= NARROWEST_TILE * fontScale ? 2 : 1;
 
   return (
     <>
@@ -76,7 +75,7 @@ export function BookGrid({ query, shelf }: { query: string; shelf: LibraryShelf 
             <GridTile
               book={book}
               fraction={progress[book.id] ?? 0}
-              width={tileWidth}
+              coverWidth={coverWidth}
               onManage={() => setManagedBook(book)}
             />
           )}
