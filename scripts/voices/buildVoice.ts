@@ -16,7 +16,7 @@ import { describeBuilt, installedIn, packPath, writeVoiceFile } from './voiceFil
 
 const PLAUSIBLE_SAMPLE_MS = { least: 2500, most: 12_000 };
 
-export interface Bench extends Workshop {
+interface Build extends Workshop {
   /** Where a voice's files wait until it has spoken. */
   draftDir: string;
   /** Reads from `draftDir`. */
@@ -32,19 +32,19 @@ async function wholeEntries(voicesDir: string): Promise<ManifestEntry[]> {
 async function draftModel(
   id: string,
   sibling: BuiltVoice | undefined,
-  bench: Bench,
+  build: Build,
 ): Promise<VoiceFile> {
   const shared = sibling?.files.find(({ role }) => role === 'model');
   if (shared) {
-    const draft = join(bench.draftDir, shared.name);
-    if (!existsSync(draft)) await fs.link(join(bench.voicesDir, 'files', shared.name), draft);
+    const draft = join(build.draftDir, shared.name);
+    if (!existsSync(draft)) await fs.link(join(build.voicesDir, 'files', shared.name), draft);
     return shared;
   }
   const { profile, source } = findVoice(id);
-  const stock = await readHubFile(source.model, bench);
-  bench.report({ message: 'preparing the model' });
+  const stock = await readHubFile(source.model, build);
+  build.report({ message: 'preparing the model' });
   return writeVoiceFile(
-    bench.draftDir,
+    build.draftDir,
     'model',
     profile.engine,
     prepareModel(stock, profile.engine),
@@ -52,7 +52,7 @@ async function draftModel(
 }
 
 /** Proves that a voice speaks, and gives the gain that makes it as loud as the others. */
-async function audition(voice: BuiltVoice, { speaker, report }: Bench): Promise<number> {
+async function audition(voice: BuiltVoice, { speaker, report }: Build): Promise<number> {
   report({ message: 'trying the voice' });
   const request = sentenceRequest(SAMPLE_SENTENCES[voice.language]);
   const speech = await speakWhole(speaker, installedIn('.', voice), request);
@@ -63,20 +63,20 @@ async function audition(voice: BuiltVoice, { speaker, report }: Bench): Promise<
   return Number((SHARED_LOUDNESS / loudnessOf(speech)).toPrecision(3));
 }
 
-export async function buildVoice(id: string, bench: Bench): Promise<BuiltVoice> {
-  const { voicesDir, draftDir } = bench;
+export async function buildVoice(id: string, build: Build): Promise<BuiltVoice> {
+  const { voicesDir, draftDir } = build;
   const { profile, source } = findVoice(id);
   const recipe = recipeOf(source);
   const entries = await wholeEntries(voicesDir);
   const built = entries.find((entry) => entry.id === id && entry.recipe?.voice === recipe.voice);
   if (built) return built;
 
-  const config = await source.readConfig(bench);
-  const styles = await source.readStyles?.(bench);
+  const config = await source.readConfig(build);
+  const styles = await source.readStyles?.(build);
   const pack = gunzipSync(await fs.readFile(packPath(source.pack)));
   const sibling = entries.find((entry) => entry.recipe?.model === recipe.model);
   const files = [
-    await draftModel(id, sibling, bench),
+    await draftModel(id, sibling, build),
     await writeVoiceFile(draftDir, 'pack', source.pack, pack),
     ...(styles ? [await writeVoiceFile(draftDir, 'style', id, styles)] : []),
   ];
@@ -86,7 +86,7 @@ export async function buildVoice(id: string, bench: Bench): Promise<BuiltVoice> 
     return describeBuilt(profile, [...files, await writeVoiceFile(draftDir, 'config', id, json)]);
   }
 
-  const voice = await draftWithGain(await audition(await draftWithGain(1), bench));
+  const voice = await draftWithGain(await audition(await draftWithGain(1), build));
   await publish({ ...voice, recipe }, draftDir, voicesDir);
   return voice;
 }

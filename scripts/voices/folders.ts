@@ -13,11 +13,10 @@ export interface Folders {
 }
 
 export function defaultFolders(): Folders {
-  const { VOICES_DIR, MODELS_DIR, HF_ENDPOINT } = process.env;
   return {
-    voicesDir: resolve(VOICES_DIR || join(PROJECT_ROOT, '.data/voices')),
-    modelsDir: MODELS_DIR,
+    voicesDir: resolve(process.env.VOICES_DIR || join(PROJECT_ROOT, '.data/voices')),
+    modelsDir: process.env.MODELS_DIR,
     cacheDir: join(PROJECT_ROOT, '.data/models'),
-    hubUrl: HF_ENDPOINT || 'https://huggingface.co',
+    hubUrl: process.env.HF_ENDPOINT || 'https://huggingface.co',
   };
 }

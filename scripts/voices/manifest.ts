@@ -6,7 +6,7 @@ import type { BuiltVoice } from '../../src/types/voice';
 import { writeWhole } from './writeWhole';
 
 /** Long enough to outwait the lock of a builder that was killed. */
-const LOCK_OPTIONS = { stale: 60_000, retries: { retries: 400, factor: 1, minTimeout: 200 } };
+const PATIENT_LOCKING = { stale: 60_000, retries: { retries: 400, factor: 1, minTimeout: 200 } };
 
 /** Digests of all that went into the model, and into the whole voice. */
 export interface Recipe {
@@ -31,7 +31,7 @@ export async function publish(
 ): Promise<void> {
   const filesDir = join(voicesDir, 'files');
   await fs.mkdir(filesDir, { recursive: true });
-  const unlock = await lock(filesDir, LOCK_OPTIONS);
+  const unlock = await lock(filesDir, PATIENT_LOCKING);
   try {
     for (const { name } of entry.files) await fs.rename(join(draftDir, name), join(filesDir, name));
 

@@ -76,3 +76,14 @@ test('a voice that fails leaves nothing behind, and the next is still tried', as
   expect(onFailure.mock.calls.map(([id]) => id)).toEqual(['piper-john', 'piper-cori']);
   expect(await fs.readdir(voicesDir)).toEqual([]);
 });
+
+test("an interrupted build's draft is cleared, and a running one's is not", async () => {
+  const voicesDir = scratchFolder();
+  await fs.mkdir(join(voicesDir, 'voice-draft-running'));
+  await fs.mkdir(join(voicesDir, 'voice-draft-interrupted'));
+  await fs.utimes(join(voicesDir, 'voice-draft-interrupted'), 1, 1);
+
+  await buildWithoutModels(voicesDir, []);
+
+  expect(await fs.readdir(voicesDir)).toEqual(['voice-draft-running']);
+});
