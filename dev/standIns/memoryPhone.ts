@@ -1,6 +1,5 @@
 import type { Device } from '../../src/types/device';
 import type { Sql } from '../../src/types/sqlite';
-import { createCondition } from '../../src/utils/condition';
 import { createSimulatedPhone, type SimulatedPhone } from './audio';
 import { wavLengthMs } from './audio/wavLength';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';

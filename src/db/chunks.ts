@@ -90,6 +90,18 @@ export async function readDurationsBySegment(
   return new Map(rows.map((row) => [row.segmentId, row.durationMs]));
 }
 
+export function listNarratedFiles(
+  sql: Sql,
+  chapterId: string,
+  voiceId: string,
+): Promise<Pick<Chunk, 'segmentId' | 'filePath'>[]> {
+  return sql.all(
+    `SELECT segmentId, filePath FROM chunks
+     WHERE chapterId = ? AND voiceId = ? AND state = 'ready' AND narrated`,
+    [chapterId, voiceId],
+  );
+}
+
 export function requeueChunksSaying(sql: Sql, word: string): Promise<void> {
   return sql.run(`UPDATE chunks SET state = 'queued' WHERE instr(wordKeys, ?) > 0`, [
     searchable([word]),

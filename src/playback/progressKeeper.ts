@@ -46,7 +46,7 @@ export function createProgressKeeper(parts: Parts, onDiskFull: () => void): Prog
   function save(): void {
     const spot = deck.reading()?.spot();
     if (!spot) return;
-    const { chapter, segment, offsetMs } = spot;
+    const { chapter, offsetMs } = spot;
     const finished = store.getState().status.kind === 'finished';
     const listenedMs = unsavedListeningMs;
     const updatedAt = clock.now();

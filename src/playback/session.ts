@@ -51,9 +51,12 @@ export function createSession(parts: Parts): Session {
   const { store, deck, studio, transport, progress, wayBack } = parts;
   let idleSince = clock.now();
   let warmingBookId: string | null = null;
+  // Outlasts the `finished` status, which a refused Play replaces with its problem.
+  let isAtEnd = false;
 
   store.subscribe(({ status }, before) => {
     if (before.status.kind === 'playing' && status.kind !== 'playing') idleSince = clock.now();
+    if (status.kind === 'finished') isAtEnd = true;
   });
 
   const isOpen = (bookId: string): boolean => deck.reading()?.narration.book.id === bookId;
@@ -81,6 +84,7 @@ export function createSession(parts: Parts): Session {
       status: saved?.finished ? { kind: 'finished' } : { kind: 'paused', problem: null },
     });
     idleSince = saved?.updatedAt ?? clock.now();
+    isAtEnd = saved?.finished ?? false;
     load(narration, spot, saved?.finished ? 'whenPlayed' : 'now');
   }
 
@@ -105,6 +109,7 @@ export function createSession(parts: Parts): Session {
     if (!reading) return;
     if (!transport.isPlaying()) store.setState({ status: { kind: 'paused', problem: null } });
     idleSince = clock.now();
+    isAtEnd = false;
     deck.load(reading.narration, spot);
     progress.save();
   }
@@ -148,7 +153,7 @@ export function createSession(parts: Parts): Session {
   async function rewindIfDue(): Promise<void> {
     const reading = deck.reading();
     if (!reading || transport.isPlaying()) return;
-    if (store.getState().status.kind === 'finished') {
+    if (isAtEnd) {
       moveTo(await chapterStart(reading.narration, 0));
     } else if (clock.now() - idleSince >= LONG_PAUSE_MS) {
       const spot = reading.spot();

@@ -24,11 +24,12 @@ test('an open book plays in the voice that it was first prepared in', async () =
 });
 
 test('a book deleted while its warm-up waits for the voice is not rendered', async () => {
-  const { player, listen, speaker, shelve, db } = await setUp({ costs: { ash: 1 } });
+  const { player, listen, speaker, shelve, db, phone } = await setUp({ costs: { ash: 1 } });
+  speaker.load = () => phone.wait(SECOND);
   await shelve('essay', [['Unwanted.']]);
   await player.open('novel');
   void player.warmUp('essay');
-  await listen(2 * SECOND);
+  await listen(10 * SECOND);
 
   await player.release('essay');
   await deleteBook(db, 'essay');
@@ -45,4 +46,15 @@ test('launching the app does not count as opening the last book', async () => {
   await killAndRelaunch();
 
   expect(await findBook(db, 'novel')).toMatchObject({ lastOpenedAt });
+});
+
+test('a finished book starts over even after a Play that was refused', async () => {
+  const { play, plan } = await setUp({ chapters: [['The end.']] });
+  await play(5 * SECOND);
+  plan.refusal = () => 'turboLimit';
+  await play(SECOND);
+
+  plan.refusal = () => null;
+
+  expect(await play(5 * SECOND)).toEqual(['the', 'end']);
 });

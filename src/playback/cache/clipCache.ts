@@ -4,6 +4,7 @@ import {
   type Chunk,
   deleteChunk,
   findChunk,
+  listNarratedFiles,
   listUnfinishedChunks,
   markChunkReady,
   saveChunk,
@@ -12,7 +13,7 @@ import { deleteRecordings, listRecordings, type Recording } from '../../db/recor
 import { encodeWav } from '../../speech/encodeWav';
 import type { Speech } from '../../speech/speaker';
 import { noteCacheChanged, type PlayerStore } from '../../stores/player';
-import type { Segment } from '../../types/book';
+import type { Chapter, Segment } from '../../types/book';
 import type { Passage } from '../narration/timedChapter';
 import type { PlayerParts } from '../player';
 import { CLIPS_FOLDER, folderNameOf, withExtension } from './clipPaths';
@@ -31,6 +32,8 @@ export interface ClipCache {
   limitBytes: number;
   /** A clip whose file has been purged or cut short is not found. */
   find(segment: Segment, voiceId: string): Promise<Chunk | null>;
+  /** The chapter's narrated segments that are ready and not purged, without a call for each. */
+  findNarratedIds(chapter: Chapter, voiceId: string): Promise<Set<string>>;
   /** Null if the take has been discarded by its turn. */
   store(take: Take, speech: Speech): Promise<Chunk | null>;
   /** Evicts until that much more fits. False if only chapters in use are left, and it does not. */
@@ -155,6 +158,13 @@ export function createClipCache(parts: Parts, users: CacheUsers): ClipCache {
     async find(segment, voiceId) {
       const chunk = await findChunk(db, segment.id, voiceId);
       return chunk && (await files.size(chunk.filePath)) === chunk.bytes ? chunk : null;
+    },
+    async findNarratedIds({ id, bookId, index: chapterIndex }, voiceId) {
+      const folder = `${CLIPS_FOLDER}/${folderNameOf({ bookId, chapterIndex, voiceId })}`;
+      const chunks = await listNarratedFiles(db, id, voiceId);
+      const onDisk = new Set((await files.list(folder)).map((name) => `${folder}/${name}`));
+      const present = chunks.filter(({ filePath }) => onDisk.has(filePath));
+      return new Set(present.map(({ segmentId }) => segmentId));
     },
     store: (take, speech) =>
       changes.runExclusive(async () => (take.discarded ? null : storeClip(take, speech))),

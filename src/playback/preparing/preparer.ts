@@ -11,7 +11,6 @@ import type { Chapter } from '../../types/book';
 import type { ClipCache } from '../cache/clipCache';
 import type { Deck } from '../deck';
 import { type Narration, type NarrationParts, openNarration } from '../narration/narration';
-import { chapterStart, segmentAfter } from '../narration/readingOrder';
 import type { Passage } from '../narration/timedChapter';
 import type { PlayerParts, PreparationScope } from '../player';
 import { inBackground, problemFrom } from '../problems';
@@ -34,12 +33,12 @@ export interface Preparer {
 interface Job {
   narration: Narration;
   voiceId: string;
-  chapters: Chapter[];
   chapterIds: Set<string>;
-  next: Passage;
+  /** Those not looked at yet, each with how many of its segments `cachedCount` includes. */
+  chaptersLeft: { chapter: Chapter; counted: number }[];
+  /** What the chapter in hand lacks. */
+  passagesLeft: Passage[];
   segmentCount: number;
-  passedCount: number;
-  /** Those cached before it began. Progress starts here, though each is still checked. */
   cachedCount: number;
 }
 
@@ -57,20 +56,20 @@ export function createPreparer(parts: Parts): Preparer {
   let job: Job | null = null;
 
   function publish(current: Job, status: PreparationStatus): void {
-    const { narration, voiceId, segmentCount, passedCount, cachedCount } = current;
-    const fraction = Math.max(passedCount, cachedCount) / segmentCount;
+    const { narration, voiceId, segmentCount, cachedCount } = current;
+    const fraction = cachedCount / segmentCount;
     const shown = store.getState().preparation;
     if (shown?.fraction === fraction && shown.status.kind === status.kind) return;
     store.setState({ preparation: { bookId: narration.book.id, voiceId, fraction, status } });
   }
 
-  function mustWait({ voiceId, next }: Job): boolean {
+  function mustWait({ voiceId, passagesLeft: [next] }: Job): boolean {
     const reading = store.getState().status.kind === 'playing' ? deck.reading() : null;
     if (!reading) return !foreground.holds();
     // Taking turns with another voice would reload a model for every sentence.
     const { narration, feeder } = reading;
     if (narration.voiceId !== voiceId && feeder.isRendering()) return true;
-    return !budget.allows('preparing', voiceId, next.chapter.durationOf(next.segment));
+    return !budget.allows('preparing', voiceId, next ? next.chapter.durationOf(next.segment) : 0);
   }
 
   /** What was prepared counts as just played, so it is the last to be evicted. */
@@ -86,37 +85,46 @@ export function createPreparer(parts: Parts): Preparer {
     publish(current, status);
   }
 
-  async function obstacleTo({ narration, voiceId, next }: Job): Promise<PreparationProblem | null> {
+  async function obstacleTo(
+    { narration, voiceId }: Job,
+    next: Passage,
+  ): Promise<PreparationProblem | null> {
     if (!rules.mayRender(narration.book.id)) return 'readOnly';
     if (rules.refusalFor(voiceId) === 'voiceLocked') return 'voiceLocked';
     const bytes = next.chapter.durationOf(next.segment) * WAV_BYTES_PER_MS;
     return (await cache.makeRoom(bytes)) ? null : 'cacheFull';
   }
 
-  async function passageAfter({ narration, chapters, next }: Job): Promise<Passage | null> {
-    const following = await segmentAfter(narration, next);
-    if (following?.chapter.id === next.chapter.id) return following;
-    const chapter = chapters[chapters.findIndex(({ id }) => id === next.chapter.id) + 1];
-    return chapter ? chapterStart(narration, chapter.index) : null;
+  async function takeUpNextChapter(current: Job): Promise<void> {
+    const [{ chapter, counted }] = current.chaptersLeft.splice(0, 1);
+    const cachedIds = await cache.findNarratedIds(chapter, current.voiceId);
+    current.cachedCount += cachedIds.size - counted;
+    if (cachedIds.size === chapter.narratedCount) return;
+
+    const timed = await current.narration.chapterAt(chapter.index);
+    current.passagesLeft = timed.segments
+      .filter(({ id, skipped }) => !skipped && !cachedIds.has(id))
+      .map((segment) => ({ chapter: timed, segment }));
   }
 
-  async function prepareNext(current: Job): Promise<void> {
-    const problem = await obstacleTo(current);
+  async function renderNextPassage(current: Job): Promise<void> {
+    const [passage] = current.passagesLeft;
+    const problem = await obstacleTo(current, passage);
     if (problem) return end(current, { kind: 'stopped', problem });
 
     const isWanted = (): boolean => job === current && mayWork();
-    const chunk = await studio.record({
-      passage: current.next,
-      voiceId: current.voiceId,
-      isWanted,
-    });
-    if (!chunk || job !== current) return;
+    if (!(await studio.record({ passage, voiceId: current.voiceId, isWanted }))) return;
+    current.passagesLeft.shift();
+    current.cachedCount++;
+  }
 
-    const following = await passageAfter(current);
-    current.passedCount++;
-    if (!following) return end(current, { kind: 'done' });
-    current.next = following;
-    carryOn();
+  async function takeStep(current: Job): Promise<void> {
+    if (current.passagesLeft.length > 0) await renderNextPassage(current);
+    else await takeUpNextChapter(current);
+
+    const isDone = current.passagesLeft.length === 0 && current.chaptersLeft.length === 0;
+    if (isDone) end(current, { kind: 'done' });
+    else carryOn();
   }
 
   function mayWork(): boolean {
@@ -128,7 +136,7 @@ export function createPreparer(parts: Parts): Preparer {
     async step() {
       const current = job;
       if (!current) return;
-      await prepareNext(current).catch((error) =>
+      await takeStep(current).catch((error) =>
         end(current, { kind: 'stopped', problem: problemFrom(error, reportError) }),
       );
     },
@@ -147,11 +155,13 @@ export function createPreparer(parts: Parts): Preparer {
     job = {
       narration,
       voiceId: order.voiceId,
-      chapters,
       chapterIds: new Set(chapters.map(({ id }) => id)),
-      next: await chapterStart(narration, order.firstChapterIndex),
+      chaptersLeft: chapters.map((chapter) => ({
+        chapter,
+        counted: cachedIn(chapter.id).segmentCount,
+      })),
+      passagesLeft: [],
       segmentCount: chapters.reduce((count, { narratedCount }) => count + narratedCount, 0),
-      passedCount: 0,
       cachedCount: chapters.reduce((count, { id }) => count + cachedIn(id).segmentCount, 0),
     };
     carryOn();
