@@ -12,6 +12,20 @@ function required(address: string | undefined): string {
   return address;
 }
 
+// expo-audio's web build leaves `play()` uncaught, and a browser rejects one that a seek cuts short.
+function ignoreInterruptedPlay(event: PromiseRejectionEvent): void {
+  const { reason } = event;
+  if (
+    reason instanceof DOMException &&
+    reason.name === 'AbortError' &&
+    reason.message.includes('play()')
+  ) {
+    event.preventDefault();
+    event.stopImmediatePropagation();
+  }
+}
+window.addEventListener('unhandledrejection', ignoreInterruptedPlay, { capture: true });
+
 const { pdfHost, HiddenView } = createFramePdf();
 
 const { device, Panel } = withFakeStore({
