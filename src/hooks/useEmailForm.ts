@@ -26,7 +26,8 @@ export function useEmailForm({ trialOnOffer = false } = {}): EmailFormState {
 
   const address = draft ?? saved.email ?? '';
   const isUnsaved = address.trim() !== (saved.email ?? '');
-  const wantsMail = saved.trialReminder || saved.newsletter;
+  const offersReminder = trialOnOffer || canRemind;
+  const wantsMail = (offersReminder && saved.trialReminder) || saved.newsletter;
 
   function edit(text: string | null): void {
     setDraft(text);
@@ -87,7 +88,7 @@ export function useEmailForm({ trialOnOffer = false } = {}): EmailFormState {
     save,
     deleteAddress,
     props: {
-      choices: trialOnOffer || canRemind ? [reminder, newsletter] : [newsletter],
+      choices: offersReminder ? [reminder, newsletter] : [newsletter],
       address,
       error,
       isUnsaved,

@@ -19,8 +19,8 @@ export function PrivacySection(): ReactElement {
     <RowGroup label="Privacy" footnote="Your books and their audio never leave this phone.">
       <SwitchRow
         icon="chart"
-        title="Share anonymous usage"
-        detail="Which features are used, never what you read"
+        title="Share analytics"
+        detail="Anonymous counts, never what you read"
         on={analyticsOn}
         onChange={(on) => settings.setState({ analyticsOn: on })}
       />
