@@ -187,7 +187,7 @@ describe('read-along', () => {
 test('Settings lists a respelling until it is removed', async () => {
   await launchApp();
   await press('Settings', 'tab');
-  await press(/^Respellings/);
+  await press(/^Pronunciations/);
   await press('Add a respelling');
   fireEvent.changeText(screen.getByLabelText('Printed word'), 'Niamh');
   fireEvent.changeText(screen.getByLabelText('Say it as'), 'neev');

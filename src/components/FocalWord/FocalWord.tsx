@@ -51,7 +51,7 @@ export function FocalWord({ word, onHold }: FocalWordProps): ReactElement {
           {PARTS.map((part) => (
             <Text
               key={part}
-              allowFontScaling={false}
+              maxFontSizeMultiplier={1}
               numberOfLines={1}
               style={[styles.letters, styles[part], { fontFamily: reading.fontFamily, fontSize }]}
             >

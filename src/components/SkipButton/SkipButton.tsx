@@ -17,7 +17,7 @@ export function SkipButton({ direction, onPress }: SkipButtonProps): ReactElemen
       style={styles.button}
     >
       <Icon name={direction === 'back' ? 'skipBack' : 'skipForward'} size={34} />
-      <AppText variant="caption" allowFontScaling={false} style={styles.seconds}>
+      <AppText variant="caption" maxFontSizeMultiplier={1} style={styles.seconds}>
         15
       </AppText>
     </Tappable>

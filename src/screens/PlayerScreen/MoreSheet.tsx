@@ -26,7 +26,7 @@ export function MoreSheet({ book, onClose }: { book: Book; onClose(): void }): R
         <Row icon="search" title="Search this book" onPress={() => leaveFor('BookSearch')} />
         <Row icon="book" title="Book details" onPress={() => leaveFor('BookDetail')} />
       </RowGroup>
-      <RowGroup footnote="To change how a word is said, press and hold it on the page.">
+      <RowGroup footnote="To change how a word is said, press and hold it.">
         <Row icon="textSize" title="Theme and text" onPress={() => leaveFor('Appearance')} />
         <SwitchRow
           icon="pause"

@@ -25,7 +25,7 @@ export function RespellingsScreen({ navigation }: StackProps<'Respellings'>): Re
 
   return (
     <Screen>
-      <TopBar title="Respellings" onLeave={navigation.goBack}>
+      <TopBar title="Pronunciations" onLeave={navigation.goBack}>
         <IconButton icon="add" label="Add a respelling" onPress={add} />
       </TopBar>
       {saved?.length === 0 && (

@@ -1,9 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
 import { useServices } from '../../../hooks/useServices';
 import { usePlayer } from '../../../hooks/useStores';
+import { useTheme } from '../../../theme';
 import { ChapterPage } from './ChapterPage';
 import { PageBar } from './PageBar';
 import { useStyles } from './ReadingStage.styles';
@@ -41,13 +42,17 @@ export function ReadingStage({
   const respelling = useRespelling();
   const isOnScreen = useIsOnScreen();
   const isPlaying = usePlayer(({ status }) => status.kind === 'playing');
+  const { reading } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Other type moves every line, so the page opens afresh at the voice.
+  const pageKey = [segments[0]?.chapterId, reading.fontFamily, reading.fontSize * fontScale].join();
   return (
     <View style={styles.stage}>
       {synced && isOnScreen && isPlaying && <ReadingAlong />}
       {synced && !expanded && <Spotlight spoken={spoken} onRespell={respelling.open} />}
       <PageBar expanded={expanded} onToggleExpanded={onToggleExpanded} />
       <ChapterPage
-        key={segments[0]?.chapterId}
+        key={pageKey}
         segments={segments}
         spoken={spoken}
         synced={synced}
