@@ -12,7 +12,7 @@ export interface Abbreviations {
 
 function withCommonOnes(leading: string, numbering: string, trailing: string): Abbreviations {
   return {
-    leading: wordSet(`mr mrs prof mme mlle e.g i.e cf vs viz ${leading}`),
+    leading: wordSet(`mr mrs prof mme mlle e.g i.e cf vs viz p.s n.b ${leading}`),
     numbering: wordSet(`no nr p pp fig vol art cap op ca tel tab ${numbering}`),
     trailing: wordSet(`dr st al ${trailing}`),
   };
@@ -28,10 +28,11 @@ export const ABBREVIATIONS: Partial<Record<string, Abbreviations>> = {
   en: withCommonOnes(
     'mx messrs mmes capt cpt sgt lt lieut cmdr cdr cpl pvt adm supt insp msgr revd rt mons',
     `nos figs vols ch chap chaps sec sect secs para par eq eqs pt bk ed ver rev ref ex ext apt ste
-     rm est approx pg pl ll fl viz rs jan feb mar apr jun jul aug sep sept oct nov dec mon tue
-     tues wed thu thur thurs fri sat sun matt ps cor rom isa deut exod stat app reg supp cl`,
+     rm est approx pg pl ll fl lb lbs rs jan feb mar apr jun jul aug sep sept oct nov dec mon tue
+     tues wed thu thur thurs fri sat sun matt ps cor rom isa deut exod stat app reg supp cl ft hr hrs`,
     `ms dept univ assn govt mt ft fr gen col maj brig gov sen rep pres hon rev det
-     atty asst assoc wm geo chas thos jas eds trans approx esp incl cir ct fed misc natl intl`,
+     atty asst assoc wm geo chas thos jas eds trans approx esp incl cir ct fed misc natl intl
+     tsp tbsp`,
   ),
   es: withCommonOnes(
     'sr sra srta sres sras dra dña lic ing arq profa gral sto sta avda av excmo ilmo ej',

@@ -44,6 +44,7 @@ export function isFullStop(dot: Dot): boolean {
   if (trailing.has(key)) return opensSentence(dot) || endsStreetName(dot) || FEET.test(before);
   if (word === before && LIST_MARKER.test(word)) return false;
   if (language === 'de' && GERMAN_ORDINAL.test(word)) return !isGermanOrdinal(dot, word);
+  if (language === 'de' && key.endsWith('str')) return !NUMBER.test(nextWord);
   if (word.length > 1 && !word.includes('.')) return true;
   if (CLOCK_TIME.test(key)) return endsAfterClosingAbbreviation(dot);
   return !INITIALS.test(word) || opensSentence(dot) || isLoneLetter(dot, word);

@@ -16,7 +16,8 @@ const UNSPACED_SCRIPT = /[\u3000-\u9fff\uff00-\uffef]/;
 /** What ties a Chinese or Japanese quotation to the rest of its sentence. */
 const AFTER_UNSPACED_QUOTE =
   /^(?:と(?!ころ|ても|にかく|もかく|うとう|つぜん)|って|など|[をがのには，、]|[^，。！？“「]{1,8}[说說问問喊叫答道][道着]?。)/;
-const SPEAKER_AND_VERB = /^\s((?:[A-Z][^\s,]*\s){1,3})(?:\w+ly\s)?([a-z]+)\b(?! nothing| no more)/;
+const SPEAKER_AND_VERB =
+  /^\s((?:[A-Z][^\s,]*\s){1,3}(?:(?<=['’]s\s)\w+\s)?)(?:\w+ly\s)?([a-z]+)\b(?! nothing| no more)/;
 const ELLIPSIS = /^(?:…|\.\s?\.\s?\.)$/;
 
 /** Where the sentence that begins at `start` ends, with its closing quotes and brackets. */

@@ -85,4 +85,4 @@ export const SAINTS = wordSet(`
   agnes albans andrew andrews anne anthony augustine bartholomew bernard catherine clair clare
   david denis edmunds francis george germain giles helena helens ives james john joseph jude
   lawrence louis luke margaret mark martin mary matthew michael nicholas patrick paul peter
-  petersburg simon stephen thomas vincent`);
+  petersburg pierre simon stephen thomas vincent`);

@@ -1,3 +1,4 @@
+import { wordTable } from '../../utils/wordLists';
 import type { Language } from './language';
 import { isAllCapitals, type Token } from './token';
 
@@ -9,6 +10,9 @@ const POSSESSIVE = /\.?'s$/i;
 const UNSPACED_RUN = /([\u3001-\u30ff\u3400-\u9fff，；：！？（）]+)/;
 const NUMBER_THEN_SUFFIX = /^([-−–+~]?[\d.,:/–-]*[\d¼-¾⅐-⅞])(?:-(?=[a-z]))?(\D.*)$/;
 const MERIDIEM = /^[ap]\.?m$/i;
+const OPERAND = /^(?:[-−]?[\d.,]+|\d*[a-z])$/i;
+const YEAR = /^[12]\d{3}$/;
+const OPERATORS = wordTable('/=÷, *=×, –=−');
 
 /** The tokens of each printed word. Those with something to say are linked to their neighbours. */
 export function tokenize(words: string[], language: Language): Token[][] {
@@ -17,11 +21,13 @@ export function tokenize(words: string[], language: Language): Token[][] {
     tokensByWord.flat().filter(({ core }) => core),
     language,
   );
+  const isEquation = tokens.some(({ core }) => core === '=');
   tokens.forEach((token, index) => {
     token.previous = tokens[index - 1];
     token.next = tokens[index + 1];
     token.isShouted = shoutTogether(token, token.previous) || shoutTogether(token, token.next);
-    if (opensSpacedRange(token)) token.trail = ` ${language.signs.get('–')}`;
+    const sign = signAfter(token, isEquation);
+    if (sign) token.trail = ` ${language.signs.get(sign)}`;
   });
   return tokensByWord;
 }
@@ -79,9 +85,12 @@ function joinDigitGroups(tokens: Token[], { decimalMark }: Language): Token[] {
   return joined;
 }
 
-/** `1914 – 1918`. */
-function opensSpacedRange({ core, trail, next }: Token): boolean {
-  return trail === '–' && Number(core) < Number(next?.core);
+/** The sign that spaced punctuation stands for in `1914 – 1918`, `12 / 4` and `x * y = 6`. */
+function signAfter({ core, trail, next }: Token, isEquation: boolean): string | undefined {
+  if (!next || !OPERAND.test(core) || !OPERAND.test(next.core)) return undefined;
+  if (isEquation) return OPERATORS.get(trail);
+  if (trail === '–') return Number(core) < Number(next.core) ? '–' : undefined;
+  return YEAR.test(core) || YEAR.test(next.core) ? undefined : OPERATORS.get(trail);
 }
 
 function shoutTogether(token: Token, neighbour?: Token): boolean {

@@ -18,6 +18,11 @@ describe('numbers', () => {
     ['section 4.12', 'section four point twelve'],
     ['v1.10.3', 'version one point ten point three'],
     ['555-0173', 'five five five, zero one seven three'],
+    ['18 / 3', 'eighteen divided by three'],
+    ['2 * 5 - 1 = 9', 'two times five minus one equals nine'],
+    ['1998 / 1999', 'nineteen ninety-eight nineteen ninety-nine'],
+    ['5 ft 9 in high', 'five feet nine inches high'],
+    ['Edward VI and Mary I died', 'Edward the sixth and Mary the first died'],
     ['room 308', 'room three oh eight'],
   ])('%s is said "%s"', (text, spoken) => {
     expect(say(text)).toBe(spoken);
@@ -27,6 +32,8 @@ describe('numbers', () => {
 describe('money', () => {
   test.each([
     ['$3.05', 'three dollars and five cents'],
+    ['£2/kg', 'two pounds per kilogram'],
+    ['a $2.25-million bridge', 'a two point two five million dollar bridge'],
     ['£0.40', 'forty pence'],
     ['€7bn', 'seven billion euros'],
     ['$2 million', 'two million dollars'],

@@ -24,8 +24,9 @@ export const dutch: Language = {
   date: (day, month, year) => `${toCardinal(day)} ${MONTHS[month - 1]} ${toCardinal(year)}`,
   regnal: (value) => `de ${toOrdinal(value)}`,
   signs: wordTable(`
-    &=en, +=plus, −=min, –=tot, ==is, ×=keer, @=apenstaartje, .=punt, /=slash, §=paragraaf, #=nummer,
-    1/2=een half, 1/3=een derde, 2/3=twee derde, 1/4=een kwart, 3/4=driekwart`),
+    &=en, +=plus, −=min, –=tot, ==is, ×=keer, ÷=gedeeld door, @=apenstaartje, .=punt, /=slash,
+    §=paragraaf, #=nummer, 1/2=een half, 1/3=een derde, 2/3=twee derde, 1/4=een kwart,
+    3/4=driekwart`),
   units: wordTable(`
     €=euro, $=dollar, £=pond, %=procent, °=graad|graden, °C=graad Celsius|graden Celsius,
     km=kilometer, m=meter, cm=centimeter, mm=millimeter, kg=kilogram, g=gram, l=liter,

@@ -56,8 +56,9 @@ export const french: Language = {
   agree,
   unitForm: (value) => (value < 2 ? 0 : 1),
   signs: wordTable(`
-    &=et, +=plus, −=moins, –=à, ==égale, ×=fois, @=arobase, .=point, /=slash, §=paragraphe, #=numéro,
-    1/2=un demi, 1/3=un tiers, 2/3=deux tiers, 1/4=un quart, 3/4=trois quarts`),
+    &=et, +=plus, −=moins, –=à, ==égale, ×=fois, ÷=divisé par, @=arobase, .=point, /=slash,
+    §=paragraphe, #=numéro, 1/2=un demi, 1/3=un tiers, 2/3=deux tiers, 1/4=un quart,
+    3/4=trois quarts`),
   units: wordTable(`
     €=euro|euros, $=dollar|dollars, £=livre|livres, fr=franc|francs, CHF=franc suisse|francs suisses,
     %=pour cent, °=degré|degrés, °C=degré Celsius|degrés Celsius, km=kilomètre|kilomètres,

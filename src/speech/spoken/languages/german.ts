@@ -51,13 +51,19 @@ const sayOrdinal: Rule = (token) => {
   return toOrdinal(token.core) + ending(token);
 };
 
+/** `die 1980er`, `in den 20ern` and `3mal`. */
+const sayWithEnding: Rule = ({ core }) => {
+  const [, digits, suffix] = /^([1-9]\d{0,3})-?(ern?|mal|fach)$/.exec(core) ?? [];
+  return suffix && year(Number(digits)).replace(/eins$/, 'ein') + suffix;
+};
+
 function agree(number: string, noun: string): string {
   if (!/^[A-ZÄÖÜ]/.test(noun) || number.includes('Komma')) return number;
   return number.replace(/eins$/, FEMININE_NOUN.test(noun) ? 'eine' : 'ein');
 }
 
 export const german: Language = {
-  numberRules: [sayOrdinal],
+  numberRules: [sayOrdinal, sayWithEnding],
   decimalMark: ',',
   cardinal: toCardinal,
   decimal: (whole, digits) => `${toCardinal(whole)} Komma ${sayDigits(digits, toCardinal)}`,
@@ -70,8 +76,9 @@ export const german: Language = {
   regnal: (value, name) => `${QUEENS.has(name) ? 'die' : 'der'} ${toOrdinal(value)}`,
   agree,
   signs: wordTable(`
-    &=und, +=plus, −=minus, –=bis, ==gleich, ×=mal, @=at, .=Punkt, /=Schrägstrich, §=Paragraf,
-    #=Nummer, 1/2=ein halb, 1/3=ein Drittel, 2/3=zwei Drittel, 1/4=ein Viertel, 3/4=drei Viertel`),
+    &=und, +=plus, −=minus, –=bis, ==gleich, ×=mal, ÷=geteilt durch, @=at, .=Punkt,
+    /=Schrägstrich, §=Paragraf, #=Nummer, 1/2=ein halb, 1/3=ein Drittel, 2/3=zwei Drittel,
+    1/4=ein Viertel, 3/4=drei Viertel`),
   units: wordTable(`
     €=Euro, EUR=Euro, $=Dollar, £=Pfund, CHF=Franken, DM=Mark, %=Prozent, ‰=Promille, °=Grad,
     °C=Grad Celsius, km=Kilometer, m=Meter, cm=Zentimeter, mm=Millimeter, kg=Kilogramm, g=Gramm,

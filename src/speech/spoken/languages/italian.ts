@@ -46,8 +46,8 @@ export const italian: Language = {
     return noun.endsWith('a') ? 'una' : 'un';
   },
   signs: wordTable(`
-    &=e, +=più, −=meno, –=a, ==uguale, ×=per, @=chiocciola, .=punto, /=barra, §=paragrafo, #=numero,
-    1/2=mezzo, 1/3=un terzo, 2/3=due terzi, 1/4=un quarto, 3/4=tre quarti`),
+    &=e, +=più, −=meno, –=a, ==uguale, ×=per, ÷=diviso, @=chiocciola, .=punto, /=barra,
+    §=paragrafo, #=numero, 1/2=mezzo, 1/3=un terzo, 2/3=due terzi, 1/4=un quarto, 3/4=tre quarti`),
   units: wordTable(`
     €=euro, $=dollaro|dollari, £=sterlina|sterline, %=per cento, °=grado|gradi,
     °C=grado Celsius|gradi Celsius, km=chilometro|chilometri, m=metro|metri,

@@ -67,8 +67,9 @@ export const polish: Language = {
   regnal: (value, name) => ordinal(value, QUEENS.has(name) ? 'a' : 'y'),
   unitForm: (value) => (value === 1 ? 0 : slavicPlural(value) || 2),
   signs: wordTable(`
-    &=i, +=plus, −=minus, –=do, ==równa się, ×=razy, @=małpa, .=kropka, /=ukośnik, §=paragraf,
-    #=numer, 1/2=pół, 1/3=jedna trzecia, 2/3=dwie trzecie, 1/4=jedna czwarta, 3/4=trzy czwarte`),
+    &=i, +=plus, −=minus, –=do, ==równa się, ×=razy, ÷=przez, @=małpa, .=kropka, /=ukośnik,
+    §=paragraf, #=numer, 1/2=pół, 1/3=jedna trzecia, 2/3=dwie trzecie, 1/4=jedna czwarta,
+    3/4=trzy czwarte`),
   units: wordTable(`
     zł=złoty|złote|złotych, gr=grosz|grosze|groszy, €=euro, $=dolar|dolary|dolarów, %=procent,
     £=funt|funty|funtów, °=stopień|stopnie|stopni, km=kilometr|kilometry|kilometrów,

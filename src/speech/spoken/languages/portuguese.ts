@@ -12,9 +12,20 @@ const MONTHS = [
 const FEMININE_NOUN =
   /^(?!dias?$|mapas?$|\S+[eoa]mas?$|para$)\S+(?:as?|ção|ções|dades?)$|^(?:mulher|noite|vez)/;
 
-/** The voices are Brazilian, and the library has only the teens of Portugal. */
+const BRAZILIAN_SCALES = [
+  { size: 1e12, one: 'trilhão', many: 'trilhões' },
+  { size: 1e9, one: 'bilhão', many: 'bilhões' },
+];
+
+/** The voices are Brazilian, and the library has only Portugal's teens and its "mil milhões". */
 function cardinal(value: number): string {
-  return toCardinal(value).replace(/deza(?=ss|n)/g, 'deze');
+  const scale = BRAZILIAN_SCALES.find(({ size }) => value >= size);
+  if (!scale) return toCardinal(value).replace(/deza(?=ss|n)/g, 'deze');
+
+  const count = Math.floor(value / scale.size);
+  const rest = value % scale.size;
+  const head = `${cardinal(count)} ${count === 1 ? scale.one : scale.many}`;
+  return rest === 0 ? head : `${head} e ${cardinal(rest)}`;
 }
 
 function agree(number: string, noun: string): string {
@@ -22,7 +33,7 @@ function agree(number: string, noun: string): string {
   return number
     .replace(/um$/, 'uma')
     .replace(/dois$/, 'duas')
-    .replace(/entos(?!.*milh)/g, 'entas');
+    .replace(/entos(?!.*ilh)/g, 'entas');
 }
 
 function time(hours: number, minutes: number): string {
@@ -41,8 +52,9 @@ export const portuguese: Language = {
   regnal: (value, name) => (value <= 10 ? ordinalFor(name, toOrdinal(value)) : cardinal(value)),
   agree,
   signs: wordTable(`
-    &=e, +=mais, −=menos, –=a, ==igual a, ×=vezes, @=arroba, .=ponto, /=barra, §=parágrafo,
-    #=número, 1/2=meio, 1/3=um terço, 2/3=dois terços, 1/4=um quarto, 3/4=três quartos`),
+    &=e, +=mais, −=menos, –=a, ==igual a, ×=vezes, ÷=dividido por, @=arroba, .=ponto, /=barra,
+    §=parágrafo, #=número, 1/2=meio, 1/3=um terço, 2/3=dois terços, 1/4=um quarto,
+    3/4=três quartos`),
   units: wordTable(`
     R$=real|reais, €=euro|euros, $=dólar|dólares, US$=dólar|dólares, £=libra|libras, %=por cento,
     °=grau|graus, °C=grau Celsius|graus Celsius, km=quilômetro|quilômetros, m=metro|metros,

@@ -38,8 +38,8 @@ export const spanish: Language = {
   regnal: (value, name) => (value <= 10 ? ordinalFor(name, toOrdinal(value)) : cardinal(value)),
   agree,
   signs: wordTable(`
-    &=y, +=más, −=menos, –=a, ==igual a, ×=por, @=arroba, .=punto, /=barra, §=sección, #=número,
-    1/2=medio, 1/3=un tercio, 2/3=dos tercios, 1/4=un cuarto, 3/4=tres cuartos`),
+    &=y, +=más, −=menos, –=a, ==igual a, ×=por, ÷=entre, @=arroba, .=punto, /=barra, §=sección,
+    #=número, 1/2=medio, 1/3=un tercio, 2/3=dos tercios, 1/4=un cuarto, 3/4=tres cuartos`),
   units: wordTable(`
     €=euro|euros, $=dólar|dólares, £=libra|libras, %=por ciento, °=grado|grados,
     °C=grado Celsius|grados Celsius, km=kilómetro|kilómetros, m=metro|metros,

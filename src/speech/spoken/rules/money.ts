@@ -3,7 +3,7 @@ import type { Language, Rule } from '../language';
 import { dropDot, matches, wordAfter, type Token } from '../token';
 
 const SIGN_FIRST =
-  /^([-−–+~]?)([A-Z]{0,2}\p{Sc})([\d.,]*\d(?:[-–]\p{Sc}?[\d.,]*\d)?)([a-zA-Z]{0,2})$/u;
+  /^([-−–+~]?)([A-Z]{0,2}\p{Sc})([\d.,]*\d(?:[-–]\p{Sc}?[\d.,]*\d)?)-?([a-zA-Z]*)$/u;
 const CURRENCY = /^(?:[A-Z]{0,2}\p{Sc}|USD|EUR|GBP|JPY|CHF|INR|Rs|रु)$/u;
 const SCALE_WORD =
   /^(?:thousand|lakh|crore|mil|mille|mila|(?:m|b|tr)il[lhij]+(?:[oóõã]|ard)(?:n|ne|ni|nen|nes|en|es|o|i)?|लाख|करोड़|हज़ार|[万亿億])$/i;
@@ -11,7 +11,7 @@ const SCALE_WORD =
 interface Price {
   amount: string;
   currency: string;
-  /** A scale printed as a suffix, as in `$5m`. */
+  /** A scale printed as a suffix, as in `$5m` and `$5-million`. */
   scale?: string;
   /** The currency's token, where it stands after the amount. */
   sign?: Token;
@@ -51,7 +51,7 @@ export const sayMoney: Rule = (token, { language }) => {
 function findPrice(token: Token, language: Language): Price | undefined {
   const [, sign, currency, amounts, suffix] = SIGN_FIRST.exec(token.core) ?? [];
   if (currency) {
-    const scale = language.signs.get(`$${suffix.toLowerCase()}`);
+    const scale = SCALE_WORD.test(suffix) ? suffix : language.signs.get(`$${suffix.toLowerCase()}`);
     const amount = sign + amounts.replace(currency.slice(-1), '');
     return suffix && !scale ? undefined : { amount, currency, scale };
   }

@@ -43,7 +43,8 @@ function meaningOf(token: Token, before?: Token): string | undefined {
     case 'ct':
       return endsStreetName(token) ? STREETS.get(token.key) : undefined;
     case 'in':
-      if (!hasDot(token) || !matches(NUMBER, before)) return undefined;
+      if (!matches(NUMBER, before)) return undefined;
+      if (!hasDot(token) && wordBefore(before)?.key !== 'ft') return undefined;
       return before?.core === '1' ? 'inch' : 'inches';
     case 'cu':
       return matches(NUMBER, before) ? 'cubic' : undefined;

@@ -9,6 +9,7 @@ import {
   sayOldMoney,
   sayPartOfUnit,
   sayPosition,
+  sayRate,
   unitForm,
 } from './measures';
 import {
@@ -37,6 +38,7 @@ export const english: Language = {
   ],
   numberRules: [
     sayIdiom,
+    sayRate,
     sayTimeOfDay,
     sayColonNumbers,
     sayAmericanDate,

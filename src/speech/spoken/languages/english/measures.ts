@@ -1,7 +1,9 @@
 import { wordSet, wordTable } from '../../../../utils/wordLists';
 import { sayAmount } from '../../amounts';
 import type { Rule } from '../../language';
+import { sayMoney } from '../../rules/money';
 import { dropDot, isOneOf, matches, wordAfter, wordBefore, type Token } from '../../token';
+import { createToken } from '../../tokenize';
 import { COMPASS } from './abbreviations';
 import { cardinal, withArticle } from './numberWords';
 import { UNITS } from './units';
@@ -63,6 +65,13 @@ export const sayPartOfUnit: Rule = (token, { language }) => {
   return part === 'one half'
     ? 'half'
     : `${part.replace(/^one (.+)/, (_, noun) => withArticle(noun))} of`;
+};
+
+/** `$15/hour` and `£2/kg`. */
+export const sayRate: Rule = (token, reading) => {
+  const [, price, unit] = /^([^/]+)\/([a-z]+)$/.exec(token.core) ?? [];
+  const said = price && sayMoney(createToken(price), reading);
+  return said && `${said} per ${UNITS.get(unit)?.split('|')[0] ?? unit}`;
 };
 
 /** `5'10"`. */

@@ -20,7 +20,7 @@ const BEFORE_COUNTS = wordSet(
 const PLURAL_NOUN = /^(?:[a-z]{2,}[^aisu']s|men|women|people|children|feet|sheep|cattle)$/;
 const NOT_NOUNS = wordSet('does marks remains seems stands onwards towards always perhaps');
 
-export const sayIdiom: Rule = ({ core }) => IDIOMS.get(core);
+export const sayIdiom: Rule = ({ core }) => IDIOMS.get(core.replace('(', ''));
 
 export const sayOrdinal: Rule = ({ key }) => {
   const ends = key.split(/[-–]/).map((end) => /^(\d[\d,]{0,12})(?:st|nd|rd|th)$/.exec(end)?.[1]);

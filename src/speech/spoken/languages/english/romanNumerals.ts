@@ -82,5 +82,6 @@ function followsRuler(token: Token, name: Token): boolean {
   const title = isOneOf(TITLES, name.previous) ? name.previous : undefined;
   const opener = wordBefore(title ?? name);
   if (isOneOf(TELLING, opener) || isOneOf(ONLY_AFTER_PRONOUN, token.next)) return false;
+  if (opener?.key === 'and' && matches(/^[IVX]{2,}$/, opener.previous)) return true;
   return title !== undefined || !opener || isOneOf(BEFORE_RULERS, opener) || matches(/^\d/, opener);
 }
