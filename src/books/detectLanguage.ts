@@ -29,9 +29,10 @@ const UNKNOWN_TO_DETECTOR = new Set('as bs cy eu ga gl is la ms or'.split(' '));
 /** The language that most of the book is in, judged by passages spread evenly through it. */
 export async function detectLanguage(manuscript: Manuscript, job: ImportJob): Promise<string> {
   const passages = passagesOf(manuscript);
-  const sample = passages.join(' ');
+  if (isEnglish(passages)) return 'en';
+
   await job.breathe();
-  // It builds its tables as it loads, so it stays off the start-up path.
+  // It builds its tables as it loads, which is the longest hold of the JS thread in an import.
   const { francAll } = await import('franc');
   await job.breathe();
 
@@ -46,15 +47,16 @@ export async function detectLanguage(manuscript: Manuscript, job: ImportJob): Pr
   const [detected, bestScore] = [...scores].sort((a, b) => b[1] - a[1])[0] ?? [];
   const claimed = /^[a-z]{2}(?![a-z])/.exec(manuscript.claimedLanguage?.toLowerCase() ?? '')?.[0];
   if (!detected || !claimed) return detected ?? claimed ?? DEFAULT_LANGUAGE;
-  if (UNKNOWN_TO_DETECTOR.has(claimed)) return isEnglish(sample) ? 'en' : claimed;
+  if (UNKNOWN_TO_DETECTOR.has(claimed)) return claimed;
 
-  const margin = sample.length < SHORT_SAMPLE.chars ? SHORT_SAMPLE.claimMargin : CLAIM_MARGIN;
+  const isShort = passages.join(' ').length < SHORT_SAMPLE.chars;
+  const margin = isShort ? SHORT_SAMPLE.claimMargin : CLAIM_MARGIN;
   return (scores.get(claimed) ?? 0) >= bestScore - margin ? claimed : detected;
 }
 
-/** In English, more than one word in fifty is "the". */
-function isEnglish(sample: string): boolean {
-  return sample.split(' the ').length - 1 > sample.split(' ').length / 50;
+/** Few passages of English lack "the", and a book that only quotes English has it in few. */
+function isEnglish(passages: string[]): boolean {
+  return passages.filter((passage) => passage.includes(' the ')).length > passages.length * 0.6;
 }
 
 function passagesOf({ chapters }: Manuscript): string[] {

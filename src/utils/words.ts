@@ -5,9 +5,6 @@ const UNSPACED_CHARACTERS_PER_WORD = 1.7;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 const WORD_CORE = /[\p{L}\p{N}](?:[^]*[\p{L}\p{M}\p{N}])?/u;
 const UNSPACED_RUNS = /[\u3040-\u30ff\u3400-\u9fff]+/g;
-// Written without Unicode classes, which are slow on Hermes: this one runs over whole books.
-const SPACED_WORDS =
-  /[0-9A-Za-z\u00c0-\u1fff\uac00-\ud7af\ufb00-\ufdff\ufe70-\ufefc][^\s—\u3000-\u9fff\uff00-\uff20]*/g;
 
 /** A piece ends at a space, after a dash or an ellipsis, and at Chinese or Japanese punctuation. */
 const PIECES =
@@ -46,11 +43,15 @@ export function splitWords(text: string): PrintedWord[] {
   return spans.map(({ start, end }) => ({ text: text.slice(start, end), offset: start }));
 }
 
-/** Quick rather than exact. For scripts without spaces it is an estimate from the characters. */
+/**
+ * An estimate for listening times, from the spaces and from the characters of scripts that have
+ * none. Matching each word takes ten times as long on Hermes.
+ */
 export function countWords(text: string): number {
-  const spacedWords = text.match(SPACED_WORDS)?.length ?? 0;
+  if (!hasWords(text)) return 0;
+  const gaps = text.split(' ').length - 1 + (text.split('\n').length - 1);
   const unspacedCharacters = text.match(UNSPACED_RUNS)?.join('').length ?? 0;
-  return spacedWords + Math.ceil(unspacedCharacters / UNSPACED_CHARACTERS_PER_WORD);
+  return gaps + Math.max(1, Math.ceil(unspacedCharacters / UNSPACED_CHARACTERS_PER_WORD));
 }
 
 /** The key of a respelling: the word in lower case, without the punctuation around it. */

@@ -5,48 +5,35 @@ import { createImportJob } from '../../../src/books/importJob';
 import type { Database } from '../../../src/db/database';
 import type { FileStore } from '../../../src/types/files';
 import { systemClock } from '../../../src/utils/systemClock';
+import { type HoldTiming, startHoldTimer } from '../holdTimer';
 
-export interface ImportTiming {
-  importMs: number;
+export interface ImportTiming extends HoldTiming {
   unzipAndParseMs: number;
-  longestHoldMs: number;
 }
 
 export async function main({ epub }: { epub: Uint8Array }): Promise<ImportTiming> {
   return { ...(await timeImport(epub)), unzipAndParseMs: await timeUnzipAndParse(epub) };
 }
 
-/** SQLite and the disk work off the JS thread on a phone, so here they only end a hold. */
-async function timeImport(epub: Uint8Array): Promise<Omit<ImportTiming, 'unzipAndParseMs'>> {
-  const startMs = performance.now();
-  let heldSinceMs = startMs;
-  let longestHoldMs = 0;
-
-  function nativeCall<Answer>(answer: Answer): () => Promise<Answer> {
-    return async () => {
-      longestHoldMs = Math.max(longestHoldMs, performance.now() - heldSinceMs);
-      heldSinceMs = performance.now();
-      return answer;
-    };
-  }
-
-  const done = nativeCall(undefined);
+async function timeImport(epub: Uint8Array): Promise<HoldTiming> {
+  const { nativeCall, stop } = startHoldTimer();
+  const done = (): Promise<void> => nativeCall(undefined);
   const db: Database = {
     exec: done,
     run: done,
-    all: nativeCall([]),
+    all: () => nativeCall([]),
     transaction: (work) => work(db),
   };
   const files: Partial<FileStore> = {
     readStart: async (_path, byteCount) => epub.subarray(0, byteCount),
-    readBytes: nativeCall(epub),
+    readBytes: () => nativeCall(epub),
     move: done,
     write: done,
   };
   const tools = { db, files, clock: systemClock } as ImportTools;
   const job = createImportJob(tools, new AbortController().signal, () => {});
   await importBook(tools, { bookId: 'book', path: '', name: '', checksum: '' }, {}, job);
-  return { importMs: performance.now() - startMs, longestHoldMs };
+  return stop();
 }
 
 async function timeUnzipAndParse(epub: Uint8Array): Promise<number> {
