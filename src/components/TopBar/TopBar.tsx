@@ -29,7 +29,7 @@ export function TopBar(props: TopBarProps): ReactElement {
           <AppText
             role="heading"
             variant={onLeave ? 'title' : 'display'}
-            maxFontSizeMultiplier={onLeave ? 2 : 1.2}
+            maxFontSizeMultiplier={onLeave ? 1.5 : 1.2}
           >
             {title}
           </AppText>

@@ -26,7 +26,7 @@ export const privacy: LegalPage = {
     {
       heading: 'Crash reports',
       paragraphs: [
-        'If the app fails, a report goes to Sentry with the kind of phone, the app’s version and the place in our code. It holds no title, file name or book text.',
+        'If the app fails, a report goes to Sentry with the kind of error, the place in our code and the version of your phone’s system. It holds no title, file name or book text.',
       ],
     },
     {
