@@ -188,7 +188,7 @@ test('Settings lists a respelling until it is removed', async () => {
   await launchApp();
   await press('Settings', 'tab');
   await press(/^Pronunciations/);
-  await press('Add a respelling');
+  await press('Respell a word');
   fireEvent.changeText(screen.getByLabelText('Printed word'), 'Niamh');
   fireEvent.changeText(screen.getByLabelText('Say it as'), 'neev');
   await press('Save');

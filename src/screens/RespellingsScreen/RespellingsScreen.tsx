@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
@@ -25,14 +25,12 @@ export function RespellingsScreen({ navigation }: StackProps<'Respellings'>): Re
 
   return (
     <Screen>
-      <TopBar title="Pronunciations" onLeave={navigation.goBack}>
-        <IconButton icon="add" label="Add a respelling" onPress={add} />
-      </TopBar>
+      <TopBar title="Pronunciations" onLeave={navigation.goBack} />
       {saved?.length === 0 && (
         <EmptyState
           picture="pencil"
           headline="Have names said your way"
-          text="When a voice gets a word wrong, press and hold it on the page and spell it as it should sound. Your fixes are listed here."
+          text="When a voice gets a word wrong, press and hold it, and spell it as it should sound."
           actions={[{ label: 'Respell a word', look: 'tinted', onPress: add }]}
         />
       )}
@@ -48,6 +46,7 @@ export function RespellingsScreen({ navigation }: StackProps<'Respellings'>): Re
               />
             ))}
           </RowGroup>
+          <Button label="Respell a word" look="tinted" onPress={add} />
         </ScrollBody>
       )}
       {editing && <RespellSheet initial={editing} onClose={closeSheet} />}
