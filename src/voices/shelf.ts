@@ -25,7 +25,7 @@ const PUBLISHED_KEY = 'publishedVoices';
 const NOT_FOUND = 404;
 
 type PlanRefusal = 'locked' | 'voiceLimit';
-export type DownloadOutcome = 'ready' | 'cancelled' | PlanRefusal | DownloadFailure;
+type DownloadOutcome = 'ready' | 'cancelled' | PlanRefusal | DownloadFailure;
 
 export interface VoiceShelf {
   store: VoicesStore;
