@@ -6,6 +6,7 @@ import type { Sheet } from './sheet';
 const ROWS_AT_AN_EDGE = 4;
 const APART_LEADINGS = 1.35;
 const FINE_PRINT_RATIO = 0.6;
+const SMALL_NUMBER_RATIO = 0.8;
 const NARROWEST_MARGIN_POINTS = 20;
 
 export type Edge = 'top' | 'bottom';
@@ -50,12 +51,20 @@ export function rowsAtEdge(sheet: Sheet, edge: Edge, body: BodyType): EdgeRow[] 
         hasGapAfter(index) ||
         hasGapAfter(index + 1) ||
         rows.length === 1 ||
+        isSmallNumber(lines, rows[index + 1] ?? []) ||
         lines.every((line) => line.size < FINE_PRINT_RATIO * body.size),
       large:
         distance(lines[0]) > NARROWEST_MARGIN_POINTS && lines.every((line) => isLarge(line, body)),
       inwardText: textOf(rows[index + 1] ?? []),
     }))
     .filter((row) => row.fromEdge < sheet.height / 3);
+}
+
+/** Printers marked each gathering of leaves with a small number, close under the text. */
+function isSmallNumber([line]: Line[], [inward]: Line[]): boolean {
+  return (
+    inward !== undefined && line.size < SMALL_NUMBER_RATIO * inward.size && /^\d+$/.test(line.text)
+  );
 }
 
 function textOf(row: Line[]): string {

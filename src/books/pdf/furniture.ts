@@ -10,6 +10,7 @@ import { endsSentence, lettersOf, startsInLowerCase } from './wording';
 
 const RUNNING_SHARE = 0.6;
 const NEARBY_PAGES = 4;
+const LONGEST_HEADER_CHARACTERS = 50;
 const BAND_POINTS = 3;
 // What OCR makes of dirt at the edge of a scan.
 const SPECK = /^[!-~]{1,2}$/;
@@ -27,6 +28,7 @@ interface Survey {
   texts: Tally<string>;
   /** Rows that nearby pages repeat, or whose number they carry on. */
   echoed: Set<Candidate>;
+  echoedWords: Tally<string>;
   rowsByBand: Tally<number>;
   echoedByBand: Tally<number>;
 }
@@ -62,7 +64,7 @@ function furnitureAmong(rows: Candidate[], rowsBefore: Candidate[], survey: Surv
     const isFurniture =
       isRunning(row, survey) ||
       repeatsTitle(row, rowsBefore[index]) ||
-      (count === 0 && isLonePageNumber(row));
+      (count === 0 && (isLonePageNumber(row) || isMisreadHeader(row, survey)));
     if (isFurniture) count = index + 1;
     else if (!SPECK.test(row.text)) break;
   }
@@ -88,6 +90,7 @@ async function surveyRows(pages: Candidate[][], job: ImportJob): Promise<Survey>
     pagesWithText: pages.length,
     texts: new Tally(),
     echoed: new Set(),
+    echoedWords: new Tally(),
     rowsByBand: new Tally(),
     echoedByBand: new Tally(),
   };
@@ -98,7 +101,10 @@ async function surveyRows(pages: Candidate[][], job: ImportJob): Promise<Survey>
     for (const row of rows) {
       const recurs = row.apart && !row.large && survey.texts.count(row.text) > NEARBY_PAGES;
       const isEchoed = recurs || nearby.some((other) => echoes(row, other));
-      if (isEchoed) survey.echoed.add(row);
+      if (isEchoed) {
+        survey.echoed.add(row);
+        for (const word of row.text.split(' ')) survey.echoedWords.add(word);
+      }
       for (const band of [bandOf(row) - 1, bandOf(row), bandOf(row) + 1]) {
         survey.rowsByBand.add(band);
         if (isEchoed) survey.echoedByBand.add(band);
@@ -140,5 +146,14 @@ function isLonePageNumber(row: Candidate): boolean {
   if (!row.apart || row.large || endsSentence(row.text)) return false;
   if (row.edge === 'bottom') return isPageNumber(row.text);
   const cutsSentence = startsInLowerCase(row.inwardText) && !startsInLowerCase(row.text);
-  return row.offsets.length > 0 && cutsSentence && row.text.length < 50;
+  return row.offsets.length > 0 && cutsSentence && row.text.length < LONGEST_HEADER_CHARACTERS;
+}
+
+/** A scan may both shift a header and misspell it, but it keeps most of its words. */
+function isMisreadHeader(row: Candidate, survey: Survey): boolean {
+  if (row.edge !== 'top' || !row.apart || row.text.length >= LONGEST_HEADER_CHARACTERS)
+    return false;
+  const words = row.text.split(' ');
+  const usual = words.filter((word) => survey.echoedWords.count(word) > survey.pagesWithText / 8);
+  return usual.length >= Math.max(3, words.length / 2) && startsInLowerCase(row.inwardText);
 }

@@ -31,6 +31,19 @@ describe('margins', () => {
     expect(headings.map((block) => block.text)).toEqual(['Locks', 'Weirs']);
   });
 
+  test('a header that a scan shifted and misspelled is not read', async () => {
+    const pages = SIX.map((page) => [run('Tales of the River', { y: 50 }), ...column(prose(page))]);
+    const askew = [run('Tales of the Kiver', { y: 35 }), ...column(prose(6).slice(1))];
+
+    expect(await textOf(...pages, askew)).not.toContain('Tales');
+  });
+
+  test('a printer’s number close under the text is not read', async () => {
+    const page = [...column(prose(0), { y: 700 }), run('4', { y: 734, size: 7 })];
+
+    expect(await textOf(page)).toBe(prose(0).join(' '));
+  });
+
   test('line numbers are not read', async () => {
     const lines = SIX.flatMap(prose);
     const page = column(lines).flatMap((line, index) => [
