@@ -9,6 +9,7 @@ const CLAIM_MARGIN = 0.03;
 /** On a sentence or two the detector is little better than a guess, so the margin is wider. */
 const SHORT_SAMPLE = { chars: 250, claimMargin: 0.2 };
 const DEFAULT_LANGUAGE = 'en';
+const ENGLISH_WORD = / (?:the|and|that|with) /;
 
 /** The detector's three-letter codes, for the languages that it may answer with. */
 const LANGUAGES = new Map(
@@ -29,9 +30,9 @@ const UNKNOWN_TO_DETECTOR = new Set('as bs cy eu ga gl is la ms or'.split(' '));
 /** The language that most of the book is in, judged by passages spread evenly through it. */
 export async function detectLanguage(manuscript: Manuscript, job: ImportJob): Promise<string> {
   const passages = passagesOf(manuscript);
+  await job.breathe();
   if (isEnglish(passages)) return 'en';
 
-  await job.breathe();
   // It builds its tables as it loads, which is the longest hold of the JS thread in an import.
   const { francAll } = await import('franc');
   await job.breathe();
@@ -54,9 +55,9 @@ export async function detectLanguage(manuscript: Manuscript, job: ImportJob): Pr
   return (scores.get(claimed) ?? 0) >= bestScore - margin ? claimed : detected;
 }
 
-/** Few passages of English lack "the", and a book that only quotes English has it in few. */
+/** Few passages of English lack these words, and a book that only quotes English has them in few. */
 function isEnglish(passages: string[]): boolean {
-  return passages.filter((passage) => passage.includes(' the ')).length > passages.length * 0.6;
+  return passages.filter((passage) => ENGLISH_WORD.test(passage)).length > passages.length * 0.6;
 }
 
 function passagesOf({ chapters }: Manuscript): string[] {

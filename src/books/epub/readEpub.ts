@@ -36,16 +36,16 @@ async function readArchive(archive: Archive, job: ImportJob): Promise<Manuscript
   const contents = await readContents(archive, packageFile.manifest, job);
   if (lacksChapters(archive, packageFile, contents)) throw missingChapters();
 
+  await job.breathe();
   const labels = placeLabels(pages, contents);
   const blocks = await chooseNarration(pages, labels, packageFile, job);
+  await job.breathe();
   if (isPictureBook(packageFile, pages, narratedLength(blocks))) throw onlyPictures();
   await job.breathe();
 
-  return {
-    ...packageFile.metadata,
-    chapters: cutChapters(blocks, labels, packageFile.isFixedLayout),
-    cover: await readCover(archive, packageFile, pages),
-  };
+  const chapters = cutChapters(blocks, labels, packageFile.isFixedLayout);
+  await job.breathe();
+  return { ...packageFile.metadata, chapters, cover: await readCover(archive, packageFile, pages) };
 }
 
 /** Editors leave deleted covers and adverts in the spine. A chapter that the contents offer is another matter. */
