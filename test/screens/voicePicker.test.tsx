@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { launchApp, press } from '../support/launchApp';
+import { startScriptedBackend } from './scriptedBackend';
 
 const THREE_VOICES = ['piper-ljspeech', 'piper-john', 'kokoro-af-heart'];
 const TWO_HOURS = { totalListenedMs: 7_200_000 };
@@ -80,4 +81,47 @@ test('a voice is removed only after asking', async () => {
   await press('Remove voice');
 
   expect(await findVoice(/^Linda.*Not downloaded/)).toBeVisible();
+});
+
+test('offline, a swap takes no voice away', async () => {
+  const app = await openPicker({ voices: THREE_VOICES, usage: TWO_HOURS });
+  await press('Download Michael');
+  act(() => app.phone.online.set(false));
+
+  await press(/^Swap out John/);
+
+  expect(await screen.findByText(/^You're offline/)).toBeVisible();
+  expect(await findVoice(/^John.*Ready/)).toBeVisible();
+});
+
+test('of two voices chosen while they download, the later one reads', async () => {
+  const app = await openPicker();
+  const { download } = app.phone.files;
+  let openLine;
+  const line = new Promise((resolve) => (openLine = resolve));
+  app.phone.files.download = (request) => line.then(() => download(request));
+
+  await press(/^Linda/, 'radio');
+  await press(/^John/, 'radio');
+  openLine();
+
+  expect(await screen.findByText('Continue with John')).toBeVisible();
+});
+
+test('an empty picker fills by itself once the backend has a voice', async () => {
+  const offered = [];
+  const backendUrl = await startScriptedBackend({ '/voices': () => offered });
+  await openPicker({ device: { backendUrl } });
+  await screen.findByText('The voices are on their way');
+
+  offered.push({
+    id: 'piper-ljspeech',
+    engine: 'piper',
+    language: 'en',
+    sizeMb: 1,
+    url: '',
+    files: [],
+  });
+
+  expect(await findVoice(/^Linda/)).toBeVisible();
 });

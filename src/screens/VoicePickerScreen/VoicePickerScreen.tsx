@@ -1,8 +1,7 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { LongList } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -11,12 +10,15 @@ import { useServices } from '../../hooks/useServices';
 import { useBook, useCondition, useVoices } from '../../hooks/useStores';
 import type { StackProps } from '../../types/routes';
 import { groupVoices } from './groupVoices';
+import { NoVoicesYet } from './NoVoicesYet';
 import { PickerRow } from './PickerRow';
 import { useVoiceChoice } from './useVoiceChoice';
 import { styles } from './VoicePickerScreen.styles';
 import { VoiceQuestionSheet } from './VoiceQuestionSheet';
 
-const [PHONE_LANGUAGE] = Intl.DateTimeFormat().resolvedOptions().locale.split('-');
+function readPhoneLanguage(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().locale.split('-')[0];
+}
 
 export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker'>): ReactElement {
   const { voices: shelf, player, showFailure } = useServices();
@@ -24,7 +26,8 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
   const isOnline = useCondition('online');
   const book = useBook(route.params?.bookId);
   const choice = useVoiceChoice(book);
-  const language = book?.language ?? PHONE_LANGUAGE;
+  const [phoneLanguage] = useState(readPhoneLanguage);
+  const language = book?.language ?? phoneLanguage;
   const inUse = voices.find(({ id, state }) => id === choice.currentVoiceId && state === 'ready');
 
   useEffect(() => {
@@ -48,12 +51,7 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
     <Screen>
       <TopBar title="Voices" onLeave={navigation.goBack} />
       {voices.length === 0 ? (
-        <EmptyState
-          picture="voice"
-          headline="No voices are on offer yet"
-          text="They are still being prepared. Check again in a moment."
-          actions={[{ label: 'Check again', onPress: () => shelf.catchUp().catch(showFailure) }]}
-        />
+        <NoVoicesYet />
       ) : (
         <LongList
           data={groupVoices(voices, language)}

@@ -23,6 +23,9 @@ export function VoiceQuestionSheet(props: VoiceQuestionSheetProps): ReactElement
     (other) => countsTowardVoiceLimit(other) && ['ready', 'downloading'].includes(other.state),
   );
 
+  // Someone whose premium has lapsed may hold more than the free plan's share.
+  const tooMany = counted.length + 1 - FREE_VOICES;
+
   function seePremium(): void {
     choice.dismiss();
     navigation.navigate('Paywall', { reason: 'voices' });
@@ -57,12 +60,12 @@ export function VoiceQuestionSheet(props: VoiceQuestionSheetProps): ReactElement
       return (
         <Prompt
           title={`Make room for ${voice.name}`}
-          text={`The free plan keeps ${FREE_VOICES} voices on your phone. Swap one out, or keep them all with Premium.`}
+          text={`The free plan keeps ${FREE_VOICES} voices on your phone. Swap ${tooMany > 1 ? tooMany : 'one'} out, or keep them all with Premium.`}
           actions={[
             { label: 'See Premium', onPress: seePremium },
             ...counted.map((other) => ({
               label: `Swap out ${other.name} (${other.accent})`,
-              onPress: () => choice.adopt(voice, other),
+              onPress: () => choice.swap(voice, other),
             })),
           ]}
           onClose={choice.dismiss}
