@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FaultBoundary } from './src/components/FaultBoundary';
 import { ServicesContext } from './src/hooks/useServices';
 import { ThemedNavigator } from './src/navigation/ThemedNavigator';
+import { createBookInbox } from './src/services/bookInbox';
 import { type Services, startServices } from './src/services/services';
 import { FONT_ASSETS, ThemeProvider } from './src/theme';
 import type { Device } from './src/types/device';
@@ -44,10 +45,11 @@ function Launcher({ start }: { start(): Promise<Services> }): ReactElement | nul
 export function createApp(device: Device, companions: ComponentType[] = []): ComponentType {
   void SplashScreen.preventAutoHideAsync();
 
+  const inbox = createBookInbox();
   // The services outlive the screens: Android may tear those down and build them again mid-book.
   let services: Promise<Services> | null = null;
   function startOnce(): Promise<Services> {
-    services ??= startServices(device).catch((error: unknown) => {
+    services ??= startServices(device, inbox).catch((error: unknown) => {
       services = null;
       throw error;
     });
@@ -55,6 +57,7 @@ export function createApp(device: Device, companions: ComponentType[] = []): Com
   }
 
   return function App(): ReactElement {
+    useEffect(() => device.onBookOpened(inbox.receive), []);
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import type { NavigationProp } from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { StackRoutes } from '../types/routes';
 
 /** For whatever is not a screen, and so has no `navigation` prop. */

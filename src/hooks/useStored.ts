@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { PlayerState } from '../stores/player';
+import { useIsOnScreen } from './useIsOnScreen';
 import { useServices } from './useServices';
-import { useCondition } from './useStores';
 
 // Preparing ahead stores several clips a second, too often to redraw a list for each.
 const LOOK_EVERY_MS = 1000;
@@ -29,8 +28,7 @@ export function useStored<Value>(
 /** A key that changes with saved progress and audio, and stands still while the screen is hidden. */
 export function useStoredRevision(): number {
   const { player } = useServices();
-  const isFocused = useIsFocused();
-  const isSeen = useCondition('foreground') && isFocused;
+  const isSeen = useIsOnScreen();
   const [revision, setRevision] = useState(() => revisionOf(player.store.getState()));
 
   useEffect(() => {

@@ -6,16 +6,20 @@ import type { IncomingFile } from '../types/files';
 
 /** Imports what another app sends with "Open with Inkhum", in view of the Library. */
 export function OpenedBooks(): ReactElement | null {
-  const { device, library, settings } = useServices();
+  const { inbox, library, settings, showFailure } = useServices();
   const navigation = useStackNavigation();
   const { showResult, refusal } = useAddBook();
 
   const receive = useEffectEvent((file: IncomingFile) => {
-    settings.setState({ welcomed: true });
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
-    void library.add(file).then(showResult);
+    if (settings.getState().welcomed) {
+      navigation.navigate('Tabs', { screen: 'Library' }, { pop: true });
+    } else {
+      settings.setState({ welcomed: true });
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+    }
+    library.add(file).then(showResult, showFailure);
   });
-  useEffect(() => device.onBookOpened((file) => receive(file)), [device]);
+  useEffect(() => inbox.collect((file) => receive(file)), [inbox]);
 
   return refusal;
 }

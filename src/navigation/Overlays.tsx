@@ -1,21 +1,24 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { Announcement } from '../components/Announcement';
+import { SheetHost } from '../components/SheetHost';
 import { Toast } from '../components/Toast';
 import { useServices } from '../hooks/useServices';
 import { EarnedVoice } from './EarnedVoice';
 import { OpenedBooks } from './OpenedBooks';
 import { PlaybackPrompt } from './PlaybackPrompt';
 
-/** What may need the listener's attention on any screen. */
-export function Overlays(): ReactElement {
+/** Draws, over the screens, whatever may need the listener's attention on any of them. */
+export function Overlays({ children }: { children: ReactNode }): ReactElement {
   const { toasts } = useServices();
   const toast = useStore(toasts.store, (state) => state.toast);
   return (
-    <>
+    <SheetHost topmost={toast && <Toast toast={toast} onDismiss={toasts.dismiss} />}>
+      {children}
       <OpenedBooks />
       <EarnedVoice />
       <PlaybackPrompt />
-      {toast && <Toast toast={toast} onDismiss={toasts.dismiss} />}
-    </>
+      {toast && <Announcement text={toast.text} />}
+    </SheetHost>
   );
 }

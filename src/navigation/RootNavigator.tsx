@@ -1,8 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { SheetHost } from '../components/SheetHost';
+import { SystemBars } from '../components/SystemBars';
 import { useServices } from '../hooks/useServices';
 import { AppearanceScreen } from '../screens/AppearanceScreen';
 import { BookDetailScreen } from '../screens/BookDetailScreen';
@@ -32,11 +31,16 @@ export function RootNavigator(): ReactElement {
   };
   return (
     <NavigationContainer theme={navigationTheme}>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
-      <SheetHost>
+      <SystemBars />
+      <Overlays>
         <Stack.Navigator
           initialRouteName={settings.getState().welcomed ? 'Tabs' : 'Onboarding'}
-          screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+          screenOptions={{
+            headerShown: false,
+            animation: reducedMotion ? 'none' : 'default',
+            // From iOS 26 a swipe anywhere goes back, which would take drags from sliders and the dial.
+            fullScreenGestureEnabled: false,
+          }}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -53,8 +57,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </Stack.Group>
         </Stack.Navigator>
-        <Overlays />
-      </SheetHost>
+      </Overlays>
     </NavigationContainer>
   );
 }

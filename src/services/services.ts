@@ -14,6 +14,7 @@ import { createToasts, type Toasts } from '../stores/toast';
 import type { Device } from '../types/device';
 import { DiskFullError } from '../utils/errors';
 import { openVoiceShelf, type VoiceShelf } from '../voices/shelf';
+import { type BookInbox, createBookInbox } from './bookInbox';
 
 /** The running app, without its screens. */
 export interface Services {
@@ -22,6 +23,7 @@ export interface Services {
   settings: SettingsStore;
   plan: Plan;
   library: Library;
+  inbox: BookInbox;
   voices: VoiceShelf;
   player: Player;
   emailSync: EmailSync;
@@ -31,7 +33,7 @@ export interface Services {
   showFailure(error: unknown): void;
 }
 
-export async function startServices(device: Device): Promise<Services> {
+export async function startServices(device: Device, inbox = createBookInbox()): Promise<Services> {
   const { files, storage, clock, online, foreground, reportError } = device;
   const toasts = createToasts();
 
@@ -140,6 +142,7 @@ export async function startServices(device: Device): Promise<Services> {
     settings,
     plan,
     library,
+    inbox,
     voices,
     player,
     emailSync,

@@ -7,3 +7,4 @@ export * from './palettes';
 export * from './textStyles';
 export * from './themedStyles';
 export * from './themeName';
+export * from './useInputColors';

@@ -1,4 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { DiskFullError } from '../../src/utils/errors';
 import { incomingFile, shortNovel } from '../support/epubs';
 import { launchApp, press } from '../support/launchApp';
 import { playBook } from '../support/listening';
@@ -12,6 +14,12 @@ async function longPressBook() {
   fireEvent(await screen.findByRole('button', { name: /^The Lantern Keeper/ }), 'longPress');
 }
 
+async function typeNewTitle(title) {
+  await longPressBook();
+  await press('Rename');
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+}
+
 async function listenFor(app, ms) {
   await playBook(app);
   await app.advance(ms);
@@ -20,9 +28,8 @@ async function listenFor(app, ms) {
 
 test('a new title is still there after a restart', async () => {
   const app = await launchApp({ books: 1 });
-  await longPressBook();
-  await press('Rename');
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Island Light');
+  await typeNewTitle('Island Light');
+
   await press('Save');
 
   await app.restart();
@@ -32,13 +39,71 @@ test('a new title is still there after a restart', async () => {
 
 test('a blank title is refused beside the field', async () => {
   await launchApp({ books: 1 });
-  await longPressBook();
-  await press('Rename');
+  await typeNewTitle('  ');
 
-  fireEvent.changeText(screen.getByLabelText('Title'), '  ');
   await press('Save');
 
   expect(screen.getByText('Enter a title')).toBeVisible();
+});
+
+test('a typed title outlasts a slip on Close', async () => {
+  await launchApp({ books: 1 });
+  await typeNewTitle('Island Light');
+
+  await press('Close');
+  await press('Keep editing');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Island Light');
+});
+
+test('a failed save is told above the sheet, not under it', async () => {
+  const app = await launchApp({ books: 1 });
+  await typeNewTitle('Island Light');
+  jest.spyOn(app.phone.sqlite, 'run').mockRejectedValueOnce(new DiskFullError());
+
+  await press('Save');
+
+  expect(await within(screen.UNSAFE_getByType(Modal)).findByText(/out of space/)).toBeVisible();
+});
+
+test('a removed bookmark can be put back', async () => {
+  const app = await launchApp({ books: 1, voices: ['piper-ljspeech'] });
+  await playBook(app);
+  await press('Add a bookmark');
+  await press('Close');
+  await press('Bookmarks');
+  await press(/^Remove the bookmark/);
+  await screen.findByText('No bookmarks yet');
+
+  await press('Undo');
+
+  expect(await screen.findByRole('button', { name: /^The Harbor: / })).toBeVisible();
+});
+
+describe('while a book plays on a locked phone', () => {
+  async function listenLockedToTheEnd() {
+    const app = await launchApp({ books: 1, voices: ['piper-ljspeech'], settings: { speed: 3 } });
+    await playBook(app);
+    await press('Close');
+    await press('Back');
+    act(() => app.phone.lock());
+    await app.advance(40_000);
+    return app;
+  }
+
+  test('nothing is drawn', async () => {
+    await listenLockedToTheEnd();
+
+    expect(screen.getByLabelText(/^Open the player.*The Harbor$/)).toBeVisible();
+  });
+
+  test('unlocking brings the screen up to date', async () => {
+    const app = await listenLockedToTheEnd();
+
+    act(() => app.phone.unlock());
+
+    expect(screen.getByLabelText(/^Open the player.*Finished$/)).toBeVisible();
+  });
 });
 
 test('deleting a book removes its audio too', async () => {
@@ -65,6 +130,32 @@ test('a file that is not a book gets a message', async () => {
 test('a file opened from another app is imported', async () => {
   const app = await launchApp({ firstRun: true });
   const file = await incomingFile(shortNovel());
+
+  act(() => app.phone.openWithInkhum(file));
+
+  await waitFor(() => expect(shownTitles()).toEqual(['The Lantern Keeper']));
+});
+
+test.each([
+  ['a first launch', { firstRun: true }],
+  ['a later launch', {}],
+])('a file that arrives before the screens of %s is imported', async (_launch, options) => {
+  const file = await incomingFile(shortNovel());
+  function onBookOpened(listener) {
+    listener(file);
+    return () => {};
+  }
+
+  await launchApp({ ...options, device: { onBookOpened } });
+
+  await waitFor(() => expect(shownTitles()).toEqual(['The Lantern Keeper']));
+});
+
+test('a file opened over another screen is imported in view of the library', async () => {
+  const app = await launchApp();
+  const file = await incomingFile(shortNovel());
+  await press('Settings', 'tab');
+  await press('Terms');
 
   act(() => app.phone.openWithInkhum(file));
 

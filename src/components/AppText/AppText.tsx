@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { type ColorName, textStyles, type TextVariant, useTheme } from '../../theme';
 
@@ -6,6 +6,7 @@ interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   centered?: boolean;
+  ref?: Ref<Text>;
 }
 
 export function AppText(props: AppTextProps): ReactElement {

@@ -22,6 +22,8 @@ export function BookCover({ title, uri, width }: BookCoverProps): ReactElement {
     <View aria-hidden style={[styles.cover, size, { backgroundColor: clothFor(title) }]}>
       {uri !== null && uri !== failedUri ? (
         <Image
+          // A recycled row would go on showing its last book's cover until this one loaded.
+          key={uri}
           source={{ uri }}
           resizeMethod="resize"
           onError={() => setFailedUri(uri)}

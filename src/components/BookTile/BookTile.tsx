@@ -39,7 +39,7 @@ export function BookTile(props: BookTileProps): ReactElement {
       style={styles.tile}
     >
       <BookCover title={title} uri={coverUri} width={coverWidth} />
-      <ProgressBar fraction={fraction} label={`Progress in ${title}`} />
+      <ProgressBar fraction={fraction} />
       <View>
         <AppText variant="bookTitle" numberOfLines={3}>
           {title}

@@ -42,7 +42,7 @@ export function ChapterRow(props: ChapterRowProps): ReactElement {
         <AppText variant="figure" color="inkSoft">
           {facts.join(' · ')}
         </AppText>
-        {current && <ProgressBar fraction={heardFraction} label={`Progress in ${title}`} />}
+        {current && <ProgressBar fraction={heardFraction} />}
       </View>
       {isCached && <Icon name="check" size={20} color="positive" />}
     </Tappable>

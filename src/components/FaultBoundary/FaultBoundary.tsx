@@ -2,6 +2,7 @@ import { Component, type ReactNode } from 'react';
 import { DiskFullError } from '../../utils/errors';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
+import { SystemBars } from '../SystemBars';
 
 interface FaultBoundaryProps {
   onFault(error: unknown): void;
@@ -34,6 +35,7 @@ export class FaultBoundary extends Component<FaultBoundaryProps, FaultBoundarySt
     const isDiskFull = fault.error instanceof DiskFullError;
     return (
       <Screen>
+        <SystemBars />
         <EmptyState
           picture="alert"
           headline={isDiskFull ? 'Your phone is out of space' : 'Something went wrong'}

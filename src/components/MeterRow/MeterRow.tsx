@@ -15,7 +15,7 @@ export function MeterRow({ fraction, ...row }: MeterRowProps): ReactElement {
     <View>
       <Row {...row} />
       <View style={styles.bar}>
-        <ProgressBar fraction={fraction} label={row.title} />
+        <ProgressBar fraction={fraction} />
       </View>
     </View>
   );

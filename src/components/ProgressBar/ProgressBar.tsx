@@ -5,14 +5,16 @@ import { useStyles } from './ProgressBar.styles';
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
-  label: string;
+  /** Left out where the words beside the bar say as much. Screen readers then pass over it. */
+  label?: string;
 }
 
 export function ProgressBar({ fraction, label }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   return (
     <View
-      accessible
+      accessible={label !== undefined}
+      aria-hidden={label === undefined}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

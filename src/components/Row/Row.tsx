@@ -53,7 +53,12 @@ export function Row(props: RowProps): ReactElement {
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
   return (
     <Tappable {...accessibility} onPress={() => onPress()} style={styles.row}>
       {content}

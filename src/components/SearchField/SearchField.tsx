@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
-import { useTheme } from '../../theme';
+import { useInputColors } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useStyles } from './SearchField.styles';
@@ -16,7 +16,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const inputColors = useInputColors();
   return (
     <View style={styles.field}>
       <Icon name="search" size={20} color="inkSoft" />
@@ -30,9 +30,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        placeholderTextColor={colors.inkSoft}
-        cursorColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputColors}
         style={styles.input}
       />
       {value !== '' && (

@@ -1,4 +1,5 @@
 import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { SheetPlacement } from '../SheetHost';
 import { SheetPanel, type SheetPanelProps } from '../SheetPanel';
 
@@ -12,6 +13,10 @@ export function Sheet(props: SheetPanelProps): null {
   useLayoutEffect(() => {
     place(id, { content: <SheetPanel {...props} />, onClose: () => props.onClose() });
   }, [id, place, props]);
-  useLayoutEffect(() => () => place(id, null), [id, place]);
+  useLayoutEffect(() => {
+    // The host makes room only for a keyboard that opens after it, so an open one would cover this.
+    Keyboard.dismiss();
+    return () => place(id, null);
+  }, [id, place]);
   return null;
 }

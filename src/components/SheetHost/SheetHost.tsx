@@ -22,11 +22,17 @@ export const SheetPlacement = createContext<PlaceSheet>(() => {
   throw new Error('A Sheet needs a SheetHost above it');
 });
 
+interface SheetHostProps {
+  /** Drawn above everything. A Modal is a window of its own, so this moves into an open one. */
+  topmost: ReactNode;
+  children: ReactNode;
+}
+
 /**
  * Draws the newest open sheet in the app's only Modal. iOS drops a Modal that opens while another
  * is up or closing, and the player may need to speak up at any moment.
  */
-export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+export function SheetHost({ topmost, children }: SheetHostProps): ReactElement {
   const [sheets, setSheets] = useState(new Map<string, HostedSheet>());
   const place = useCallback<PlaceSheet>((id, sheet) => {
     setSheets((current) => {
@@ -41,7 +47,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <SheetPlacement value={place}>
       {children}
-      {newest && (
+      {newest ? (
         <Modal
           transparent
           statusBarTranslucent
@@ -53,8 +59,11 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
             <KeyboardAvoidingView behavior="padding" style={styles.stage}>
               <Fragment key={newestId}>{newest.content}</Fragment>
             </KeyboardAvoidingView>
+            {topmost}
           </GestureHandlerRootView>
         </Modal>
+      ) : (
+        topmost
       )}
     </SheetPlacement>
   );

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, type Text, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,14 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
     drop.set(withTiming(0, { duration }));
   }, [drop, duration]);
 
+  // VoiceOver does not notice one sheet taking another's place, and could land on Delete.
+  const heading = useRef<Text>(null);
+  useEffect(() => {
+    if (Platform.OS === 'ios' && heading.current) {
+      AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+    }
+  }, []);
+
   const pull = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(space.sm)
@@ -48,7 +56,13 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
         <View>
           <View style={styles.handle} />
           <View style={styles.header}>
-            <AppText role="heading" variant="title" numberOfLines={4} style={styles.title}>
+            <AppText
+              ref={heading}
+              role="heading"
+              variant="title"
+              numberOfLines={4}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -17,7 +17,7 @@ export function TabBar({ tabs, currentName, onSelect }: TabBarProps): ReactEleme
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ name, icon }) => {
+      {tabs.map(({ name, icon }, index) => {
         const isCurrent = name === currentName;
         const color = isCurrent ? 'accent' : 'inkSoft';
         return (
@@ -25,6 +25,8 @@ export function TabBar({ tabs, currentName, onSelect }: TabBarProps): ReactEleme
             key={name}
             role="tab"
             aria-selected={isCurrent}
+            // iOS has no trait for this role, so VoiceOver would read only the name.
+            aria-valuetext={Platform.select({ ios: `Tab ${index + 1} of ${tabs.length}` })}
             onPress={() => onSelect(name)}
             style={styles.tab}
           >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { useTheme } from '../../theme';
+import { useInputColors } from '../../theme';
 import { Announcement } from '../Announcement';
 import { AppText } from '../AppText';
 import { useStyles } from './TextField.styles';
@@ -12,7 +12,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const inputColors = useInputColors();
   return (
     <View style={styles.field}>
       <AppText variant="control" color="inkSoft" aria-hidden>
@@ -20,9 +20,7 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
       </AppText>
       <TextInput
         aria-label={label}
-        placeholderTextColor={colors.inkSoft}
-        cursorColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...inputColors}
         {...inputProps}
         style={[styles.input, error !== undefined && styles.invalid]}
       />

@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../theme';
-import { Announcement } from '../Announcement';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
 import { useStyles } from './Toast.styles';
@@ -29,7 +28,6 @@ export function Toast({ toast, onDismiss }: ToastProps): ReactElement {
       onPress={onDismiss}
       style={[styles.toast, { top: insets.top + space.vast }]}
     >
-      <Announcement text={toast.text} />
       <AppText color="paper">{toast.text}</AppText>
     </Tappable>
   );

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { Inset } from '../../components/Inset';
 import { LongList } from '../../components/LongList';
+import { Notice } from '../../components/Notice';
 import { PassageRow } from '../../components/PassageRow';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
@@ -24,27 +26,32 @@ export function BookmarksScreen({ navigation, route }: StackProps<'Bookmarks'>):
     library.bookmarks.list(bookId),
   );
 
-  function renderBookmark({
-    chapterIndex,
-    segmentIndex,
-    chapterTitle,
-    sentence,
-  }: Bookmark): ReactElement {
-    const place = { chapterIndex, segmentIndex };
-    async function remove(): Promise<void> {
-      await library.bookmarks.remove(bookId, place);
-      await bookmarks.refetch();
-    }
+  const [removed, setRemoved] = useState<Bookmark | null>(null);
+
+  async function remove(bookmark: Bookmark): Promise<void> {
+    await library.bookmarks.remove(bookId, bookmark);
+    setRemoved(bookmark);
+    await bookmarks.refetch();
+  }
+
+  async function putBack(bookmark: Bookmark): Promise<void> {
+    await library.bookmarks.add(bookId, bookmark);
+    setRemoved(null);
+    await bookmarks.refetch();
+  }
+
+  function renderBookmark(bookmark: Bookmark): ReactElement {
+    const { chapterIndex, segmentIndex, chapterTitle, sentence } = bookmark;
     return (
       <PassageRow
         chapterTitle={chapterTitle}
         sentence={sentence}
-        onPlay={() => book && listen.start(book, place)}
+        onPlay={() => book && listen.start(book, { chapterIndex, segmentIndex })}
         trailing={
           <IconButton
             icon="trash"
             label={`Remove the bookmark in ${chapterTitle}`}
-            onPress={() => remove().catch(showFailure)}
+            onPress={() => remove(bookmark).catch(showFailure)}
           />
         }
       />
@@ -66,6 +73,15 @@ export function BookmarksScreen({ navigation, route }: StackProps<'Bookmarks'>):
           keyExtractor={(bookmark) => `${bookmark.chapterIndex}-${bookmark.segmentIndex}`}
           renderItem={({ item }) => renderBookmark(item)}
         />
+      )}
+      {removed && (
+        <Inset>
+          <Notice
+            icon="bookmark"
+            text={`You removed a bookmark in ${removed.chapterTitle}.`}
+            actions={[{ label: 'Undo', onPress: () => putBack(removed).catch(showFailure) }]}
+          />
+        </Inset>
       )}
       {listen.question}
     </Screen>

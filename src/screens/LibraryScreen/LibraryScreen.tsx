@@ -10,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
 import { useAddBook } from '../../hooks/useAddBook';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import { useLibrary } from '../../hooks/useStores';
 import type { TabProps } from '../../types/routes';
@@ -46,6 +47,7 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>): ReactElement
   // Null while the search field is put away.
   const [query, setQuery] = useState<string | null>(null);
   const [isSorting, setIsSorting] = useState(false);
+  useBackButton(query !== null, () => setQuery(null));
 
   async function pickAndImport(): Promise<void> {
     if (!ensureRoom()) return;

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Announcement } from '../../components/Announcement';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,9 +8,12 @@ import { Illustration, type IllustrationName } from '../../components/Illustrati
 import { Screen } from '../../components/Screen';
 import { StepDots } from '../../components/StepDots';
 import { TopBar } from '../../components/TopBar';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useServices } from '../../hooks/useServices';
 import type { StackProps, StackRoutes } from '../../types/routes';
 import { styles } from './OnboardingScreen.styles';
+
+const SWIPE_DISTANCE = 32;
 
 const STEPS: { picture: IllustrationName; headline: string; text: string }[] = [
   {
@@ -34,6 +38,17 @@ export function OnboardingScreen({ navigation }: StackProps<'Onboarding'>): Reac
   const [stepIndex, setStepIndex] = useState(0);
   const { picture, headline, text } = STEPS[stepIndex];
 
+  function turnTo(index: number): void {
+    if (index >= 0 && index < STEPS.length) setStepIndex(index);
+  }
+
+  useBackButton(stepIndex > 0, () => turnTo(stepIndex - 1));
+  const swipe = Gesture.Pan()
+    .withTestId('onboarding-swipe')
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX }) => turnTo(stepIndex - Math.sign(translationX)));
+
   function leaveFor(names: (keyof StackRoutes)[]): void {
     settings.setState({ welcomed: true });
     navigation.reset({ index: names.length - 1, routes: names.map((name) => ({ name })) });
@@ -44,7 +59,11 @@ export function OnboardingScreen({ navigation }: StackProps<'Onboarding'>): Reac
       <TopBar title="Inkhum">
         <Button label="Skip" look="plain" size="compact" onPress={() => leaveFor(['Tabs'])} />
       </TopBar>
-      <EmptyState picture={<Illustration name={picture} />} headline={headline} text={text} />
+      <GestureDetector gesture={swipe}>
+        <View style={styles.step}>
+          <EmptyState picture={<Illustration name={picture} />} headline={headline} text={text} />
+        </View>
+      </GestureDetector>
       <Announcement text={`${headline}. ${text}`} />
       <View style={styles.footer}>
         <StepDots count={STEPS.length} current={stepIndex} />

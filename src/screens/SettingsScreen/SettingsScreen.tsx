@@ -14,8 +14,8 @@ import { READING_FONTS, themeName } from '../../theme';
 import { formatSize, formatSpeed } from '../../utils/format';
 import { findProfile } from '../../voices/findProfile';
 import { SpeedSheet } from '../PlayerScreen/SpeedSheet';
+import { OptOutSection } from './OptOutSection';
 import { PlanSection } from './PlanSection';
-import { PrivacySection } from './PrivacySection';
 
 function ListeningSection(): ReactElement {
   const { settings } = useServices();
@@ -98,7 +98,7 @@ export function SettingsScreen(): ReactElement {
         <ListeningSection />
         <AppearanceSection />
         <StorageSection />
-        <PrivacySection />
+        <OptOutSection />
         <RowGroup label="About">
           <Row
             icon="shield"

@@ -8,7 +8,7 @@ import { useEmailForm } from '../../hooks/useEmailForm';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useStores';
 
-export function PrivacySection(): ReactElement {
+export function OptOutSection(): ReactElement {
   const { settings } = useServices();
   const analyticsOn = useSettings((state) => state.analyticsOn);
   const email = useSettings((state) => state.email);
