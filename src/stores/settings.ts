@@ -16,7 +16,11 @@ export async function openSettingsStore(
   storage: KeyValueStore,
   onSaveFailed: ReportError,
 ): Promise<SettingsStore> {
-  const store = createSettingsStore((await readStored(storage, STORAGE_KEY, settingsSchema)) ?? {});
+  const saved = await readStored(storage, STORAGE_KEY, settingsSchema);
+  // Settings that can no longer be read may have held an opt-out.
+  const store = createSettingsStore(
+    saved ?? { analyticsOn: (await storage.getItem(STORAGE_KEY)) === null },
+  );
   store.subscribe((settings) => {
     storage.setItem(STORAGE_KEY, JSON.stringify(settings)).catch(onSaveFailed);
   });

@@ -23,7 +23,7 @@ export const settingsSchema = z.object({
   doubleTapJump: z.boolean().catch(false),
   pauseAfterSentence: z.boolean().catch(false),
   activeVoiceId: z.string().nullable().catch(null),
-  analyticsOn: z.boolean().catch(true),
+  analyticsOn: z.boolean().default(true).catch(false),
   email: z.string().nullable().catch(null),
   trialReminder: z.boolean().catch(false),
   newsletter: z.boolean().catch(false),

@@ -30,3 +30,10 @@ test('a save that fails is passed on', async () => {
 
   expect(onSaveFailed).toHaveBeenCalledWith(failure);
 });
+
+test.each(['{"analyticsOn":fal', '{"analyticsOn":"?"}'])(
+  'settings damaged into %s do not turn analytics back on',
+  async (text) => {
+    expect((await open(memoryStorage({ settings: text }))).getState().analyticsOn).toBe(false);
+  },
+);
