@@ -1,7 +1,7 @@
 import type { Api } from '../api/api';
 import type { CatalogBook } from '../api/contract';
 import type { FileStore } from '../types/files';
-import { RefusedError } from '../utils/errors';
+import { stopIfCancelled } from '../utils/errors';
 import type { AddResult } from './addResult';
 import { CATALOG_FOLDER } from './bookPaths';
 import type { Library } from './library';
@@ -35,15 +35,14 @@ export async function downloadFromCatalog(
     try {
       await api.download({ url: book.coverUrl, path: coverPath, signal, onProgress() {} });
       return { bytes: await files.readBytes(coverPath), extension: 'jpg' };
-    } catch (error) {
-      // Not every book in the catalog has a cover.
-      if (error instanceof RefusedError) return undefined;
-      throw error;
+    } catch {
+      stopIfCancelled(signal);
+      // Not every book in the catalog has a cover, and none is worth losing the book for.
+      return undefined;
     }
   }
 
   try {
-    const cover = await fetchCover();
     await api.download({
       url: api.epubUrl(book.id),
       path: epubPath,
@@ -51,6 +50,7 @@ export async function downloadFromCatalog(
       onProgress: reportWholePercents,
     });
     onProgress(1);
+    const cover = await fetchCover();
     const bytes = (await files.size(epubPath)) ?? 0;
     const { id: catalogId, title, author } = book;
     const file = { uri: files.uri(epubPath), name: `${catalogId}.epub`, bytes };
