@@ -7,9 +7,12 @@ const epochMs = z.number().int().min(0).max(LATEST_TIME_MS);
 
 export const installSchema = z.object({ installId: z.string().min(1) });
 
+// It becomes part of a path on the phone, so it can name no folder and no hidden file.
+const plainFileName = z.string().regex(/^\w[\w.-]{0,127}$/);
+
 const voiceFileSchema = z.object({
   role: z.enum(['model', 'config', 'pack', 'style']),
-  name: z.string(),
+  name: plainFileName,
   bytes: z.number(),
   md5: z.string(),
 });

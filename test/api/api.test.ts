@@ -107,6 +107,27 @@ test.each(['voices', 'deleteEmail'])('a Wi-Fi sign-in page is no answer to %s', 
   await expect(launch()[call]()).rejects.toBeInstanceOf(UnreachableError);
 });
 
+function offerVoiceFile(name) {
+  const file = { role: 'model', name, bytes: 1, md5: 'm', url: 'https://api.inkhum.test/wren' };
+  const voice = { id: 'wren', engine: 'piper', language: 'en', sizeMb: 1, url: file.url };
+  backend.answer = (response) => response.end(JSON.stringify([{ ...voice, files: [file] }]));
+}
+
+test('a voice file with a plain name is accepted', async () => {
+  offerVoiceFile('piper-en_US-5b5c.onnx');
+
+  expect(await launch().voices()).toHaveLength(1);
+});
+
+test.each(['../inkhum.db', '..', 'a/b', 'a\\b', 'a%2Fb', '.hidden', 'a\n', ''])(
+  'a voice file named %j never reaches the phone',
+  async (name) => {
+    offerVoiceFile(name);
+
+    await expect(launch().voices()).rejects.toBeInstanceOf(UnreachableError);
+  },
+);
+
 test('a search can be cancelled', async () => {
   const search = new AbortController();
   backend.answer = () => search.abort();
