@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import fs, { type FileHandle } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { Mutex } from 'async-mutex';
 import { HttpError } from '../http/httpError';
 import type { BookFileKind, CatalogSource } from './source';
@@ -41,9 +39,9 @@ export function createFileCache(
     try {
       const chunks = await source.file(id, kind);
       if (!chunks) throw new HttpError(404, 'The mirror does not have this file');
-      const part = createWriteStream(partPath, { flush: true });
-      await pipeline(requireWholeFile(chunks, kind), part);
-      await admissions.runExclusive(() => admit(partPath, path, part.bytesWritten));
+      await fs.writeFile(partPath, requireWholeFile(chunks, kind), { flush: true });
+      const { size } = await fs.stat(partPath);
+      await admissions.runExclusive(() => admit(partPath, path, size));
     } catch (error) {
       await fs.rm(partPath, { force: true });
       if (error instanceof HttpError) throw error;

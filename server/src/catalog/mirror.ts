@@ -25,9 +25,9 @@ export function createMirrorSource(
   };
 }
 
-async function fetchBody(url: string, timeoutMs: number): Promise<Readable | null> {
+async function fetchBody(url: string, timeoutMs: number): Promise<ReadableStream | null> {
   const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });
-  if (response.status === 200) return Readable.fromWeb(response.body as ReadableStream);
+  if (response.status === 200) return response.body as ReadableStream;
 
   await response.body?.cancel();
   if (response.status === 404) return null;
@@ -40,7 +40,7 @@ async function* readFeed(feedUrl: string): AsyncGenerator<CatalogRecord> {
 
   const entries = extract();
   // A failure at any stage destroys `entries`, so the loop below throws it.
-  pipeline(feed, unbzip2(), entries, () => {});
+  pipeline(Readable.fromWeb(feed), unbzip2(), entries, () => {});
   try {
     for await (const entry of entries) {
       const xml = await text(entry);
