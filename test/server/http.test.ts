@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { emptyDatabaseUrl, NOW, startTestServer } from './support/testServer';
+import { emptyDatabaseUrl, eventually, NOW, startTestServer } from './support/testServer';
 
 let databaseUrl;
 let server;
@@ -32,6 +32,14 @@ test.each([
   const invented = await server.send(path, { method, headers: { authorization: 'Bearer abc' } });
 
   expect([without.status, invented.status]).toEqual([401, 401]);
+});
+
+test('an install that the database has lost cannot write, though it was seen just now', async () => {
+  const lost = await server.newInstall();
+  await lost.get('/voices');
+  await server.rows('DELETE FROM installs WHERE id = (SELECT max(id) FROM installs)');
+
+  expect((await lost.delete('/email')).status).toBe(401);
 });
 
 test.each([
@@ -114,6 +122,17 @@ test('behind a trusted proxy each caller has a limit of its own', async () => {
   });
 
   expect(await statusesOf(2, installFrom(proxied))).toEqual([201, 201]);
+});
+
+test('a request is logged as one line, with its route and status', async () => {
+  await server.get('/email/confirm/abc');
+  await eventually(() => server.log().includes('/email/confirm'));
+
+  const lines = server.log().trim().split('\n').map(JSON.parse);
+  const { reqId } = lines.find((line) => line.req?.url?.startsWith('/email/confirm/:token'));
+  expect(lines.filter((line) => line.reqId === reqId)).toMatchObject([
+    { res: { statusCode: 200 } },
+  ]);
 });
 
 test('the log holds no token, address, proof or search, even when things fail', async () => {

@@ -38,13 +38,8 @@ export function addCatalogRoutes(app: FastifyInstance, parts: CatalogRouteParts)
   typed.get('/catalog', { schema: { querystring } }, async (request): Promise<CatalogBook[]> => {
     const language = request.query.language || null;
     const books = await parts.catalog.search({ ...request.query, language });
-    return books.map(({ id, title, author, languages }) => ({
-      id,
-      title,
-      author,
-      language: language ?? languages[0],
-      coverUrl: `${parts.publicUrlFor(request)}/covers/${id}.jpg`,
-    }));
+    const publicUrl = parts.publicUrlFor(request);
+    return books.map((book) => ({ ...book, coverUrl: `${publicUrl}/covers/${book.id}.jpg` }));
   });
 
   typed.get('/catalog/:id/epub', { schema: { params } }, (request, reply) =>

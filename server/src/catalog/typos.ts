@@ -1,7 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { beginsWith } from './words';
 
 const KEY_LETTERS = 6;
 const SHORTEST_CORRECTED_LETTERS = 4;
@@ -22,27 +21,23 @@ export function typoKeys(word: string): string[] {
  * dropped, which forgives a stray "the" or "by" as well as "teh".
  */
 export async function forgivingQuery(db: Database, words: string[]): Promise<string | null> {
-  const choices: string[] = [];
-  for (const word of words) {
-    if (word.length < SHORTEST_CORRECTED_LETTERS) continue;
-    const guesses = await guessesFor(db, word);
-    choices.push(`(${[beginsWith(word), ...guesses].join(' | ')})`);
-  }
-  return choices.length > 0 ? choices.join(' & ') : null;
+  const longWords = words.filter((word) => word.length >= SHORTEST_CORRECTED_LETTERS);
+  if (longWords.length === 0) return null;
+
+  const lookalikes = await wordsWithKeys(db, longWords.flatMap(typoKeys));
+  const choices = longWords.map((typed) => {
+    const guesses = lookalikes.filter((known) => isNear(typed, known));
+    return `(${[typed, ...guesses.slice(0, MAX_GUESSES_PER_WORD)].join(' | ')})`;
+  });
+  return choices.join(' & ');
 }
 
-async function guessesFor(db: Database, typed: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('catalog_words')
-    .select('word')
-    .where('typo_keys', '&&', sql.val(typoKeys(typed)))
-    .orderBy('book_count', 'desc')
-    .orderBy('word')
-    .execute();
-  return rows
-    .map((row) => row.word)
-    .filter((known) => isNear(typed, known))
-    .slice(0, MAX_GUESSES_PER_WORD);
+/** The commonest first. */
+async function wordsWithKeys(db: Database, keys: string[]): Promise<string[]> {
+  const { rows } = await sql<{ word: string }>`
+    SELECT word FROM catalog_words WHERE typo_keys && ${keys} ORDER BY book_count DESC, word
+  `.execute(db);
+  return rows.map((row) => row.word);
 }
 
 function isNear(typed: string, known: string): boolean {

@@ -2,29 +2,29 @@ import { foldText } from '../../../src/books/search/foldText';
 
 const UNSPACED_CHARACTER = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]/gu;
 
-// Matching "s" as a prefix would walk a tenth of the index, so short beginnings are stored whole.
-const STORED_BEGINNING_LETTERS = 3;
+// Every beginning of a word is indexed, so an endless word is taken as several.
+const WORD = /[\p{L}\p{N}]{1,24}/gu;
 
 /** Lower-case words without accents. They hold only letters and digits, so no query syntax. */
 export function searchWords(text: string): string[] {
   const plain = foldText(text.normalize('NFKD'))
     .replace(/\p{M}/gu, '')
     .replace(UNSPACED_CHARACTER, ' $& ');
-  return [...new Set(plain.match(/[\p{L}\p{N}]+/gu))];
+  return [...new Set(plain.match(WORD))];
 }
 
-/** What a book with these words is indexed under. */
+/**
+ * What a book is indexed under: every beginning of its words. PostgreSQL's own prefix match reads
+ * all the books of each word, where whole terms let it skip to those of the rarest.
+ */
 export function indexTerms(words: string[]): string[] {
-  const terms = new Set(words);
+  const terms = new Set<string>();
   for (const word of words) {
-    for (let length = 1; length <= STORED_BEGINNING_LETTERS; length++) {
-      terms.add([...word].slice(0, length).join(''));
+    let beginning = '';
+    for (const letter of word) {
+      beginning += letter;
+      terms.add(beginning);
     }
   }
   return [...terms];
-}
-
-/** The `tsquery` for books that have a word beginning with this one. */
-export function beginsWith(word: string): string {
-  return [...word].length <= STORED_BEGINNING_LETTERS ? word : `${word}:*`;
 }

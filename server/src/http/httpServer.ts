@@ -2,6 +2,7 @@ import { fastify, type FastifyError, type FastifyInstance, type LogLevel } from 
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { HttpError } from './httpError';
 import { privateSerializers } from './privateLog';
+import { OneLinePerRequest } from './requestLog';
 
 const BODY_LIMIT_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -19,6 +20,7 @@ interface HttpServerOptions {
 export function createHttpServer(options: HttpServerOptions): FastifyInstance {
   const app = fastify({
     logger: { level: options.logLevel, stream: options.logStream, serializers: privateSerializers },
+    logController: new OneLinePerRequest(),
     trustProxy: options.trustedProxies ?? false,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

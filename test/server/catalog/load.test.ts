@@ -73,6 +73,10 @@ test('a number that the feed repeats is one book', async () => {
   expect(await loadCatalog(server.db, [record(1, 'Tides'), record(1, 'Tides')])).toBe(1);
 });
 
+test('a title that is one endless word does not stop the load', async () => {
+  expect(await loadCatalog(server.db, [record(1, 'tide'.repeat(600))])).toBe(1);
+});
+
 test('the weekly job reloads the catalog', async () => {
   await server.runJob('reload_catalog');
 
