@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { migrate } from './db/database';
-import { workOnJobs } from './jobs';
+import { workOnJobs } from './jobs/workOnJobs';
 import type { Mailer } from './mail/mailer';
 import { addRoutes, type RouteParts } from './routes';
 

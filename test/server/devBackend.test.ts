@@ -51,6 +51,11 @@ test('a cover is offered under the host name that the caller used', async () => 
   const [{ coverUrl }] = await search('');
 
   expect(new URL(coverUrl).hostname).toBe('localhost');
+});
+
+test('a sample book has a cover', async () => {
+  const [{ coverUrl }] = await search('');
+
   expect((await fetch(coverUrl)).headers.get('content-type')).toBe('image/jpeg');
 });
 

@@ -1,5 +1,5 @@
 import { createPool, databaseOn, migrate, type Database } from '../db/database';
-import { messageWithCauses } from '../http/privateLog';
+import { messageWithCauses } from '../messageWithCauses';
 import { databaseSettings, readSettings } from '../settings';
 
 export function exitWithReason(error: unknown): void {

@@ -22,7 +22,7 @@ export const MIGRATIONS: Record<string, string> = {
     CREATE INDEX ON catalog_books USING gin (terms, languages);
 
     CREATE TABLE catalog_words (
-      word text NOT NULL,
+      word text COLLATE "C" NOT NULL,
       book_count integer NOT NULL,
       typo_keys text[] COLLATE "C" NOT NULL
     );
@@ -65,7 +65,7 @@ export const MIGRATIONS: Record<string, string> = {
       topic text NOT NULL,
       subject text NOT NULL,
       body text NOT NULL,
-      is_claimed boolean NOT NULL DEFAULT false,
+      is_done boolean NOT NULL DEFAULT false,
       UNIQUE (email_hash, topic)
     );
     CREATE INDEX ON outbox (recipient_id);

@@ -41,6 +41,7 @@ export interface Tables {
     topic: string;
     subject: string;
     body: string;
-    is_claimed: Generated<boolean>;
+    /** Sent, or refused for good. */
+    is_done: Generated<boolean>;
   };
 }

@@ -1,13 +1,9 @@
 import type { FastifyRequest } from 'fastify';
+import { messageWithCauses } from '../messageWithCauses';
 
 /** Libraries quote what they were given: an e-mail address, a URL with a token, a search. */
 export function withoutPrivateParts(message: string): string {
   return message.replace(/".*"|\S*[@/]\S*/g, '[hidden]');
-}
-
-export function messageWithCauses(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? `${error.message}: ${messageWithCauses(error.cause)}` : error.message;
 }
 
 export const privateSerializers = {

@@ -6,6 +6,7 @@ interface OutgoingMail {
   to: string;
   subject: string;
   text: string;
+  messageId: string;
   unsubscribeUrl: string;
 }
 
@@ -21,13 +22,13 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
 
-  return async ({ to, subject, text, unsubscribeUrl }) => {
+  return async ({ to, subject, text, messageId, unsubscribeUrl }) => {
     const headers = {
       'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
     };
     try {
-      await transport.sendMail({ from, to, subject, text, headers });
+      await transport.sendMail({ from, to, subject, text, messageId, headers });
       return 'sent';
     } catch (error) {
       const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };

@@ -1,8 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
-import { messageWithCauses, withoutPrivateParts } from '../http/privateLog';
 import type { Letter } from './letters';
-import type { Mailer } from './mailer';
 
 // The queue waits longer after each failure; this many attempts span about two days.
 const MAX_ATTEMPTS = 18;
@@ -27,36 +25,4 @@ export async function queueLetter(
     ) FROM queued
   `.execute(db);
   return rows.length > 0;
-}
-
-interface DeliveryParts {
-  db: Database;
-  mailer: Mailer;
-  publicUrl: string;
-}
-
-/** The letter is claimed before it is sent, so a job that runs twice sends it once. */
-export async function deliver(
-  { db, mailer, publicUrl }: DeliveryParts,
-  outboxId: string,
-): Promise<'sent' | 'refused' | 'skipped'> {
-  const updateLetter = db.updateTable('outbox').where('outbox.id', '=', outboxId);
-  const letter = await updateLetter
-    .from('recipients')
-    .set({ is_claimed: true })
-    .whereRef('recipients.id', '=', 'recipient_id')
-    .where('is_claimed', '=', false)
-    .returning(['email', 'link_token', 'subject', 'body'])
-    .executeTakeFirst();
-  if (!letter?.email) return 'skipped';
-
-  const unsubscribeUrl = `${publicUrl}/email/unsubscribe/${letter.link_token}`;
-  const text = `${letter.body}\n\n-- \nStop all mail from Inkhum:\n${unsubscribeUrl}\n`;
-  try {
-    return await mailer({ to: letter.email, subject: letter.subject, text, unsubscribeUrl });
-  } catch (error) {
-    await updateLetter.set({ is_claimed: false }).execute();
-    // The queue stores this message, and an SMTP server's reply often quotes the address.
-    throw new Error(withoutPrivateParts(messageWithCauses(error)));
-  }
 }

@@ -54,6 +54,11 @@ function verify(proof = apple.sign(PURCHASE), timeoutMs = 30_000) {
 
 test('a subscription that Apple calls active is entitled', async () => {
   expect(await verify()).toEqual({ isTrial: false, expiresAt: NEXT_MONTH });
+});
+
+test('a real purchase is checked with the live store', async () => {
+  await verify();
+
   expect(askedPaths).toEqual(['/live/inApps/v1/subscriptions/1001']);
 });
 

@@ -120,11 +120,17 @@ describe('the trial reminder', () => {
     return sent.map((mail) => mail.text);
   }
 
-  test('goes out once, three days before the verified end', async () => {
+  test('goes out three days before the verified end', async () => {
     await verify(await confirmedPhone(), true);
 
     expect(await mailAt(TRIAL_END - 3 * DAY_MS - 1)).toEqual([]);
     expect(await mailAt(TRIAL_END - 3 * DAY_MS)).toEqual([expect.stringContaining('1 July 2030')]);
+  });
+
+  test('goes out only once', async () => {
+    await verify(await confirmedPhone(), true);
+    await mailAt(TRIAL_END - 3 * DAY_MS);
+
     expect(await mailAt(TRIAL_END - 2 * DAY_MS)).toEqual([]);
   });
 

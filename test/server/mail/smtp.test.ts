@@ -1,6 +1,6 @@
 import { startLocalInbox } from '../../../dev/backend/localInbox';
 import { createSmtpMailer } from '../../../server/src/mail/mailer';
-import { startTestServer, whenFileEnds } from '../support/testServer';
+import { eventually, startTestServer, whenFileEnds } from '../support/testServer';
 
 let responseCode;
 let inbox;
@@ -42,6 +42,12 @@ test('mail carries the headers for a one-click unsubscribe', async () => {
   );
 });
 
+test('mail carries the Message-ID that we gave it', async () => {
+  await signUp('bo@two.test');
+
+  expect(inbox.received[0].messageId).toMatch(/@api\.inkhum\.test>$/);
+});
+
 test('mail that is turned away for now is sent later', async () => {
   responseCode = 451;
   await signUp('busy@one.test');
@@ -49,6 +55,7 @@ test('mail that is turned away for now is sent later', async () => {
 
   responseCode = null;
   await server.retryFailedJobs();
+  await eventually(() => inbox.received.length > 0);
 
   expect(inbox.received).toMatchObject([{ recipients: ['busy@one.test'] }]);
 });

@@ -70,7 +70,8 @@ export async function startTestServer({ databaseUrl, trustedProxies, ...parts } 
 
   const jobsSettled = () =>
     eventually(async () => {
-      const due = await pool.query('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
+      const due = await pool.query(`SELECT FROM graphile_worker.jobs
+        WHERE locked_at IS NOT NULL OR (run_at <= now() AND attempts < max_attempts)`);
       return due.rowCount === 0;
     });
 
