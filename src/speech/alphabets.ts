@@ -73,6 +73,8 @@ const MISAKI_ENGLISH: Respelling[] = [
   [/ɾ/g, 'T'],
   [/ᵻ(?![dz](?!\p{L}))/gu, 'ə'],
   [/ɪ(?!\p{L})/gu, 'i'],
+  // It always stresses "I", and Kokoro swallows one that is not.
+  [/(?<!\p{L})I(?!\p{L}*ˈ)/gu, 'ˌI'],
   // It keeps ɐ for "a" and "an" alone.
   [/ɐ/g, 'ə'],
   [/(?<!\p{L})ə(?=n?(?!\p{L}))/gu, 'ɐ'],

@@ -36,6 +36,7 @@ test.each([
   ['piper', '"ɭʲˈu"dʲɪ"', 'ɭʲˈu"dʲɪ'],
   ['piper', 'wˈɒt?)', 'wˈɒt? '],
   ['piper-brazilian', 'frˈe͡ɪŋt͡ʃy', 'fɾˈe\u0303ntʃɪ'],
+  ['misaki-american', 'a͡ɪ a͡ɪdˈi͡ə', 'ˌI Idˈiə'],
   ['misaki-american', 't͡ʃˈe͡ɪnd͡ʒ', 'ʧˈAnʤ'],
   ['misaki-american', 'wˈɔːɾɚ', 'wˈɔTəɹ'],
   ['misaki-american', 'ɪɾ ɐwˈo͡ʊk ə bˈɜːd', 'ɪt əwˈOk ɐ bˈɜɹd'],
