@@ -135,6 +135,8 @@ const plugins: ExpoConfig['plugins'] = [
       dark: { image: './assets/artwork/splash-dark.png', backgroundColor: COLORS.darkPaper },
     },
   ],
+  // Otherwise Android veils its buttons in a shade of its own, whatever the app's theme.
+  ['expo-navigation-bar', { enforceContrast: false }],
   './plugins/withoutPushEntitlement',
   // Android draws only the icon's outline.
   ['expo-notifications', { icon: './assets/artwork/splash-light.png', color: COLORS.accent }],

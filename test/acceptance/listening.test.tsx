@@ -163,6 +163,7 @@ test('check 10: a 5-minute sleep timer fades the audio and pauses at 5:00', asyn
   expect(Math.abs(heardMs(app.phone.sounds) - 300_000)).toBeLessThanOrEqual(TICK_MS);
   expect(Math.abs(heardMs(fade) - 5000)).toBeLessThanOrEqual(2 * TICK_MS);
   expect(fade.at(-1).volume).toBeLessThan(0.1);
+  act(() => app.phone.unlock());
   expect(screen.getByRole('button', { name: 'Play' })).toBeVisible();
 });
 

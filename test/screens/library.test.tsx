@@ -119,6 +119,27 @@ test('deleting a book removes its audio too', async () => {
   expect(await app.phone.files.size(filePath)).toBeNull();
 });
 
+test('a prompt that falls due under the file picker waits for it to close', async () => {
+  let closePicker;
+  const pickBook = () => new Promise((resolve) => (closePicker = resolve));
+  const app = await launchApp({
+    books: 1,
+    voices: ['kitten-eleanor'],
+    usage: { turboMs: 898_000 },
+    device: { pickBook },
+  });
+  await playBook(app);
+  await press('Close');
+  await press('Back');
+  await press('Add a book');
+  await app.advance(4000);
+  expect(screen.queryByText("You've used today's Turbo")).toBeNull();
+
+  closePicker(null);
+
+  expect(await screen.findByText("You've used today's Turbo")).toBeVisible();
+});
+
 test('a file that is not a book gets a message', async () => {
   const app = await launchApp();
 

@@ -2,11 +2,17 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { withTiming } from 'react-native-reanimated';
 import { shortNovel } from '../support/epubs';
 import { launchApp, press } from '../support/launchApp';
 import { adjust, advanceToFrame, focalParts, playBook } from '../support/listening';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return { ...reanimated, __esModule: true, withTiming: jest.fn(reanimated.withTiming) };
+});
 
 const READY = { books: 1, voices: ['piper-ljspeech'] };
 const TEN_SECONDS_OF_READ_ALONG_LEFT = { readAlongMs: 1_190_000 };
@@ -28,31 +34,42 @@ async function tap(app, word) {
 }
 
 describe('the player', () => {
-  test('asks before a voice reads a book in another language', async () => {
+  async function playFrenchInEnglishVoice() {
     const html = `<p>${'Le phare se dressait au bout de la route, et personne ne venait jamais le voir. '.repeat(8)}</p>`;
     const app = await launchApp({ ...READY, books: bookOf(html) });
     await press(/^The Lantern Keeper/);
 
     await press('Play');
     await app.advance(500);
+    return app;
+  }
+
+  test('asks before a voice reads a book in another language', async () => {
+    const app = await playFrenchInEnglishVoice();
+
     expect(screen.getByText('This book is in French')).toBeVisible();
     expect(app.phone.sounds).toEqual([]);
+  });
+
+  test('lets a voice read another language when the listener insists', async () => {
+    const app = await playFrenchInEnglishVoice();
 
     await press('Use Linda anyway');
     await app.advance(500);
+
     expect(app.phone.sounds).not.toEqual([]);
   });
 
   test('announces a problem once', async () => {
     const app = await launchApp({ books: 1 });
     await press(/^The Lantern Keeper/);
-    AccessibilityInfo.announceForAccessibility.mockClear();
+    AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
 
     await press('Play');
     await app.advance(2000);
 
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
-      ['Paused. This book needs a voice'],
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls).toEqual([
+      ['Paused. This book needs a voice', { queue: true }],
     ]);
   });
 
@@ -108,6 +125,21 @@ describe('read-along', () => {
     expect(focalParts().join('')).toBe('kettle');
   });
 
+  test.each([
+    ['Previous sentence', 'The'],
+    ['Repeat this sentence', 'Gulls'],
+    ['Next sentence', 'Nobody'],
+  ])('%s goes to the start of that sentence', async (button, firstWord) => {
+    const html = '<p>The tide turned at noon. Gulls followed the boats home. Nobody met them.</p>';
+    const app = await readAlong({ books: bookOf(html) });
+    await tap(app, 'boats');
+
+    await press(button);
+    await advanceToFrame(app, 20);
+
+    expect(focalParts().join('')).toBe(firstWord);
+  });
+
   test('a skipped note is on the page, and a tap reads it', async () => {
     const html = `<p>The tide turned at noon, and the boats came home.</p>
       <aside epub:type="footnote"><p>Almanacs disagree.</p></aside><p>Nobody was there to meet them.</p>`;
@@ -119,6 +151,20 @@ describe('read-along', () => {
 
     expect(app.phone.soundCount()).toBe(1);
     expect(focalParts().join('')).toBe('Almanacs');
+  });
+
+  test.each([
+    ['fades in', false],
+    ['cuts in under reduced motion', true],
+  ])('a new word %s', async (_change, reducesMotion) => {
+    jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(reducesMotion);
+    const app = await readAlong();
+    AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
+    withTiming.mockClear();
+
+    await tap(app, 'kettle');
+
+    expect(withTiming).toHaveBeenCalledTimes(reducesMotion ? 0 : 1);
   });
 
   test('scrolling by hand offers the way back to the voice', async () => {
@@ -202,7 +248,7 @@ test('Settings lists a respelling until it is removed', async () => {
 describe('with a screen reader', () => {
   const valueOf = (name) => screen.getByRole('adjustable', { name }).props['aria-valuetext'];
 
-  test('a swipe on position, the dial or speed takes one step and gives the value', async () => {
+  test('a swipe on the position moves 15 s and gives both times', async () => {
     const app = await readAlong({
       books: bookOf('<p>The boats came home at noon.</p>'.repeat(600)),
     });
@@ -210,35 +256,60 @@ describe('with a screen reader', () => {
     await adjust('Position in chapter', 1);
     await app.advance(300);
     expect(valueOf('Position in chapter')).toMatch(/^0:15, with \d+:\d\d left$/);
+  });
+
+  test('a swipe on the dial takes one step and gives the offset', async () => {
+    await readAlong();
 
     await adjust('Sync', -1);
-    expect(valueOf('Sync')).toBe('−25 ms, words later');
 
+    expect(valueOf('Sync')).toBe('−25 ms, words later');
+  });
+
+  test('a swipe on the speed takes one step and gives it', async () => {
+    await play();
     await press(/^Speed/);
+
     await adjust('Speed', 1);
+
     expect(valueOf('Speed')).toBe('1.1x');
   });
 
-  test('a sheet holds focus, and closes with the escape gesture', async () => {
+  test('a sheet holds focus', async () => {
     await play();
     await press(/^Sleep timer/);
 
     const [sheet] = screen.UNSAFE_getAllByProps({ accessibilityViewIsModal: true });
     expect(within(sheet).getByText('End of chapter')).toBeVisible();
-    fireEvent(sheet, 'accessibilityEscape');
+  });
+
+  test('a sheet closes with the escape gesture', async () => {
+    await play();
+    await press(/^Sleep timer/);
+
+    fireEvent(screen.getByText('End of chapter'), 'accessibilityEscape');
 
     expect(screen.queryByText('End of chapter')).toBeNull();
   });
 
-  test('a paragraph is one stop that plays from its start, and the large word is none', async () => {
+  test.each([
+    ['TalkBack', 'accessibilityAction'],
+    ['VoiceOver', 'accessibilityTap'],
+  ])("%s's double tap plays a paragraph from its start", async (_reader, event) => {
     const app = await readAlong();
 
-    fireEvent(screen.getByText('letter.'), 'accessibilityAction', {
+    fireEvent(screen.getByText('letter.'), event, {
       nativeEvent: { actionName: 'activate' },
     });
     await advanceToFrame(app, 20);
 
     expect(focalParts().join('')).toBe('On');
+  });
+
+  test('the changing word stays silent', async () => {
+    await readAlong();
+
+    expect(focalParts()).not.toBeNull();
     expect(screen.queryByTestId('focal-word')).toBeNull();
   });
 });

@@ -7,7 +7,7 @@ import {
   isRightToLeft,
   splitTapTargets,
 } from '../../src/screens/PlayerScreen/readAlong/paragraphs';
-import { draftFor, findMistakes } from '../../src/screens/RespellingsScreen/drafts';
+import { draftFor, findMistakes } from '../../src/components/RespellForm/drafts';
 import { splitAtFocalLetter } from '../../src/utils/focalLetter';
 
 async function paragraphsOf(texts, language = 'en') {

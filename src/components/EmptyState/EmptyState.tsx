@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { Announcement } from '../Announcement';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { useStyles } from './EmptyState.styles';
 
 interface EmptyStateProps {
-  /** An icon's name, or an illustration. */
+  /** An icon's name, or an illustration. `alert` marks a failure, which is announced. */
   picture: IconName | ReactElement;
   headline: string;
   text?: string;
@@ -28,6 +29,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {drawing}
+      {picture === 'alert' && <Announcement text={headline} />}
       <View style={styles.stack}>
         <AppText role="heading" variant="headline" centered>
           {headline}

@@ -32,7 +32,7 @@ export const useStyles = themedStyles((colors) => ({
     height: LINE_HEIGHT,
     marginLeft: `${100 * (2 * FOCAL_POINT - 1)}%`,
   },
-  letters: { color: colors.ink, fontVariant: ['no-common-ligatures'], lineHeight: LINE_HEIGHT },
+  letters: { color: colors.ink, lineHeight: LINE_HEIGHT },
   before: { flex: 1, textAlign: 'right' },
   focal: { color: colors.accent },
   after: { flex: 1, textAlign: 'left' },

@@ -6,6 +6,7 @@ import { splitAtFocalLetter } from '../../utils/focalLetter';
 import { fitWord } from './fitWord';
 import { useStyles } from './FocalWord.styles';
 
+/** Each is a Text of its own, so no ligature can swallow the focal letter. */
 const PARTS = ['before', 'focal', 'after'] as const;
 /** At 3x a word can be gone before its fade ends, so it is legible from its first frame. */
 const ENTERING_OPACITY = 0.55;

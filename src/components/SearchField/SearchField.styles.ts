@@ -11,6 +11,7 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.well,
   },
+  focused: { borderColor: colors.accent, backgroundColor: colors.panel },
   input: {
     flex: 1,
     minWidth: 0,
@@ -18,5 +19,8 @@ export const useStyles = themedStyles((colors) => ({
     fontFamily: textStyles.body.fontFamily,
     fontSize: textStyles.body.fontSize,
     color: colors.ink,
+    // The whole field shows the focus, icons and all.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

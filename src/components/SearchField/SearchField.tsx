@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useInputColors } from '../../theme';
 import { Icon } from '../Icon';
@@ -17,14 +17,17 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const inputColors = useInputColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isFocused && styles.focused]}>
       <Icon name="search" size={20} color="inkSoft" />
       <TextInput
         aria-label={label}
         placeholder={label}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -22,6 +22,11 @@ export const SheetPlacement = createContext<PlaceSheet>(() => {
   throw new Error('A Sheet needs a SheetHost above it');
 });
 
+/** Keeps sheets back while a screen of the system's is up, over which iOS would drop them. */
+export const SheetHold = createContext<(isHeld: boolean) => void>(() => {
+  throw new Error('Holding sheets back needs a SheetHost');
+});
+
 interface SheetHostProps {
   /** Drawn above everything. A Modal is a window of its own, so this moves into an open one. */
   topmost: ReactNode;
@@ -34,6 +39,7 @@ interface SheetHostProps {
  */
 export function SheetHost({ topmost, children }: SheetHostProps): ReactElement {
   const [sheets, setSheets] = useState(new Map<string, HostedSheet>());
+  const [isHeld, setIsHeld] = useState(false);
   const place = useCallback<PlaceSheet>((id, sheet) => {
     setSheets((current) => {
       const next = new Map(current);
@@ -46,8 +52,8 @@ export function SheetHost({ topmost, children }: SheetHostProps): ReactElement {
   const [newestId, newest] = Array.from(sheets).at(-1) ?? [];
   return (
     <SheetPlacement value={place}>
-      {children}
-      {newest ? (
+      <SheetHold value={setIsHeld}>{children}</SheetHold>
+      {newest && !isHeld ? (
         <Modal
           transparent
           statusBarTranslucent

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { SYNC_OFFSET_MS } from '../../types/settings';
-import { snapToStep } from '../../utils/steppedRange';
 import { Adjustable } from '../Adjustable';
 import { AppText } from '../AppText';
 import { useStyles } from './SyncDial.styles';
@@ -30,16 +30,16 @@ export function SyncDial({ offsetMs, onChange }: SyncDialProps): ReactElement {
   const styles = useStyles();
   const draggedMs = useSharedValue(0);
 
+  // On the UI thread: from JS, a shared value that was just set still reads as the old one.
   const turn = Gesture.Pan()
     .withTestId('sync-dial')
-    .runOnJS(true)
     .onStart(() => draggedMs.set(offsetMs))
     .onChange(({ changeX }) => {
       const fromMs = draggedMs.get();
       const toMs = clamp(fromMs + (changeX / NOTCH_SPACING) * step, min, max);
       draggedMs.set(toMs);
-      const notchMs = snapToStep(toMs, SYNC_OFFSET_MS);
-      if (notchMs !== snapToStep(fromMs, SYNC_OFFSET_MS)) onChange(notchMs);
+      const notch = Math.round(toMs / step);
+      if (notch !== Math.round(fromMs / step)) scheduleOnRN(onChange, notch * step);
     });
 
   return (

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect } from 'react';
@@ -9,5 +10,11 @@ export function SystemBars(): ReactElement {
   useEffect(() => {
     void setBackgroundColorAsync(colors.paper);
   }, [colors.paper]);
-  return <StatusBar style={isDark ? 'light' : 'dark'} />;
+  const icons = isDark ? 'light' : 'dark';
+  return (
+    <>
+      <StatusBar style={icons} />
+      <NavigationBar style={icons} />
+    </>
+  );
 }

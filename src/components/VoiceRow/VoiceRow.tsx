@@ -5,6 +5,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
+import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { Tappable } from '../Tappable';
 import { useStyles } from './VoiceRow.styles';
@@ -24,6 +25,7 @@ interface VoiceRowProps {
   inUse: boolean;
   /** Null unless it is downloading. */
   fraction: number | null;
+  failure: string | null;
   preview: 'idle' | 'playing' | 'none';
   action: { icon: IconName; label: string; onPress(): void } | null;
   onChoose(): void;
@@ -31,7 +33,7 @@ interface VoiceRowProps {
 }
 
 export function VoiceRow(props: VoiceRowProps): ReactElement {
-  const { name, facts, status, inUse, fraction, preview, action } = props;
+  const { name, facts, status, inUse, fraction, failure, preview, action } = props;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
@@ -78,6 +80,7 @@ export function VoiceRow(props: VoiceRowProps): ReactElement {
         </View>
       </View>
       {fraction !== null && <ProgressBar fraction={fraction} label={`Downloading ${name}`} />}
+      {failure !== null && <Notice icon="alert" text={failure} />}
     </View>
   );
 }

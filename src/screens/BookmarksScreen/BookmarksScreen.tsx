@@ -77,8 +77,9 @@ export function BookmarksScreen({ navigation, route }: StackProps<'Bookmarks'>):
       {removed && (
         <Inset>
           <Notice
+            key={removed.createdAt}
             icon="bookmark"
-            text={`You removed a bookmark in ${removed.chapterTitle}.`}
+            text="Bookmark removed."
             actions={[{ label: 'Undo', onPress: () => putBack(removed).catch(showFailure) }]}
           />
         </Inset>

@@ -13,7 +13,8 @@ export const privacy: LegalPage = {
     {
       heading: 'What our server sees',
       paragraphs: [
-        'The app is given a random install id, which says nothing about you or your phone. It sends that id when it asks for voices, searches the free books or checks a subscription. We keep no record of what you search for.',
+        'The app is given a random install id, which says nothing about you or your phone. It sends that id when it asks for voices, searches the free books, checks a subscription or reports usage. We keep no record of what you search for.',
+        'Your IP address is held briefly in memory, to limit how often anyone can call. It is never logged or stored.',
         'When you subscribe, we check the store’s proof of purchase with Apple or Google. We never see how you pay.',
       ],
     },
@@ -32,7 +33,9 @@ export const privacy: LegalPage = {
     {
       heading: 'Your e-mail address',
       paragraphs: [
-        'Giving one is optional. We use it only for the trial reminder or the newsletter, whichever you ask for, and only after you confirm it. Opting out in Settings deletes it from our server.',
+        'Giving one is optional. We store it with your install id and the day your trial ends, and use it only for the trial reminder or the newsletter, whichever you ask for.',
+        'First we send one message, asking you to confirm the address. If you never do, it is erased after 35 days.',
+        'Opting out in Settings deletes it from our server. After you unsubscribe from a message, we keep only a hash of it: a code that lets us recognise the address without holding it.',
       ],
     },
   ],

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useContext, useRef, useState } from 'react';
 import type { LibraryShelf } from '../../books/arrangeBooks';
 import { ChipStrip } from '../../components/ChipStrip';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,6 +8,7 @@ import { Inset } from '../../components/Inset';
 import { ProgressCard } from '../../components/ProgressCard';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { SheetHold } from '../../components/SheetHost';
 import { TopBar } from '../../components/TopBar';
 import { useAddBook } from '../../hooks/useAddBook';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -42,6 +43,8 @@ function ImportProgress(): ReactElement | null {
 export function LibraryScreen({ navigation }: TabProps<'Library'>): ReactElement {
   const { device, library, showFailure } = useServices();
   const { ensureRoom, showResult, refusal } = useAddBook();
+  const holdSheets = useContext(SheetHold);
+  const isPicking = useRef(false);
   const hasBooks = useLibrary((state) => state.books.length > 0);
   const [shelf, setShelf] = useState<LibraryShelf>('all');
   // Null while the search field is put away.
@@ -49,9 +52,16 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>): ReactElement
   const [isSorting, setIsSorting] = useState(false);
   useBackButton(query !== null, () => setQuery(null));
 
+  function setPicking(picking: boolean): void {
+    isPicking.current = picking;
+    holdSheets(picking);
+  }
+
   async function pickAndImport(): Promise<void> {
-    if (!ensureRoom()) return;
-    const file = await device.pickBook();
+    // The picker is slow to open, and refuses a second tap with an error.
+    if (isPicking.current || !ensureRoom()) return;
+    setPicking(true);
+    const file = await device.pickBook().finally(() => setPicking(false));
     if (!file) return;
     setShelf('all');
     setQuery(null);

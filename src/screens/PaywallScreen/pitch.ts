@@ -8,7 +8,7 @@ export interface Pitch {
 }
 
 const GENERAL_PITCH: Pitch = {
-  headline: 'Every book, in any voice',
+  headline: 'Any book, any voice',
   text: 'Listening is always free. Premium lifts the limits.',
 };
 

@@ -1,8 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { SpeedSheet } from '../../components/SpeedSheet';
 import { TopBar } from '../../components/TopBar';
-import { usePlayer } from '../../hooks/useStores';
+import { useServices } from '../../hooks/useServices';
+import { usePlayer, useSettings } from '../../hooks/useStores';
 import type { StackProps } from '../../types/routes';
 import { CoverStage } from './CoverStage';
 import { Dock } from './Dock';
@@ -12,14 +14,19 @@ import { PlayerTopBar } from './PlayerTopBar';
 import { ReadingStage } from './readAlong/ReadingStage';
 import { Scrubber } from './Scrubber';
 import { SleepSheet } from './SleepSheet';
-import { SpeedSheet } from './SpeedSheet';
 import { StatusLine } from './StatusLine';
 import { ToolRow } from './ToolRow';
 import { TransportRow } from './TransportRow';
 import { usePlayerView } from './usePlayerView';
 
 export function PlayerScreen({ navigation }: StackProps<'Player'>): ReactElement {
+  const { player } = useServices();
   const book = usePlayer((state) => state.book);
+  const speed = useSettings((settings) => settings.speed);
+  const topSpeed = usePlayer(({ keepsUpTo, voiceId }) =>
+    voiceId ? keepsUpTo[voiceId] : undefined,
+  );
+  const isOutpaced = usePlayer((state) => state.outpaced);
   const { view, show } = usePlayerView();
   const [sheet, setSheet] = useState<'speed' | 'sleep' | null>(null);
   const [expandedView, setExpandedView] = useState<typeof view | null>(null);
@@ -77,7 +84,14 @@ export function PlayerScreen({ navigation }: StackProps<'Player'>): ReactElement
         )}
       </Dock>
       {sheet === 'speed' && (
-        <SpeedSheet warning={<OutpacedNotice onLeaveFor={leaveFor} />} onClose={closeSheet} />
+        <SpeedSheet
+          title="Speed"
+          speed={speed}
+          topSpeed={topSpeed}
+          warning={isOutpaced && <OutpacedNotice onLeaveFor={leaveFor} />}
+          onChange={player.setSpeed}
+          onClose={closeSheet}
+        />
       )}
       {sheet === 'sleep' && <SleepSheet onClose={closeSheet} />}
     </Screen>

@@ -6,25 +6,19 @@ import { useServices } from '../../hooks/useServices';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { usePlayer } from '../../hooks/useStores';
 import type { Book } from '../../types/book';
+import { BookmarkButton } from './BookmarkButton';
 import { ChapterSheet } from './ChapterSheet';
 import { MoreSheet } from './MoreSheet';
 import { usePlayerView } from './usePlayerView';
 
 export function PlayerTopBar({ book }: { book: Book }): ReactElement {
-  const { player, library, toasts, showFailure } = useServices();
+  const { player } = useServices();
   const navigation = useStackNavigation();
   const listen = useListen();
   const { view, show } = usePlayerView();
   const hasWayBack = usePlayer(({ wayBack }) => wayBack !== null);
   const [sheet, setSheet] = useState<'chapters' | 'more' | null>(null);
   const closeSheet = (): void => setSheet(null);
-
-  function addBookmark(): void {
-    library.bookmarks
-      .add(book.id, player.store.getState().place)
-      .then(() => toasts.show('Bookmark added'))
-      .catch(showFailure);
-  }
 
   function playChapter(chapterIndex: number): void {
     closeSheet();
@@ -46,7 +40,7 @@ export function PlayerTopBar({ book }: { book: Book }): ReactElement {
       ) : (
         <IconButton icon="book" label="Show the cover" onPress={() => show('cover')} />
       )}
-      <IconButton icon="bookmark" label="Add a bookmark" onPress={addBookmark} />
+      <BookmarkButton bookId={book.id} />
       <IconButton icon="list" label="Chapters" onPress={() => setSheet('chapters')} />
       <IconButton icon="more" label="More" onPress={() => setSheet('more')} />
       {sheet === 'chapters' && <ChapterSheet onChoose={playChapter} onClose={closeSheet} />}

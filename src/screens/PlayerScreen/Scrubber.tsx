@@ -1,28 +1,22 @@
-import { type ReactElement, useState, useSyncExternalStore } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Slider } from '../../components/Slider';
-import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useServices } from '../../hooks/useServices';
-import { useSettings } from '../../hooks/useStores';
-import type { Unsubscribe } from '../../types/system';
+import { usePlayer, useSettings } from '../../hooks/useStores';
 import { formatClock } from '../../utils/time';
 import { useStyles } from './Dock.styles';
 
 const STEPS_PER_CHAPTER = 50;
 const LONGEST_STEP_MS = 15_000;
 
-const subscribeToNothing = (): Unsubscribe => () => {};
-
 /** Both times are on the clock, at the current speed. */
 export function Scrubber(): ReactElement {
   const styles = useStyles();
   const { player } = useServices();
   const speed = useSettings((settings) => settings.speed);
-  // The position changes at every tick, and a locked phone has no CPU to spare for drawing it.
-  const subscribe = useIsOnScreen() ? player.store.subscribe : subscribeToNothing;
-  const heardMs = useSyncExternalStore(subscribe, () => player.store.getState().chapterPositionMs);
-  const lengthMs = useSyncExternalStore(subscribe, () => player.store.getState().chapterLengthMs);
+  const heardMs = usePlayer((state) => state.chapterPositionMs);
+  const lengthMs = usePlayer((state) => state.chapterLengthMs);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const positionMs = Math.min(draggedMs ?? heardMs, lengthMs);
   const elapsed = formatClock(positionMs / speed);

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Row } from '../../components/Row';
@@ -6,22 +6,17 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { TopBar } from '../../components/TopBar';
-import type { Respelling } from '../../db/respellings';
+import { useRespelling } from '../../hooks/useRespelling';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 import type { StackProps } from '../../types/routes';
-import { RespellSheet } from './RespellSheet';
 
 export function RespellingsScreen({ navigation }: StackProps<'Respellings'>): ReactElement {
   const { player } = useServices();
-  const { data: saved, refetch } = useStored(['respellings'], player.respellings.list);
-  const [editing, setEditing] = useState<Respelling | null>(null);
-  const add = (): void => setEditing({ word: '', sayAs: '' });
-
-  function closeSheet(): void {
-    setEditing(null);
-    void refetch();
-  }
+  const { open, sheet } = useRespelling();
+  const isEditing = sheet !== null;
+  const { data: saved } = useStored(['respellings', isEditing], player.respellings.list);
+  const add = (): void => open('');
 
   return (
     <Screen>
@@ -42,14 +37,14 @@ export function RespellingsScreen({ navigation }: StackProps<'Respellings'>): Re
                 key={respelling.word}
                 title={respelling.word}
                 detail={`Said as “${respelling.sayAs}”`}
-                onPress={() => setEditing(respelling)}
+                onPress={() => open(respelling.word)}
               />
             ))}
           </RowGroup>
           <Button label="Respell a word" look="tinted" onPress={add} />
         </ScrollBody>
       )}
-      {editing && <RespellSheet initial={editing} onClose={closeSheet} />}
+      {sheet}
     </Screen>
   );
 }

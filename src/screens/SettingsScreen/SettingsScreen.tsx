@@ -3,6 +3,7 @@ import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { SpeedSheet } from '../../components/SpeedSheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TopBar } from '../../components/TopBar';
 import { useAppearance } from '../../hooks/useAppearance';
@@ -13,12 +14,11 @@ import { useSettings } from '../../hooks/useStores';
 import { READING_FONTS, themeName } from '../../theme';
 import { formatSize, formatSpeed } from '../../utils/format';
 import { findProfile } from '../../voices/findProfile';
-import { SpeedSheet } from '../PlayerScreen/SpeedSheet';
 import { OptOutSection } from './OptOutSection';
 import { PlanSection } from './PlanSection';
 
 function ListeningSection(): ReactElement {
-  const { settings } = useServices();
+  const { settings, player } = useServices();
   const { navigate } = useStackNavigation();
   const { speed, doubleTapJump, activeVoiceId } = useSettings((state) => state);
   const [isChoosingSpeed, setIsChoosingSpeed] = useState(false);
@@ -46,7 +46,14 @@ function ListeningSection(): ReactElement {
           onChange={(on) => settings.setState({ doubleTapJump: on })}
         />
       </RowGroup>
-      {isChoosingSpeed && <SpeedSheet onClose={() => setIsChoosingSpeed(false)} />}
+      {isChoosingSpeed && (
+        <SpeedSheet
+          title="Default speed"
+          speed={speed}
+          onChange={player.setSpeed}
+          onClose={() => setIsChoosingSpeed(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Announcement } from '../../components/Announcement';
 import { VoiceRow } from '../../components/VoiceRow';
 import { useServices } from '../../hooks/useServices';
 import { usePlan, usePlayer } from '../../hooks/useStores';
@@ -7,6 +6,7 @@ import { FREE_TURBO_MS, lockOnVoice } from '../../plan/gates';
 import type { ShelfVoice } from '../../stores/voices';
 import { formatSize, formatSpeed, MEGABYTE } from '../../utils/format';
 import { formatLength } from '../../utils/time';
+import { DOWNLOAD_FAILURE_MESSAGES } from '../../voices/failureMessages';
 import type { VoiceChoice } from './useVoiceChoice';
 import { describeLock, voiceStatus } from './voiceStatus';
 
@@ -51,19 +51,17 @@ export function PickerRow({ voice, choice }: PickerRowProps): ReactElement {
 
   const preview = isPreviewing ? 'playing' : 'idle';
   return (
-    <>
-      <VoiceRow
-        name={name}
-        facts={facts}
-        status={status}
-        inUse={inUse}
-        fraction={state === 'downloading' ? voice.fraction : null}
-        preview={voice.sampleAsset ? preview : 'none'}
-        action={action()}
-        onChoose={() => choice.choose(voice)}
-        onTogglePreview={togglePreview}
-      />
-      {voice.failure && <Announcement text={status.text} />}
-    </>
+    <VoiceRow
+      name={name}
+      facts={facts}
+      status={status}
+      inUse={inUse}
+      fraction={state === 'downloading' ? voice.fraction : null}
+      failure={voice.failure && DOWNLOAD_FAILURE_MESSAGES[voice.failure]}
+      preview={voice.sampleAsset ? preview : 'none'}
+      action={action()}
+      onChoose={() => choice.choose(voice)}
+      onTogglePreview={togglePreview}
+    />
   );
 }

@@ -2,7 +2,6 @@ import type { VoiceStatus } from '../../components/VoiceRow';
 import type { ShelfVoice } from '../../stores/voices';
 import type { VoiceLock } from '../../types/plan';
 import { formatCount, formatPercent } from '../../utils/format';
-import { DOWNLOAD_FAILURE_MESSAGES } from '../../voices/failureMessages';
 
 export function describeLock(lock: VoiceLock | null): string | null {
   if (!lock) return null;
@@ -21,9 +20,6 @@ export function voiceStatus(
   }
   if (lockText) {
     return { icon: voice.tier === 'reward' ? 'gift' : 'lock', text: lockText, color: 'inkSoft' };
-  }
-  if (voice.failure) {
-    return { icon: 'alert', text: DOWNLOAD_FAILURE_MESSAGES[voice.failure], color: 'alert' };
   }
   if (voice.state === 'ready') {
     return { icon: 'check', text: inUse ? 'Ready · In use' : 'Ready', color: 'positive' };

@@ -48,6 +48,8 @@ export const ParagraphText = memo(function ParagraphText(props: ParagraphTextPro
     <View
       accessible
       role={isHeading ? 'heading' : undefined}
+      // VoiceOver's double tap arrives here, and TalkBack's as the `activate` action.
+      onAccessibilityTap={() => page.listenFrom(first)}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={({ nativeEvent }) =>
         nativeEvent.actionName === 'activate' ? page.listenFrom(first) : page.respellAnyWord()

@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
+import { useRespelling } from '../../../hooks/useRespelling';
 import { useServices } from '../../../hooks/useServices';
 import { usePlayer } from '../../../hooks/useStores';
 import { useTheme } from '../../../theme';
@@ -9,7 +10,6 @@ import { ChapterPage } from './ChapterPage';
 import { PageBar } from './PageBar';
 import { useStyles } from './ReadingStage.styles';
 import { Spotlight } from './Spotlight';
-import { useRespelling } from './useRespelling';
 import { useSpokenWord } from './useSpokenWord';
 
 interface ReadingStageProps {

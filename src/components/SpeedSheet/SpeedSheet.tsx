@@ -1,37 +1,34 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { IconButton } from '../../components/IconButton';
-import { Sheet } from '../../components/Sheet';
-import { Slider } from '../../components/Slider';
-import { useServices } from '../../hooks/useServices';
-import { usePlayer, useSettings } from '../../hooks/useStores';
 import { SPEED } from '../../types/settings';
 import { formatSpeed } from '../../utils/format';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { IconButton } from '../IconButton';
+import { Sheet } from '../Sheet';
+import { Slider } from '../Slider';
 import { styles } from './SpeedSheet.styles';
 
 const SHORTCUTS = [1, 1.2, 1.5, 2, 3];
 
 interface SpeedSheetProps {
-  /** Shown while the speed is more than the voice can hold. */
-  warning?: ReactElement;
+  title: string;
+  speed: number;
+  /** The most that the voice in use can hold on this phone, once that is known. */
+  topSpeed?: number;
+  warning?: ReactNode;
+  onChange(speed: number): void;
   onClose(): void;
 }
 
-export function SpeedSheet({ warning, onClose }: SpeedSheetProps): ReactElement {
-  const { player } = useServices();
-  const speed = useSettings((settings) => settings.speed);
-  const topSpeed = usePlayer(({ keepsUpTo, voiceId }) =>
-    voiceId ? keepsUpTo[voiceId] : undefined,
-  );
-  const isOutpaced = usePlayer((state) => state.outpaced);
+export function SpeedSheet(props: SpeedSheetProps): ReactElement {
+  const { title, speed, topSpeed, warning, onChange, onClose } = props;
   const [dragged, setDragged] = useState<number | null>(null);
   return (
-    <Sheet title="Speed" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       {/* Above the controls, so that they stay under the finger when it appears. */}
-      {isOutpaced && warning}
+      {warning}
       <View>
         <AppText variant="display" centered>
           {formatSpeed(dragged ?? speed)}
@@ -48,7 +45,7 @@ export function SpeedSheet({ warning, onClose }: SpeedSheetProps): ReactElement 
           label="Slower"
           look="tinted"
           disabled={speed <= SPEED.min}
-          onPress={() => player.setSpeed(speed - SPEED.step)}
+          onPress={() => onChange(speed - SPEED.step)}
         />
         <View style={styles.slider}>
           <Slider
@@ -56,7 +53,7 @@ export function SpeedSheet({ warning, onClose }: SpeedSheetProps): ReactElement 
             valueText={formatSpeed(speed)}
             value={speed}
             range={SPEED}
-            onChange={player.setSpeed}
+            onChange={onChange}
             onDrag={setDragged}
           />
         </View>
@@ -65,7 +62,7 @@ export function SpeedSheet({ warning, onClose }: SpeedSheetProps): ReactElement 
           label="Faster"
           look="tinted"
           disabled={speed >= SPEED.max}
-          onPress={() => player.setSpeed(speed + SPEED.step)}
+          onPress={() => onChange(speed + SPEED.step)}
         />
       </View>
       <View style={styles.shortcuts}>
@@ -74,7 +71,7 @@ export function SpeedSheet({ warning, onClose }: SpeedSheetProps): ReactElement 
             key={shortcut}
             label={formatSpeed(shortcut)}
             selected={shortcut === speed}
-            onPress={() => player.setSpeed(shortcut)}
+            onPress={() => onChange(shortcut)}
           />
         ))}
       </View>

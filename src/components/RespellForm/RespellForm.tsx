@@ -1,45 +1,32 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { TextField } from '../../components/TextField';
-import type { Respelling } from '../../db/respellings';
-import { useServices } from '../../hooks/useServices';
-import type { PlaybackProblem } from '../../stores/player';
-import { findMistakes } from './drafts';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { TextField } from '../TextField';
+import { type Draft, findMistakes } from './drafts';
 import { styles } from './RespellForm.styles';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, maxLength: 200 } as const;
-const WHY_NOT_HEARD: Partial<Record<PlaybackProblem, string>> = {
-  noVoice: 'Download a voice to hear it. You can still save it.',
-  unspeakable: "The voice can't say that. Try another spelling.",
-  diskFull: 'Your phone is out of space. Free some, then try again.',
-};
 
-interface RespellFormProps {
-  initial: Respelling;
+export interface RespellFormProps {
+  initial: Draft;
   /** False when the word was picked from a page or a list. */
   asksForWord: boolean;
-  onChange(draft: Respelling): void;
-  onSave(): void;
+  onChange(draft: Draft): void;
+  /** Resolves to why it could not be heard, or to null. */
+  onHear(sayAs: string): Promise<string | null>;
+  onSave(draft: Draft): void;
 }
 
-export function RespellForm({
-  initial,
-  asksForWord,
-  onChange,
-  onSave,
-}: RespellFormProps): ReactElement {
-  const { player } = useServices();
+export function RespellForm(props: RespellFormProps): ReactElement {
+  const { initial, asksForWord, onChange, onHear, onSave } = props;
   const [draft, setDraft] = useState(initial);
-  const [mistakes, setMistakes] = useState<Partial<Respelling>>({});
+  const [mistakes, setMistakes] = useState<Partial<Draft>>({});
   const [isHearing, setHearing] = useState(false);
-  const [problem, setProblem] = useState<PlaybackProblem | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
 
-  useEffect(() => player.stopSample, [player]);
-
-  function edit(change: Partial<Respelling>): void {
+  function edit(change: Partial<Draft>): void {
     setDraft({ ...draft, ...change });
     setMistakes({});
     onChange({ ...draft, ...change });
@@ -49,14 +36,14 @@ export function RespellForm({
     const { sayAs: mistake } = findMistakes(draft);
     if (mistake) return setMistakes({ sayAs: mistake });
     setHearing(true);
-    setProblem(await player.respellings.hear(draft.sayAs));
+    setProblem(await onHear(draft.sayAs));
     setHearing(false);
   }
 
   function save(): void {
     const found = findMistakes(draft);
     if (found.word || found.sayAs) setMistakes(found);
-    else onSave();
+    else onSave({ ...draft, word: draft.word.trim() });
   }
 
   return (
@@ -84,12 +71,7 @@ export function RespellForm({
         onChangeText={(sayAs) => edit({ sayAs })}
         onSubmitEditing={hear}
       />
-      {problem && (
-        <Notice
-          icon="alert"
-          text={WHY_NOT_HEARD[problem] ?? "The voice can't play just now. You can still save it."}
-        />
-      )}
+      {problem && <Notice icon="alert" text={problem} />}
       <View style={styles.actions}>
         <View style={styles.action}>
           <Button label="Hear it" icon="play" look="tinted" busy={isHearing} onPress={hear} />

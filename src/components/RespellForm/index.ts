@@ -1,0 +1,2 @@
+export * from './RespellForm';
+export { type Draft, draftFor } from './drafts';
