@@ -49,7 +49,11 @@ export function startTrialReminder(parts: TrialReminderParts): TrialReminder {
 
   plan.subscribe((now, before) => {
     const isWanted = settings.getState().trialReminder;
-    if (isWanted && now.entitlement !== before.entitlement) void reschedule();
+    if (!isWanted || now.entitlement === before.entitlement) return;
+    // Its box goes with the trial. Left ticked, it would keep the address on the backend for good.
+    const hasEnded = before.entitlement.isTrial && !now.entitlement.isTrial;
+    if (hasEnded) settings.setState({ trialReminder: false });
+    void reschedule();
   });
 
   return {

@@ -11,14 +11,15 @@ async function askDuringTrial({ daysLeft }) {
   const plan = createStore(() => ({
     entitlement: { isTrial: true, expiresAt: daysLeft * DAY_MS },
   }));
+  const settings = createSettingsStore();
   const reminder = startTrialReminder({
     reminders,
     plan,
-    settings: createSettingsStore(),
+    settings,
     clock: { now: () => 0 },
   });
   await reminder.turnOn();
-  return { reminders, plan, reminder };
+  return { reminders, plan, settings, reminder };
 }
 
 test('the reminder falls three days before the trial ends', async () => {
@@ -49,4 +50,12 @@ test('a trial that ends early takes its reminder with it', async () => {
   await settle();
 
   expect(reminders.scheduled).toBeNull();
+});
+
+test('the box is unticked when the trial ends', async () => {
+  const { plan, settings } = await askDuringTrial({ daysLeft: 30 });
+
+  plan.setState({ entitlement: { isTrial: false, expiresAt: 60 * DAY_MS } });
+
+  expect(settings.getState().trialReminder).toBe(false);
 });

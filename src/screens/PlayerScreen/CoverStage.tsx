@@ -10,12 +10,14 @@ import { styles } from './CoverStage.styles';
 
 const COVER_WIDTH_PER_STAGE_HEIGHT = 0.4;
 const WIDEST_COVER = 280;
+const ROOM_FOR_BUTTON = 96;
 
 export function CoverStage({ book }: { book: Book }): ReactElement {
   const { device, player } = useServices();
   const [height, setHeight] = useState(0);
   const chapterTitle = usePlayer(({ chapters, place }) => chapters[place.chapterIndex]?.title);
   const isFinished = usePlayer(({ status }) => status.kind === 'finished');
+  const freeHeight = isFinished ? height - ROOM_FOR_BUTTON : height;
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -23,11 +25,11 @@ export function CoverStage({ book }: { book: Book }): ReactElement {
       style={styles.stage}
       contentContainerStyle={styles.content}
     >
-      {height > 0 && (
+      {freeHeight > 0 && (
         <BookCover
           title={book.title}
           uri={book.coverPath && device.files.uri(book.coverPath)}
-          width={Math.min(WIDEST_COVER, height * COVER_WIDTH_PER_STAGE_HEIGHT)}
+          width={Math.min(WIDEST_COVER, freeHeight * COVER_WIDTH_PER_STAGE_HEIGHT)}
         />
       )}
       <View style={styles.words}>
