@@ -12,6 +12,8 @@ export interface Convolution {
   stride: number;
   padBefore: number;
   padAfter: number;
+  /** Its signal's length is always a multiple of this. */
+  lengthUnit: number;
 }
 
 /** The nodes that unpack or scale stored weights, and keep their shape. */
@@ -38,5 +40,6 @@ export function readConvolution(graph: Graph, node: GraphNode): Convolution | nu
   const [inChannels, outChannels] = node.op === 'Conv' ? [shape[1], shape[0]] : shape;
   const [padBefore, padAfter] = pads;
   const taps = shape[2];
-  return { weights, bias, inChannels, outChannels, taps, dilation, stride, padBefore, padAfter };
+  const sizes = { inChannels, outChannels, taps, dilation, stride, padBefore, padAfter };
+  return { weights, bias, ...sizes, lengthUnit: node.lengthUnit ?? 1 };
 }

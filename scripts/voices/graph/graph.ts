@@ -17,6 +17,8 @@ export interface GraphNode {
   captured?: Value[];
   /** Of a Loop that we added. Its nodes lie among the others until the model is written. */
   body?: Ends;
+  /** Of a node that works on windows: its signal's length is always a multiple of this. */
+  lengthUnit?: number;
 }
 
 export interface Ends {

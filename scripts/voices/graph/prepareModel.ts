@@ -10,7 +10,11 @@ import { fuseNorms } from './steps/fuseNorms';
 import { mixSourceEarly } from './steps/mixSourceEarly';
 import { narrowKokoroWeights, narrowPiperWeights } from './steps/narrowWeights';
 import { tabulateSnake } from './steps/tabulateSnake';
-import { tileConvolutions, tileLoneConvolutions } from './steps/tileConvolutions';
+import {
+  tileKittenConvolutions,
+  tileKokoroConvolutions,
+  tilePiperConvolutions,
+} from './steps/tileConvolutions';
 import { upsampleByProduct } from './steps/upsampleByProduct';
 
 /**
@@ -18,7 +22,13 @@ import { upsampleByProduct } from './steps/upsampleByProduct';
  * docs/voice-graphs.md says what each gains.
  */
 const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
-  piper: [exposeTiming, decodeInWindows, upsampleByProduct, tileConvolutions, narrowPiperWeights],
+  piper: [
+    exposeTiming,
+    decodeInWindows,
+    upsampleByProduct,
+    tilePiperConvolutions,
+    narrowPiperWeights,
+  ],
   kokoro: [
     exposeTiming,
     convolveSpectrum,
@@ -26,7 +36,7 @@ const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
     tabulateSnake,
     convolveInWindows,
     upsampleByProduct,
-    tileConvolutions,
+    tileKokoroConvolutions,
     narrowKokoroWeights,
   ],
   kitten: [
@@ -36,7 +46,7 @@ const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
     fuseNorms,
     tabulateSnake,
     upsampleByProduct,
-    tileLoneConvolutions,
+    tileKittenConvolutions,
   ],
 };
 

@@ -2,6 +2,7 @@ import { readConvolution } from '../convolution';
 import type { Graph } from '../graph';
 import { match, type Pattern } from '../match';
 import { computeInWindows, stretchThrough } from '../windows';
+import { largeTileOutputs } from '../winograd/tiling';
 
 /** What `tabulateSnake` leaves between a norm and a convolution. */
 const LOOKUP: Pattern = [
@@ -24,7 +25,16 @@ export function convolveInWindows(graph: Graph): void {
     const lookup = match(graph, node.inputs[0], LOOKUP);
     if (!layer || !lookup || layer.inChannels > LAST_STAGE_CHANNELS) continue;
     const stretch = stretchThrough(node, layer, { rate: 1, spoiled: 0 });
-    if (stretch)
-      computeInWindows(graph, lookup.positions, node.outputs[0], stretch, WINDOW_MOMENTS);
+    if (!stretch) continue;
+    // Windows of whole tiles need not be padded and cut back.
+    node.lengthUnit = largeTileOutputs(layer) * layer.dilation;
+    computeInWindows(
+      graph,
+      lookup.positions,
+      node.outputs[0],
+      stretch,
+      WINDOW_MOMENTS,
+      node.lengthUnit,
+    );
   }
 }

@@ -4,7 +4,12 @@ import { scalarOf } from '../match';
 import { computeInWindows, type Stretch, stretchThrough } from '../windows';
 
 /** About half a second of speech, which keeps every signal in the decoder near a megabyte. */
-const WINDOW_MOMENTS = 320;
+const WINDOW_MOMENTS = 324;
+/**
+ * Once upsampled, this many moments fill whole tiles in every layer of a medium voice, so none has
+ * to pad its signal and cut it back. Five frames, the least that one symbol takes, hold a window.
+ */
+const UNIT_MOMENTS = 18;
 const MOMENT_BY_MOMENT_OPS = ['Add', 'Div', 'LeakyRelu', 'Mul', 'Tanh'];
 
 /** Null if the node can't work on a window alone. */
@@ -42,5 +47,9 @@ export function decodeInWindows(graph: Graph): void {
   const results = [...known].filter(([value]) => value !== source && neededWhole.has(value));
   if (results.length !== 1) return;
   const [[result, stretch]] = results;
-  computeInWindows(graph, source, result, stretch, WINDOW_MOMENTS);
+  for (const [value, { rate }] of known) {
+    const node = graph.producer(value);
+    if (node?.op === 'Conv' && value !== source) node.lengthUnit = UNIT_MOMENTS * rate;
+  }
+  computeInWindows(graph, source, result, stretch, WINDOW_MOMENTS, UNIT_MOMENTS);
 }

@@ -58,4 +58,9 @@ function fuse(graph: Graph, norm: Found): void {
     norm.result,
     graph.add('InstanceNormalization', inputs, { epsilon: { float: epsilon } }),
   );
+
+  // The norm takes each channel's mean away, so a bias that only it reads need not be added.
+  const before = graph.producer(norm.signal);
+  if (before?.op === 'Conv' && graph.readers(norm.signal).length === 1)
+    before.inputs = before.inputs.slice(0, 2);
 }

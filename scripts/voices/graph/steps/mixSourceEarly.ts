@@ -1,6 +1,6 @@
 import type { Graph, Value } from '../graph';
 import { type Found, match, matchAll, type Pattern, scalarOf } from '../match';
-import { TO_THE_END } from '../signal';
+import { swapTimeAndChannels, TO_THE_END } from '../signal';
 
 // Kitten's source of sound: nine harmonics of the pitch, each with its own noise, mixed into one.
 // Their phases are known once a frame, and run in a straight line from one frame's middle to the next.
@@ -20,6 +20,9 @@ const SOURCE: Pattern = [
 ];
 const IS_VOICED: Pattern = ['Cast', ['Greater', 'pitchColumn']];
 
+/** A frame is worked out in runs of this many samples. */
+const RUN_SAMPLES = 20;
+
 /** The harmonics, already mixed, as [1, 1, samples]. */
 function mixedTones(graph: Graph, source: Found, samplesPerFrame: number): Value {
   // Before the first frame's middle and after the last one's, the phase stands still.
@@ -28,17 +31,29 @@ function mixedTones(graph: Graph, source: Found, samplesPerFrame: number): Value
   const from = graph.add('Slice', [phases, [0], [-1]]);
   const to = graph.add('Slice', [phases, [1], [TO_THE_END]]);
 
-  const ramp = Array.from(
-    { length: samplesPerFrame },
-    (_, index) => (index + 0.5) / samplesPerFrame,
-  );
-  const advance = graph.add('Mul', [graph.add('Sub', [to, from]), graph.floats(ramp)]);
+  const step = graph.add('Div', [graph.add('Sub', [to, from]), graph.scalar(samplesPerFrame)]);
+  const anglesAt = (...range: number[]): Value =>
+    graph.add('Mul', [
+      step,
+      graph.add(
+        'Range',
+        range.map((number) => graph.scalar(number)),
+      ),
+    ]);
   // Whole turns are dropped, since Sin is three times slower on large angles.
   const start = graph.add('Mod', [from, graph.scalar(2 * Math.PI)], { fmod: 1 });
-  const sines = graph.add('Sin', [graph.add('Add', [start, advance])]);
+  const runStarts = graph.add('Add', [start, anglesAt(0, samplesPerFrame, RUN_SAMPLES)]);
+  const withinRun = anglesAt(0.5, RUN_SAMPLES, 1);
 
-  const levels = graph.add('Reshape', [graph.add('Mul', [source.mix, source.toneLevel]), [1, -1]]);
-  const mixed = graph.add('Reshape', [graph.add('MatMul', [levels, sines]), [1, 1, -1]]);
+  // sin(a + b) = sin a × cos b + cos a × sin b, so a frame's samples share their sines.
+  const levels = graph.add('Mul', [source.mix, source.toneLevel]);
+  const term = (ofStart: string, ofRest: string): Value =>
+    graph.add('MatMul', [
+      swapTimeAndChannels(graph, graph.add('Mul', [graph.add(ofStart, [runStarts]), levels])),
+      graph.add(ofRest, [withinRun]),
+    ]);
+  const runs = graph.add('Add', [term('Sin', 'Cos'), term('Cos', 'Sin')]);
+  const mixed = graph.add('Reshape', [runs, [1, 1, -1]]);
   return graph.add('Slice', [mixed, [samplesPerFrame / 2], [-samplesPerFrame / 2], [2]]);
 }
 
@@ -51,7 +66,7 @@ export function mixSourceEarly(graph: Graph): void {
     const samplesPerFrame = scalarOf(graph, source.samplesPerFrame);
     const voicing = match(graph, source.isVoiced, IS_VOICED);
     const pitch = voicing && match(graph, voicing.pitchColumn, ['Transpose', 'row']);
-    if (!pitch || !samplesPerFrame || samplesPerFrame % 2 !== 0) continue;
+    if (!pitch || !samplesPerFrame || samplesPerFrame % RUN_SAMPLES !== 0) continue;
 
     // This turns `isVoiced` and `noiseLevel`, which follow from the pitch, into rows too.
     graph.replace(pitch.result, pitch.row);

@@ -63,15 +63,19 @@ export function narrowPiperWeights(graph: Graph): void {
 }
 
 /**
- * Leaves Kokoro's timing and pitch exact. The tiled convolutions, whose weights an Einsum converts
- * at load, make the waveform itself and get 16 bits. The other layers bear 8.
+ * Leaves Kokoro's timing and pitch exact. The tiled convolutions and the upsamplings get 16 bits:
+ * they make the waveform itself, and their weights must be rearranged at load, not on each run. The
+ * other layers bear 8.
  */
 export function narrowKokoroWeights(graph: Graph): void {
   const keptExact = new Set([...timingAndPitchNodes(graph)].flatMap((node) => node.inputs));
-  const tiled = new Set(graph.nodes('Einsum').flatMap((node) => node.inputs));
+  const rearranging = [...graph.nodes('Einsum'), ...graph.nodes('Reshape')];
+  const rearranged = new Set(rearranging.flatMap((node) => node.inputs));
   for (const [value, tensor] of largeWeights(graph)) {
     if (keptExact.has(value)) continue;
-    const narrowed = tiled.has(value) ? asFloat16(graph, tensor) : widenedOnEachRun(graph, tensor);
+    const narrowed = rearranged.has(value)
+      ? asFloat16(graph, tensor)
+      : widenedOnEachRun(graph, tensor);
     graph.replace(value, narrowed);
   }
 }

@@ -1,19 +1,15 @@
 import type { Convolution } from '../convolution';
 import type { Graph, Value } from '../graph';
 import { winogradMatrices } from './matrices';
-import { tiledLengths } from './tiling';
+import { smallTileOutputs, tiledLengths } from './tiling';
 
 /**
- * A tiled convolution that keeps time innermost. It suits a layer on its own, and a wide one, since
+ * A tiled convolution that keeps time innermost. It suits a wide layer with a short signal, since
  * MatMul reads weights on its left in place and copies those on its right.
  */
-export function convolveChannelsFirst(
-  graph: Graph,
-  signal: Value,
-  layer: Convolution,
-  tileOutputs: number,
-): Value {
+export function convolveChannelsFirst(graph: Graph, signal: Value, layer: Convolution): Value {
   const { inChannels, outChannels, taps, dilation } = layer;
+  const tileOutputs = smallTileOutputs(layer);
   const { fromSignal, fromWeights, toOutputs } = winogradMatrices(tileOutputs, taps);
   const { wanted, spare } = tiledLengths(graph, signal, 2, layer, tileOutputs);
   const points = fromSignal.length;

@@ -2,39 +2,37 @@ import type { Convolution } from '../convolution';
 import type { Graph, Value } from '../graph';
 import { swapTimeAndChannels } from '../signal';
 import { winogradMatrices } from './matrices';
-import { tiledLengths } from './tiling';
+import { largeTileOutputs, tiledLengths } from './tiling';
 
 /**
- * A tiled convolution that works on [1, time, channels]. It suits Piper's decoder, where only
- * sums and activations lie between convolutions: onnxruntime then cancels each one's closing swap
- * of time and channels against the next one's opening swap.
+ * A tiled convolution that works on [1, time, channels]. It suits a long signal, which MatMul then
+ * reads in place. Where only sums and activations lie between convolutions, as in Piper's decoder,
+ * onnxruntime cancels each one's closing swap of time and channels against the next one's opening.
  */
-export function convolveChannelsLast(
-  graph: Graph,
-  signal: Value,
-  layer: Convolution,
-  tileOutputs: number,
-): Value {
+export function convolveChannelsLast(graph: Graph, signal: Value, layer: Convolution): Value {
   const { inChannels, outChannels, taps, dilation } = layer;
+  const tileOutputs = largeTileOutputs(layer);
   const { fromSignal, fromWeights, toOutputs } = winogradMatrices(tileOutputs, taps);
   const moments = swapTimeAndChannels(graph, signal);
   const { wanted, spare } = tiledLengths(graph, moments, 1, layer, tileOutputs);
   const points = fromSignal.length;
   const span = tileOutputs * dilation;
+  const fillsItsTiles = layer.lengthUnit % span === 0;
+
+  // A row holds `dilation` moments. The Conv below adds missing rows, but can't finish a short one.
+  const pads = graph.add('Concat', [[0, 0, 0, 0], spare, [0]], { axis: 0 });
+  const padded = layer.lengthUnit % dilation === 0 ? moments : graph.add('Pad', [moments, pads]);
+  const rows = graph.add('Reshape', [padded, [1, 1, 1, -1, dilation * inChannels]]);
+  const rowsAfter = layer.padAfter / dilation + tileOutputs - 1;
 
   // Each tile's values, by a Conv that steps down the rows a tile at a time: [points, tiles, channels].
   // Its third dimension is idle. It keeps x86 off a layout for 2D convolutions that phones lack.
-  const padded = graph.add('Pad', [
-    moments,
-    graph.add('Concat', [[0, 0, 0, 0], spare, [0]], { axis: 0 }),
-  ]);
-  const rows = graph.add('Reshape', [padded, [1, 1, 1, -1, dilation * inChannels]]);
   const flatValues = graph.add(
     'Conv',
     [rows, graph.floats(fromSignal.flat(), [points, 1, 1, points, 1])],
     {
       strides: [1, tileOutputs, 1],
-      pads: [0, layer.padBefore / dilation, 0, 0, layer.padAfter / dilation, 0],
+      pads: [0, layer.padBefore / dilation, 0, 0, rowsAfter, 0],
     },
   );
   const values = graph.add('Reshape', [flatValues, [points, -1, inChannels]]);
@@ -61,5 +59,6 @@ export function convolveChannelsLast(
     ? graph.add('Add', [spans, graph.add('Tile', [layer.bias, [span]])])
     : spans;
   const whole = graph.add('Reshape', [biased, [1, -1, outChannels]]);
-  return swapTimeAndChannels(graph, graph.add('Slice', [whole, [0], wanted, [1]]));
+  const result = fillsItsTiles ? whole : graph.add('Slice', [whole, [0], wanted, [1]]);
+  return swapTimeAndChannels(graph, result);
 }

@@ -2,6 +2,21 @@ import type { Convolution } from '../convolution';
 import type { Graph, Value } from '../graph';
 import { lengthAlong } from '../signal';
 
+/** The rounding of this many points is 70 dB down. Each further point costs 5 dB. */
+const MOST_POINTS = 20;
+/** Past this, converting a tile costs as much more as its products save. */
+const MOST_TILE_OUTPUTS = 12;
+
+/** For a long signal, where the fewest multiplications win. */
+export function largeTileOutputs({ taps }: Convolution): number {
+  return Math.min(MOST_TILE_OUTPUTS, MOST_POINTS + 1 - taps);
+}
+
+/** For a short signal, where smaller tiles give each product more to work on and spare memory. */
+export function smallTileOutputs(layer: Convolution): number {
+  return Math.min(2 * (layer.taps - 1), largeTileOutputs(layer));
+}
+
 interface Lengths {
   /** How many moments the convolution puts out. */
   wanted: Value;

@@ -1,5 +1,6 @@
 import { convolveInWindows } from '../../../../scripts/voices/graph/steps/convolveInWindows';
 import { tabulateSnake } from '../../../../scripts/voices/graph/steps/tabulateSnake';
+import { tileKokoroConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
 import {
   conv,
   difference,
@@ -38,6 +39,17 @@ test('each convolution gets its own windows, which join without a seam', async (
   expect(opsIn(windowed).filter((op) => op === 'Loop')).toHaveLength(2);
   expect(await difference(model, windowed, randomTensor([1, 4, 4321]))).toBeLessThan(3e-3);
 });
+
+test.each([121, 2001])(
+  'tiled windows cover %i moments, though that is no multiple of a tile',
+  async (length) => {
+    const model = twoLayers(16);
+
+    const tiled = rewritten(model, tabulateSnake, convolveInWindows, tileKokoroConvolutions);
+
+    expect(await difference(model, tiled, randomTensor([1, 16, length]))).toBeLessThan(3e-3);
+  },
+);
 
 test('the short signals of a wider stage stay whole', () => {
   expect(opsIn(rewritten(twoLayers(129), tabulateSnake, convolveInWindows))).not.toContain('Loop');

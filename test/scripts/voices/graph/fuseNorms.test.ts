@@ -1,5 +1,14 @@
+import { readModel } from '../../../../scripts/voices/graph/modelFile';
 import { fuseNorms } from '../../../../scripts/voices/graph/steps/fuseNorms';
-import { difference, opsIn, randomTensor, randomWeights, rewritten, tinyModel } from './tinyGraph';
+import {
+  conv,
+  difference,
+  opsIn,
+  randomTensor,
+  randomWeights,
+  rewritten,
+  tinyModel,
+} from './tinyGraph';
 
 function normalised(graph, signal, { squareBy, axis = 2 }) {
   const centred = graph.add('Sub', [signal, graph.add('ReduceMean', [signal, [axis]])]);
@@ -51,4 +60,29 @@ test.each([
   const model = tinyModel(compute);
 
   expect(opsIn(rewritten(model, fuseNorms))).toEqual(opsIn(model));
+});
+
+describe('a bias before a norm', () => {
+  const layerThenNorm = (finish) =>
+    tinyModel((graph, input) => {
+      const biased = conv(graph, input, { channels: 4, taps: 3 });
+      return finish(graph, styled(graph, normalised(graph, biased, { squareBy: 'Mul' })), biased);
+    });
+
+  test('is dropped, with the same result', async () => {
+    const model = layerThenNorm((_, norm) => norm);
+
+    const fused = rewritten(model, fuseNorms);
+
+    expect(readModel(fused).nodes('Conv')[0].inputs).toHaveLength(2);
+    expect(await difference(model, fused, randomTensor([1, 4, 50]))).toBeLessThan(1e-5);
+  });
+
+  test('is kept for another reader', async () => {
+    const model = layerThenNorm((graph, norm, biased) => graph.add('Sub', [norm, biased]));
+
+    const fused = rewritten(model, fuseNorms);
+
+    expect(await difference(model, fused, randomTensor([1, 4, 50]))).toBeLessThan(1e-5);
+  });
 });

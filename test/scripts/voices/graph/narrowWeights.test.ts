@@ -2,8 +2,18 @@ import {
   narrowKokoroWeights,
   narrowPiperWeights,
 } from '../../../../scripts/voices/graph/steps/narrowWeights';
-import { tileLoneConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
-import { conv, difference, randomTensor, rewritten, run, tinyModel } from './tinyGraph';
+import { tileKokoroConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
+import { upsampleByProduct } from '../../../../scripts/voices/graph/steps/upsampleByProduct';
+import {
+  conv,
+  difference,
+  opsIn,
+  randomTensor,
+  rewritten,
+  run,
+  tinyModel,
+  upsample,
+} from './tinyGraph';
 
 const layer = tinyModel((graph, input) => conv(graph, input, { channels: 128, taps: 3 }));
 const signal = randomTensor([1, 128, 9]);
@@ -42,10 +52,18 @@ test("Kokoro's plain layers take a quarter of the room", async () => {
 });
 
 test("Kokoro's tiled layers keep 16 bits", async () => {
-  const narrowed = rewritten(layer, tileLoneConvolutions, narrowKokoroWeights);
+  const narrowed = rewritten(layer, tileKokoroConvolutions, narrowKokoroWeights);
 
   expect(narrowed.length / layer.length).toBeCloseTo(0.5, 1);
   expect(await difference(layer, narrowed, signal)).toBeLessThan(5e-4);
+});
+
+test("Kokoro's upsampling weights are not unpacked on each run", () => {
+  const model = tinyModel((graph, input) => upsample(graph, input, { channels: 128, stride: 2 }));
+
+  const narrowed = rewritten(model, upsampleByProduct, narrowKokoroWeights);
+
+  expect(opsIn(narrowed)).not.toContain('DequantizeLinear');
 });
 
 test("Kokoro's pitch comes out exactly as before", async () => {
