@@ -27,8 +27,8 @@ test('check 1: a fresh library shows the empty message and both buttons', async 
   await press('Skip');
 
   expect(await screen.findByText('Import a book or browse free books')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Import a book' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Browse free books' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Import a book' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Browse free books' })).toBeVisible();
 });
 
 test('check 2: an imported EPUB sounds as soon as Play is pressed', async () => {

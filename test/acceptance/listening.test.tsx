@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listHeldVoices } from '../../src/db/voices';
 import { storedPath } from '../../src/voices/voiceFiles';
 import { buildEpub, SHORT_NOVEL, shortNovel } from '../support/epubs';
@@ -46,7 +46,7 @@ test('check 4: offline, a new chapter is generated and plays', async () => {
   await screen.findByRole('button', { name: 'Pause' });
   await app.advance(3000);
 
-  expect(screen.getByRole('heading', { name: 'The Storm' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'The Storm' })).toBeVisible();
   expect(requests).not.toEqual([]);
   expect(heardMs(app.phone.sounds)).toBeGreaterThan(2900);
 });
@@ -55,7 +55,7 @@ test('check 5: a chapter already heard replays at 2.0x at once, with no "Prepari
   const app = await launchApp(READY);
   watchVoice(app, 4);
   await playBook(app);
-  expect(screen.getByText('Preparing audio…')).toBeVisible();
+  expect(await screen.findByText('Preparing audio…')).toBeVisible();
   await app.advance(40_000);
   await press('Pause');
   await chooseSpeed('2.0x');
@@ -92,8 +92,8 @@ test('check 7: after 20 minutes of read-along, the bolt brings a notice and audi
   await press('Read along');
   await app.advance(2000);
 
-  expect(screen.getByText(/today's 20 minutes of read-along/)).toBeVisible();
-  expect(focalParts()).toBeNull();
+  expect(await screen.findByText(/today's 20 minutes of read-along/)).toBeVisible();
+  await waitFor(() => expect(focalParts()).toBeNull());
   expect(heardMs(app.phone.sounds)).toBeGreaterThan(2000);
 });
 
@@ -108,9 +108,9 @@ test('check 8: Turbo pauses at 15:00 with the offer', async () => {
   await app.advance(20_000);
 
   expect(Math.abs(heardMs(app.phone.sounds) - 10_000)).toBeLessThanOrEqual(TICK_MS);
-  expect(screen.getByText("You've used today's Turbo")).toBeVisible();
-  expect(screen.getByRole('button', { name: 'See Premium' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Choose voice' })).toBeVisible();
+  expect(await screen.findByText("You've used today's Turbo")).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'See Premium' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Choose voice' })).toBeVisible();
 });
 
 describe('with the voice file deleted', () => {
@@ -128,7 +128,7 @@ describe('with the voice file deleted', () => {
 
   test('check 9: Play brings the prompt, and the voice is unchanged', async () => {
     expect(await screen.findByText("This voice isn't available")).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Re-download' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Re-download' })).toBeVisible();
     await app.advance(1000);
     expect(app.phone.sounds).toEqual([]);
 
@@ -164,7 +164,7 @@ test('check 10: a 5-minute sleep timer fades the audio and pauses at 5:00', asyn
   expect(Math.abs(heardMs(fade) - 5000)).toBeLessThanOrEqual(2 * TICK_MS);
   expect(fade.at(-1).volume).toBeLessThan(0.1);
   act(() => app.phone.unlock());
-  expect(screen.getByRole('button', { name: 'Play' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Play' })).toBeVisible();
 });
 
 test('check 12: a PDF that prints "ﬁnal" shows "final" in read-along', async () => {
@@ -175,8 +175,8 @@ test('check 12: a PDF that prints "ﬁnal" shows "final" in read-along', async (
   await press('Read along');
   await positionWhenShown(app, 'final');
 
-  expect(focalParts()).toEqual(['f', 'i', 'nal']);
-  expect(screen.getByTestId('spoken-word')).toHaveTextContent('final');
+  await waitFor(() => expect(focalParts()).toEqual(['f', 'i', 'nal']));
+  expect(await screen.findByTestId('spoken-word')).toHaveTextContent('final');
 });
 
 test('check 14: a speed above what the voice can hold brings the notice', async () => {
@@ -185,14 +185,14 @@ test('check 14: a speed above what the voice can hold brings the notice', async 
   await playBook(app);
   await app.advance(15_000);
   await press(/^Speed/);
-  expect(screen.getByText(/^Keeps up to 1\.\dx here$/)).toBeVisible();
+  expect(await screen.findByText(/^Keeps up to 1\.\dx here$/)).toBeVisible();
   expect(screen.queryByText(/can't keep up/)).toBeNull();
 
   await press('2.0x');
 
-  expect(screen.getByText(/^Linda can't keep up with 2.0x/)).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Choose a lighter voice' })).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Prepare ahead' })).toBeVisible();
+  expect(await screen.findByText(/^Linda can't keep up with 2.0x/)).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Choose a lighter voice' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Prepare ahead' })).toBeVisible();
 });
 
 test('check 15: a respelled name is said the new way and shown the old way', async () => {
@@ -210,5 +210,5 @@ test('check 15: a respelled name is said the new way and shown the old way', asy
 
   expect(asRespelled).not.toEqual(asPrinted);
   expect(requests).toEqual([asRespelled]);
-  expect(screen.getByTestId('spoken-word')).toHaveTextContent('Siobhan');
+  expect(await screen.findByTestId('spoken-word')).toHaveTextContent('Siobhan');
 });

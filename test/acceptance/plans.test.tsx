@@ -137,7 +137,7 @@ describe('the paywall', () => {
     await press(TRIAL);
     await screen.findByText('Continue');
 
-    expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
+    expect(await screen.findAllByRole('checkbox', { checked: false })).toHaveLength(2);
     expect(app.phone.reminders.wasAsked).toBe(false);
   });
 
@@ -187,7 +187,7 @@ describe('settings', () => {
     await press('Settings', 'tab');
 
     expect(await screen.findByText('13 min left today')).toBeVisible();
-    expect(screen.getByText('Back at midnight')).toBeVisible();
+    expect(await screen.findByText('Back at midnight')).toBeVisible();
   });
 
   test('says "Connect to verify" from the fifth day offline', async () => {

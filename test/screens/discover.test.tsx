@@ -34,7 +34,7 @@ test('the language filter leaves only that language', async () => {
   await press('French');
 
   await waitFor(() => expect(screen.getAllByRole('button', { name: /^Download/ })).toHaveLength(1));
-  expect(screen.getByText('Le Café des étoiles')).toBeVisible();
+  expect(await screen.findByText('Le Café des étoiles')).toBeVisible();
 });
 
 test('a refused download shows a notice and creates no book', async () => {

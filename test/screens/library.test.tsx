@@ -17,7 +17,7 @@ async function longPressBook() {
 async function typeNewTitle(title) {
   await longPressBook();
   await press('Rename');
-  fireEvent.changeText(screen.getByLabelText('Title'), title);
+  fireEvent.changeText(await screen.findByLabelText('Title'), title);
 }
 
 async function listenFor(app, ms) {
@@ -43,7 +43,7 @@ test('a blank title is refused beside the field', async () => {
 
   await press('Save');
 
-  expect(screen.getByText('Enter a title')).toBeVisible();
+  expect(await screen.findByText('Enter a title')).toBeVisible();
 });
 
 test('a typed title outlasts a slip on Close', async () => {
@@ -53,7 +53,7 @@ test('a typed title outlasts a slip on Close', async () => {
   await press('Close');
   await press('Keep editing');
 
-  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Island Light');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Island Light');
 });
 
 test('a failed save is told above the sheet, not under it', async () => {
@@ -94,7 +94,7 @@ describe('while a book plays on a locked phone', () => {
   test('nothing is drawn', async () => {
     await listenLockedToTheEnd();
 
-    expect(screen.getByLabelText(/^Open the player.*The Harbor$/)).toBeVisible();
+    expect(await screen.findByLabelText(/^Open the player.*The Harbor$/)).toBeVisible();
   });
 
   test('unlocking brings the screen up to date', async () => {
@@ -102,7 +102,7 @@ describe('while a book plays on a locked phone', () => {
 
     act(() => app.phone.unlock());
 
-    expect(screen.getByLabelText(/^Open the player.*Finished$/)).toBeVisible();
+    expect(await screen.findByLabelText(/^Open the player.*Finished$/)).toBeVisible();
   });
 });
 
@@ -196,7 +196,7 @@ test('search narrows the library, whatever the case', async () => {
   await launchApp({ books: 3 });
   await press('Search library');
 
-  fireEvent.changeText(screen.getByLabelText('Title or author'), 'quill THIRD');
+  fireEvent.changeText(await screen.findByLabelText('Title or author'), 'quill THIRD');
 
   await waitFor(() => expect(shownTitles()).toEqual(['Third Book']));
 });

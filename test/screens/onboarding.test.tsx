@@ -19,7 +19,7 @@ test('onboarding is not shown again after a restart', async () => {
 
   await app.restart();
 
-  expect(screen.getByRole('heading', { name: 'Library' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Library' })).toBeVisible();
 });
 
 test('a swipe turns to the next step', async () => {
@@ -27,7 +27,7 @@ test('a swipe turns to the next step', async () => {
 
   act(() => fireGestureHandler(getByGestureTestId('onboarding-swipe'), [{ translationX: -90 }]));
 
-  expect(screen.getByText('Pick a voice')).toBeVisible();
+  expect(await screen.findByText('Pick a voice')).toBeVisible();
 });
 
 test("Android's Back returns to the step before", async () => {
@@ -40,5 +40,5 @@ test("Android's Back returns to the step before", async () => {
   const [, pressBack] = listen.mock.lastCall;
   act(() => void pressBack());
 
-  expect(screen.getByText('Import a book')).toBeVisible();
+  expect(await screen.findByText('Import a book')).toBeVisible();
 });

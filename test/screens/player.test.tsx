@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -29,7 +29,7 @@ const readAlong = (options = {}) =>
 const bookOf = (html) => [shortNovel({ chapters: [{ title: 'One', html }] })];
 
 async function tap(app, word) {
-  fireEvent.press(screen.getByText(word));
+  fireEvent.press(await screen.findByText(word));
   await advanceToFrame(app, 20);
 }
 
@@ -47,7 +47,7 @@ describe('the player', () => {
   test('asks before a voice reads a book in another language', async () => {
     const app = await playFrenchInEnglishVoice();
 
-    expect(screen.getByText('This book is in French')).toBeVisible();
+    expect(await screen.findByText('This book is in French')).toBeVisible();
     expect(app.phone.sounds).toEqual([]);
   });
 
@@ -111,18 +111,18 @@ describe('read-along', () => {
 
     await tap(app, 'kettle');
 
-    expect(focalParts()).toEqual(['ke', 't', 'tle']);
-    expect(screen.getByTestId('spoken-word')).toHaveTextContent('kettle');
+    await waitFor(() => expect(focalParts()).toEqual(['ke', 't', 'tle']));
+    expect(await screen.findByTestId('spoken-word')).toHaveTextContent('kettle');
   });
 
   test('with double tap on, only the second tap seeks', async () => {
     const app = await readAlong({ settings: { doubleTapJump: true } });
 
     await tap(app, 'kettle');
-    expect(focalParts().join('')).toBe('The');
+    await waitFor(() => expect(focalParts().join('')).toBe('The'));
 
     await tap(app, 'kettle');
-    expect(focalParts().join('')).toBe('kettle');
+    await waitFor(() => expect(focalParts().join('')).toBe('kettle'));
   });
 
   test.each([
@@ -137,7 +137,7 @@ describe('read-along', () => {
     await press(button);
     await advanceToFrame(app, 20);
 
-    expect(focalParts().join('')).toBe(firstWord);
+    await waitFor(() => expect(focalParts().join('')).toBe(firstWord));
   });
 
   test('a skipped note is on the page, and a tap reads it', async () => {
@@ -145,12 +145,12 @@ describe('read-along', () => {
       <aside epub:type="footnote"><p>Almanacs disagree.</p></aside><p>Nobody was there to meet them.</p>`;
     const app = await readAlong({ books: bookOf(html) });
     await press('Pause');
-    expect(screen.getByText('Skipped · tap to hear')).toBeVisible();
+    expect(await screen.findByText('Skipped · tap to hear')).toBeVisible();
 
     await tap(app, 'Almanacs');
 
     expect(app.phone.soundCount()).toBe(1);
-    expect(focalParts().join('')).toBe('Almanacs');
+    await waitFor(() => expect(focalParts().join('')).toBe('Almanacs'));
   });
 
   test.each([
@@ -171,7 +171,7 @@ describe('read-along', () => {
     await readAlong();
     expect(screen.queryByText('Back to the voice')).toBeNull();
 
-    fireEvent(screen.getByTestId('page'), 'scrollBeginDrag');
+    fireEvent(await screen.findByTestId('page'), 'scrollBeginDrag');
     await press('Back to the voice');
 
     expect(screen.queryByText('Back to the voice')).toBeNull();
@@ -183,7 +183,7 @@ describe('read-along', () => {
 
     await act(async () => fireGestureHandler(getByGestureTestId('sync-dial'), drag));
 
-    expect(screen.getByText('Sync +75 ms, words earlier')).toBeVisible();
+    expect(await screen.findByText('Sync +75 ms, words earlier')).toBeVisible();
     expect(selectionAsync).toHaveBeenCalledTimes(3);
   });
 
@@ -192,10 +192,10 @@ describe('read-along', () => {
 
     await app.advance(11_000);
 
-    expect(screen.getByText(LIMIT_NOTICE)).toBeVisible();
-    expect(focalParts()).toBeNull();
+    expect(await screen.findByText(LIMIT_NOTICE)).toBeVisible();
+    await waitFor(() => expect(focalParts()).toBeNull());
     expect(screen.queryByTestId('spoken-word')).toBeNull();
-    expect(screen.getByText('kettle')).toBeVisible();
+    expect(await screen.findByText('kettle')).toBeVisible();
     expect(app.phone.soundCount()).toBe(1);
   });
 
@@ -206,7 +206,7 @@ describe('read-along', () => {
     await app.advance(11_000);
     await press('Back');
 
-    expect(focalParts()).not.toBeNull();
+    await waitFor(() => expect(focalParts()).not.toBeNull());
   });
 
   test('it draws nothing while the app is in the background', async () => {
@@ -215,18 +215,30 @@ describe('read-along', () => {
     act(() => app.phone.foreground.set(false));
     await advanceToFrame(app, 2000);
 
-    expect(focalParts().join('')).toBe('The');
+    await waitFor(() => expect(focalParts().join('')).toBe('The'));
+  });
+
+  test('holding a Chinese character asks which word to respell', async () => {
+    await readAlong({
+      books: bookOf(
+        '<p>The old general was known to everyone in the city as 董卓 in those days.</p>',
+      ),
+    });
+
+    fireEvent(await screen.findByText('董'), 'longPress');
+
+    expect(await screen.findByLabelText('Printed word')).toBeVisible();
   });
 
   test('a respelling that was typed is not dropped without asking', async () => {
     await readAlong();
-    fireEvent(screen.getByText('kettle'), 'longPress');
+    fireEvent(await screen.findByText('kettle'), 'longPress');
     fireEvent.changeText(await screen.findByLabelText('Say it as'), 'kettul');
 
-    fireEvent(screen.getByText('Respell “kettle”'), 'accessibilityEscape');
+    fireEvent(await screen.findByText('Respell “kettle”'), 'accessibilityEscape');
     await press('Keep editing');
 
-    expect(screen.getByLabelText('Say it as')).toHaveDisplayValue('kettul');
+    expect(await screen.findByLabelText('Say it as')).toHaveDisplayValue('kettul');
   });
 });
 
@@ -235,8 +247,8 @@ test('Settings lists a respelling until it is removed', async () => {
   await press('Settings', 'tab');
   await press(/^Pronunciations/);
   await press('Respell a word');
-  fireEvent.changeText(screen.getByLabelText('Printed word'), 'Niamh');
-  fireEvent.changeText(screen.getByLabelText('Say it as'), 'neev');
+  fireEvent.changeText(await screen.findByLabelText('Printed word'), 'Niamh');
+  fireEvent.changeText(await screen.findByLabelText('Say it as'), 'neev');
   await press('Save');
 
   await press(/Said as “neev”/);
@@ -255,7 +267,9 @@ describe('with a screen reader', () => {
 
     await adjust('Position in chapter', 1);
     await app.advance(300);
-    expect(valueOf('Position in chapter')).toMatch(/^0:15, with \d+:\d\d left$/);
+    await waitFor(() =>
+      expect(valueOf('Position in chapter')).toMatch(/^0:15, with \d+:\d\d left$/),
+    );
   });
 
   test('a swipe on the dial takes one step and gives the offset', async () => {
@@ -263,7 +277,7 @@ describe('with a screen reader', () => {
 
     await adjust('Sync', -1);
 
-    expect(valueOf('Sync')).toBe('−25 ms, words later');
+    await waitFor(() => expect(valueOf('Sync')).toBe('−25 ms, words later'));
   });
 
   test('a swipe on the speed takes one step and gives it', async () => {
@@ -272,7 +286,7 @@ describe('with a screen reader', () => {
 
     await adjust('Speed', 1);
 
-    expect(valueOf('Speed')).toBe('1.1x');
+    await waitFor(() => expect(valueOf('Speed')).toBe('1.1x'));
   });
 
   test('a sheet holds focus', async () => {
@@ -287,7 +301,7 @@ describe('with a screen reader', () => {
     await play();
     await press(/^Sleep timer/);
 
-    fireEvent(screen.getByText('End of chapter'), 'accessibilityEscape');
+    fireEvent(await screen.findByText('End of chapter'), 'accessibilityEscape');
 
     expect(screen.queryByText('End of chapter')).toBeNull();
   });
@@ -298,18 +312,18 @@ describe('with a screen reader', () => {
   ])("%s's double tap plays a paragraph from its start", async (_reader, event) => {
     const app = await readAlong();
 
-    fireEvent(screen.getByText('letter.'), event, {
+    fireEvent(await screen.findByText('letter.'), event, {
       nativeEvent: { actionName: 'activate' },
     });
     await advanceToFrame(app, 20);
 
-    expect(focalParts().join('')).toBe('On');
+    await waitFor(() => expect(focalParts().join('')).toBe('On'));
   });
 
   test('the changing word stays silent', async () => {
     await readAlong();
 
-    expect(focalParts()).not.toBeNull();
+    await waitFor(() => expect(focalParts()).not.toBeNull());
     expect(screen.queryByTestId('focal-word')).toBeNull();
   });
 });

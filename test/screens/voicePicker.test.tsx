@@ -47,7 +47,7 @@ test('offline, the picker says that downloads need a connection', async () => {
 
   act(() => app.phone.online.set(false));
 
-  expect(screen.getByText(/^Connect to download voices/)).toBeVisible();
+  expect(await screen.findByText(/^Connect to download voices/)).toBeVisible();
 });
 
 test('a reward voice says how much listening is still to do', async () => {

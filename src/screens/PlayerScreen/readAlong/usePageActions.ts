@@ -3,6 +3,7 @@ import { useServices } from '../../../hooks/useServices';
 import type { Services } from '../../../services/services';
 import type { Segment } from '../../../types/book';
 import { splitWords } from '../../../utils/words';
+import { splitTapTargets } from './paragraphs';
 
 const DOUBLE_TAP_MS = 400;
 
@@ -42,7 +43,9 @@ function createPageActions(
     },
     holdWord({ text }, charOffset) {
       const word = splitWords(text).findLast(({ offset }) => offset <= charOffset);
-      if (word) onRespell(word.text);
+      if (!word) return;
+      // In Chinese and Japanese this is a whole clause, so the sheet asks which word is meant.
+      onRespell(splitTapTargets(word.text).length > 1 ? '' : word.text);
     },
     listenFrom: (segment) => void seek(segment, 0, true),
     respellAnyWord: () => onRespell(''),
