@@ -1,14 +1,10 @@
 import { readConvolution } from '../convolution';
 import type { Graph } from '../graph';
-import { match, type Pattern } from '../match';
+import { match } from '../match';
 import { computeInWindows, stretchThrough } from '../windows';
 import { largeTileOutputs } from '../winograd/tiling';
+import { SNAKE_LOOKUP } from './tabulateSnake';
 
-/** What `tabulateSnake` leaves between a norm and a convolution. */
-const LOOKUP: Pattern = [
-  'Reshape',
-  ['GatherElements', 'table', ['Reshape', ['Cast', 'positions']]],
-];
 /** Kokoro's last stage has this many channels, and signals of 2.5 MB a second. */
 const LAST_STAGE_CHANNELS = 128;
 /** One megabyte of such a signal. */
@@ -22,7 +18,7 @@ const WINDOW_MOMENTS = 2000;
 export function convolveInWindows(graph: Graph): void {
   for (const node of graph.nodes('Conv')) {
     const layer = readConvolution(graph, node);
-    const lookup = match(graph, node.inputs[0], LOOKUP);
+    const lookup = match(graph, node.inputs[0], SNAKE_LOOKUP);
     if (!layer || !lookup || layer.inChannels > LAST_STAGE_CHANNELS) continue;
     const stretch = stretchThrough(node, layer, { rate: 1, spoiled: 0 });
     if (!stretch) continue;

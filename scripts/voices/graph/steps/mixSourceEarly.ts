@@ -23,7 +23,7 @@ const IS_VOICED: Pattern = ['Cast', ['Greater', 'pitchColumn']];
 /** A frame is worked out in runs of this many samples. */
 const RUN_SAMPLES = 20;
 
-/** The harmonics, already mixed, as [1, 1, samples]. */
+/** The harmonics, already mixed, with a row for each frame. */
 function mixedTones(graph: Graph, source: Found, samplesPerFrame: number): Value {
   // Before the first frame's middle and after the last one's, the phase stands still.
   const held = graph.add('Pad', [source.phases, [0, 1, 0, 0, 1, 0]], { mode: 'edge' });
@@ -53,23 +53,25 @@ function mixedTones(graph: Graph, source: Found, samplesPerFrame: number): Value
       graph.add(ofRest, [withinRun]),
     ]);
   const runs = graph.add('Add', [term('Sin', 'Cos'), term('Cos', 'Sin')]);
-  const mixed = graph.add('Reshape', [runs, [1, 1, -1]]);
-  return graph.add('Slice', [mixed, [samplesPerFrame / 2], [-samplesPerFrame / 2], [2]]);
+  const mixed = graph.add('Reshape', [runs, [-1]]);
+  const inFrames = graph.add('Slice', [mixed, [samplesPerFrame / 2], [-samplesPerFrame / 2]]);
+  return graph.add('Reshape', [inFrames, [-1, samplesPerFrame]]);
 }
 
 /**
- * Mixes Kitten's nine harmonics as soon as they exist, so that the rest works on one row of
- * samples. A weighted sum of nine normal noises is itself a normal noise, so only one is drawn.
+ * Mixes Kitten's nine harmonics as soon as they exist, so that the rest works on one
+ * signal. A weighted sum of nine normal noises is itself a normal noise, so only one is drawn.
  */
 export function mixSourceEarly(graph: Graph): void {
   for (const source of matchAll(graph, SOURCE)) {
     const samplesPerFrame = scalarOf(graph, source.samplesPerFrame);
     const voicing = match(graph, source.isVoiced, IS_VOICED);
-    const pitch = voicing && match(graph, voicing.pitchColumn, ['Transpose', 'row']);
+    const pitch =
+      voicing && match(graph, voicing.pitchColumn, ['Transpose', ['Resize', 'byFrame']]);
     if (!pitch || !samplesPerFrame || samplesPerFrame % RUN_SAMPLES !== 0) continue;
 
-    // This turns `isVoiced` and `noiseLevel`, which follow from the pitch, into rows too.
-    graph.replace(pitch.result, pitch.row);
+    // `isVoiced` and `noiseLevel` follow from the pitch, so this leaves them one number a frame.
+    graph.replace(pitch.result, graph.add('Reshape', [pitch.byFrame, [-1, 1]]));
     const tone = mixedTones(graph, source, samplesPerFrame);
     const noise = graph.add('Mul', [
       graph.add('RandomNormalLike', [tone]),

@@ -6,6 +6,12 @@ import { INT32, numbersIn } from '../protos';
 const SINE_SQUARED: Pattern = ['Pow', ['Sin', ['Mul', 'alpha', 'signal']], 2];
 const SNAKE_THEN_CONV: Pattern = ['Conv', ['Add', 'signal', ['Mul', 'inverseAlpha', SINE_SQUARED]]];
 
+/** What this step leaves between a norm and a convolution. */
+export const SNAKE_LOOKUP: Pattern = [
+  'Reshape',
+  ['GatherElements', 'table', ['Reshape', ['Cast', 'positions']]],
+];
+
 const ENTRIES_PER_RADIAN = 512;
 /** Speech reaches about 130. A lookup far past the table's end fails the run. */
 const LARGEST_ANGLE = 1024;

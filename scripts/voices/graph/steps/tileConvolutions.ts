@@ -1,8 +1,10 @@
 import { type Convolution, readConvolution } from '../convolution';
 import type { Graph, GraphNode } from '../graph';
+import { match } from '../match';
 import { timingAndPitchNodes } from '../signal';
 import { convolveChannelsFirst } from '../winograd/channelsFirst';
 import { convolveChannelsLast } from '../winograd/channelsLast';
+import { SNAKE_LOOKUP } from './tabulateSnake';
 
 /** A tile may read into the next tile's moments, but no further. */
 const MOST_TAPS = 11;
@@ -50,9 +52,12 @@ export function tilePiperConvolutions(graph: Graph): void {
   tile(graph, { upsampledChannels: 128 });
 }
 
+/** Memory is short, so only the layers after a Snake are tiled. They do most of the work. */
 export function tileKokoroConvolutions(graph: Graph): void {
-  const keptExact = timingAndPitchNodes(graph);
-  tile(graph, { upsampledChannels: 256, skips: (node) => keptExact.has(node) });
+  tile(graph, {
+    upsampledChannels: 256,
+    skips: (node) => !match(graph, node.inputs[0], SNAKE_LOOKUP),
+  });
 }
 
 export function tileKittenConvolutions(graph: Graph): void {

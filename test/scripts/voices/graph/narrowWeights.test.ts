@@ -2,7 +2,7 @@ import {
   narrowKokoroWeights,
   narrowPiperWeights,
 } from '../../../../scripts/voices/graph/steps/narrowWeights';
-import { tileKokoroConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
+import { tilePiperConvolutions } from '../../../../scripts/voices/graph/steps/tileConvolutions';
 import { upsampleByProduct } from '../../../../scripts/voices/graph/steps/upsampleByProduct';
 import {
   conv,
@@ -52,7 +52,7 @@ test("Kokoro's plain layers take a quarter of the room", async () => {
 });
 
 test("Kokoro's tiled layers keep 16 bits", async () => {
-  const narrowed = rewritten(layer, tileKokoroConvolutions, narrowKokoroWeights);
+  const narrowed = rewritten(layer, tilePiperConvolutions, narrowKokoroWeights);
 
   expect(narrowed.length / layer.length).toBeCloseTo(0.5, 1);
   expect(await difference(layer, narrowed, signal)).toBeLessThan(5e-4);

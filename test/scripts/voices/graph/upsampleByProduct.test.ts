@@ -1,5 +1,13 @@
 import { upsampleByProduct } from '../../../../scripts/voices/graph/steps/upsampleByProduct';
-import { difference, opsIn, randomTensor, rewritten, tinyModel, upsample } from './tinyGraph';
+import {
+  difference,
+  opsIn,
+  randomTensor,
+  randomWeights,
+  rewritten,
+  tinyModel,
+  upsample,
+} from './tinyGraph';
 
 test.each([
   { stride: 8, taps: 16, pad: 4 },
@@ -11,6 +19,20 @@ test.each([
 
   expect(opsIn(product)).not.toContain('ConvTranspose');
   expect(await difference(model, product, randomTensor([1, 6, 7]))).toBeLessThan(1e-6);
+});
+
+test('an inverse STFT gives the same samples', async () => {
+  const model = tinyModel((graph, input) =>
+    graph.add('ConvTranspose', [input, randomWeights(graph, [22, 1, 20])], {
+      strides: [5],
+      pads: [0, 0],
+    }),
+  );
+
+  const product = rewritten(model, upsampleByProduct);
+
+  expect(opsIn(product)).toContain('Conv');
+  expect(await difference(model, product, randomTensor([1, 22, 7]))).toBeLessThan(1e-6);
 });
 
 test('taps that are no multiple of the stride are left as they are', () => {
