@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PALETTES } from '../../src/theme';
 import { launchApp, press } from '../support/launchApp';
 import { playBook } from '../support/listening';
@@ -47,4 +47,19 @@ test('clearing the cache removes the audio that was heard', async () => {
   await press('Clear audio');
 
   await waitFor(async () => expect(await app.phone.files.size(filePath)).toBeNull());
+});
+
+test('Settings lists a respelling until it is removed', async () => {
+  await launchApp();
+  await press('Settings', 'tab');
+  await press(/^Pronunciations/);
+  await press('Respell a word');
+  fireEvent.changeText(await screen.findByLabelText('Printed word'), 'Niamh');
+  fireEvent.changeText(await screen.findByLabelText('Say it as'), 'neev');
+  await press('Save');
+
+  await press(/Said as “neev”/);
+  await press('Remove this respelling');
+
+  expect(await screen.findByText('Have names said your way')).toBeVisible();
 });
