@@ -10,10 +10,9 @@ import { useAppearance } from '../../hooks/useAppearance';
 import { useAudioCache } from '../../hooks/useAudioCache';
 import { useServices } from '../../hooks/useServices';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { useSettings } from '../../hooks/useStores';
+import { useSettings, useVoices } from '../../hooks/useStores';
 import { READING_FONTS, themeName } from '../../theme';
 import { formatSize, formatSpeed } from '../../utils/format';
-import { findProfile } from '../../voices/findProfile';
 import { OptOutSection } from './OptOutSection';
 import { PlanSection } from './PlanSection';
 
@@ -21,6 +20,7 @@ function ListeningSection(): ReactElement {
   const { settings, player } = useServices();
   const { navigate } = useStackNavigation();
   const { speed, doubleTapJump, activeVoiceId } = useSettings((state) => state);
+  const voice = useVoices().find(({ id, state }) => id === activeVoiceId && state === 'ready');
   const [isChoosingSpeed, setIsChoosingSpeed] = useState(false);
   return (
     <>
@@ -28,7 +28,7 @@ function ListeningSection(): ReactElement {
         <Row
           icon="voice"
           title="Voices"
-          value={findProfile(activeVoiceId)?.name}
+          value={voice?.name}
           onPress={() => navigate('VoicePicker')}
         />
         <Row
