@@ -63,6 +63,11 @@ describe('the page', () => {
     expect(pieces.join(' ')).toBe(text);
   });
 
+  test('shows an endless Chinese paragraph in shorter pieces', async () => {
+    const pieces = (await paragraphsOf(['船在中午回来了。'.repeat(200)], 'zh')).map(asShown);
+    expect(Math.max(...pieces.map((piece) => piece.length))).toBeLessThanOrEqual(250);
+  });
+
   test('lets each Chinese or Japanese character be tapped', () => {
     const offsets = splitTapTargets('灯台はOK').map(({ text, offset }) => `${text}${offset}`);
     expect(offsets).toEqual(['灯0', '台1', 'は2', 'OK3']);

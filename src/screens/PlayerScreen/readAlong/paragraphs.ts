@@ -4,6 +4,9 @@ import { splitWords } from '../../../utils/words';
 
 /** The phone lays a paragraph out again at each word, so a longer one is shown as several. */
 const MOST_CHARACTERS = 1200;
+/** In Chinese and Japanese each character is a view of its own, so far fewer fit that budget. */
+const MOST_UNSPACED_CHARACTERS = 250;
+const UNSPACED_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff]/;
 const PARAGRAPH_ENDINGS: SegmentEnding[] = ['paragraph', 'heading', 'scene'];
 const UNSPACED_CHARACTER_OR_RUN = /[\u3040-\u30ff\u3400-\u9fff]|[^\u3040-\u30ff\u3400-\u9fff]+/g;
 const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
@@ -20,7 +23,8 @@ export function groupParagraphs(segments: Segment[]): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   let open: Paragraph | null = null;
   for (const segment of segments) {
-    if (open && segment.charEnd - open[0].charStart <= MOST_CHARACTERS) {
+    const most = UNSPACED_CHARACTER.test(segment.text) ? MOST_UNSPACED_CHARACTERS : MOST_CHARACTERS;
+    if (open && segment.charEnd - open[0].charStart <= most) {
       open.push(segment);
     } else {
       open = [segment];
