@@ -87,6 +87,7 @@ module.exports = defineConfig([
           patterns: [
             {
               regex: '^(@?react|@?expo|onnxruntime|node:)',
+              allowTypeImports: true,
               message: 'This code runs on the phone, in tests and under Node alike.',
             },
           ],
