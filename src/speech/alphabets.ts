@@ -1,21 +1,22 @@
 import type { VoiceConfig } from './voiceConfig';
 
-type Respelling = [pattern: RegExp, replacement: string];
+type Substitution = [pattern: RegExp, replacement: string];
 
 const TIE = /\u0361/g;
 
 /** Piper learned from eSpeak's clauses: the only mark it has seen is one at each clause's end. */
-const PIPER: Respelling[] = [
+const PIPER: Substitution[] = [
   [TIE, ''],
   // eSpeak writes the Russian vowel after a soft consonant as u", which is no quotation.
   [/[“”„«»‹›¿¡]|(?<![ʲjɕ][ˈˌ]?u)"/g, ''],
   [/—/g, ';'],
   [/[()[\]…]/g, ','],
+  // A run of marks becomes its last full stop, or else its first mark.
   [/[,.;:!?]*([.!?])[,;:]*|([,;:])[,;:]*/g, '$1$2 '],
 ];
 
 /** Piper's Brazilian voices learned from a newer eSpeak than the pack, which suits Kokoro's. */
-const PIPER_BRAZILIAN: Respelling[] = [
+const PIPER_BRAZILIAN: Substitution[] = [
   ...PIPER,
   [/æ/g, 'ɐ'],
   [/y/g, 'ɪ'],
@@ -28,7 +29,7 @@ const PIPER_BRAZILIAN: Respelling[] = [
 ];
 
 /** misaki, the phonemizer of Kokoro and Kitten, has one symbol for each of these. */
-const SINGLE_SYMBOLS: Respelling[] = [
+const SINGLE_SYMBOLS: Substitution[] = [
   [/a͡ɪ/g, 'I'],
   [/a͡ʊ/g, 'W'],
   [/e͡ɪ/g, 'A'],
@@ -43,7 +44,7 @@ const SINGLE_SYMBOLS: Respelling[] = [
   [/\]/g, ')'],
 ];
 
-const MISAKI: Respelling[] = [
+const MISAKI: Substitution[] = [
   ...SINGLE_SYMBOLS,
   [/d͡z/g, 'ʣ'],
   [/t͡s/g, 'ʦ'],
@@ -54,7 +55,7 @@ const MISAKI: Respelling[] = [
 ];
 
 /** misaki's English comes from its own dictionaries, which use fewer sounds than eSpeak. */
-const MISAKI_ENGLISH: Respelling[] = [
+const MISAKI_ENGLISH: Substitution[] = [
   ...SINGLE_SYMBOLS,
   [/ə͡l/g, 'ᵊl'],
   [/e͡ə/g, 'ɛː'],
@@ -80,7 +81,7 @@ const MISAKI_ENGLISH: Respelling[] = [
   [/(?<!\p{L})ə(?=n?(?!\p{L}))/gu, 'ɐ'],
 ];
 
-const ALPHABETS: Record<VoiceConfig['alphabet'], Respelling[]> = {
+const ALPHABETS: Record<VoiceConfig['alphabet'], Substitution[]> = {
   piper: PIPER,
   'piper-brazilian': PIPER_BRAZILIAN,
   misaki: MISAKI,
