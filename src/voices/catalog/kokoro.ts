@@ -1,6 +1,6 @@
 import type { Credit, VoiceFacts } from './voiceFacts';
 
-const SIZE_MB = 160;
+const SIZE_MB = 162;
 const MODEL: Credit = { work: 'Kokoro-82M by hexgrad', licence: 'Apache 2.0' };
 
 /** Kokoro names a voice by a letter for its language, one for its sex, and a name. */

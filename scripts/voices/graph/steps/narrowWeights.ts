@@ -6,6 +6,8 @@ import { quantise } from '../quantise';
 import { timingAndPitchNodes } from '../signal';
 
 const FEWEST_WEIGHTS = 4096;
+/** Kokoro's small layers, its last among them, save little room at 8 bits and cost much accuracy. */
+const FEWEST_KOKORO_WEIGHTS_FOR_8_BITS = 70_000;
 
 function widenedAtLoad(graph: Graph, tensor: onnx.TensorProto, bits: 8 | 16): Value {
   const { integers, scales } = quantise(tensor, bits);
@@ -65,7 +67,7 @@ export function narrowPiperWeights(graph: Graph): void {
 /**
  * Leaves Kokoro's timing and pitch exact. The tiled convolutions and the upsamplings get 16 bits:
  * they make the waveform itself, and their weights must be rearranged at load, not on each run. The
- * other layers bear 8.
+ * other large layers bear 8.
  */
 export function narrowKokoroWeights(graph: Graph): void {
   const keptExact = new Set([...timingAndPitchNodes(graph)].flatMap((node) => node.inputs));
@@ -73,9 +75,8 @@ export function narrowKokoroWeights(graph: Graph): void {
   const rearranged = new Set(rearranging.flatMap((node) => node.inputs));
   for (const [value, tensor] of largeWeights(graph)) {
     if (keptExact.has(value)) continue;
-    const narrowed = rearranged.has(value)
-      ? asFloat16(graph, tensor)
-      : widenedOnEachRun(graph, tensor);
+    const needs16Bits = rearranged.has(value) || sizeOf(tensor) < FEWEST_KOKORO_WEIGHTS_FOR_8_BITS;
+    const narrowed = needs16Bits ? asFloat16(graph, tensor) : widenedOnEachRun(graph, tensor);
     graph.replace(value, narrowed);
   }
 }

@@ -44,22 +44,29 @@ test('weights that are all zero stay zero', async () => {
   expect(new Set(output.data)).toEqual(new Set([0]));
 });
 
-test("Kokoro's plain layers take a quarter of the room", async () => {
-  const narrowed = rewritten(layer, narrowKokoroWeights);
+const largeLayer = tinyModel((graph, input) => conv(graph, input, { channels: 160, taps: 3 }));
+const wideSignal = randomTensor([1, 160, 9]);
 
-  expect(narrowed.length / layer.length).toBeCloseTo(0.25, 1);
-  expect(await difference(layer, narrowed, signal)).toBeLessThan(0.01);
+test("Kokoro's large plain layers take a quarter of the room", async () => {
+  const narrowed = rewritten(largeLayer, narrowKokoroWeights);
+
+  expect(narrowed.length / largeLayer.length).toBeCloseTo(0.25, 1);
+  expect(await difference(largeLayer, narrowed, wideSignal)).toBeLessThan(0.01);
+});
+
+test("Kokoro's small layers keep 16 bits", async () => {
+  expect(await difference(layer, rewritten(layer, narrowKokoroWeights), signal)).toBeLessThan(5e-4);
 });
 
 test("Kokoro's tiled layers keep 16 bits", async () => {
-  const narrowed = rewritten(layer, tilePiperConvolutions, narrowKokoroWeights);
+  const narrowed = rewritten(largeLayer, tilePiperConvolutions, narrowKokoroWeights);
 
-  expect(narrowed.length / layer.length).toBeCloseTo(0.5, 1);
-  expect(await difference(layer, narrowed, signal)).toBeLessThan(5e-4);
+  expect(narrowed.length / largeLayer.length).toBeCloseTo(0.5, 1);
+  expect(await difference(largeLayer, narrowed, wideSignal)).toBeLessThan(5e-4);
 });
 
 test("Kokoro's upsampling weights are not unpacked on each run", () => {
-  const model = tinyModel((graph, input) => upsample(graph, input, { channels: 128, stride: 2 }));
+  const model = tinyModel((graph, input) => upsample(graph, input, { channels: 256, stride: 2 }));
 
   const narrowed = rewritten(model, upsampleByProduct, narrowKokoroWeights);
 
