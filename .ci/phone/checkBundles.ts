@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { mkdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { PLATFORMS, runTool, SCRATCH_FOLDER } from './tools';
 
@@ -10,7 +11,9 @@ const TOOLING = /^\/(dev|test|scripts|server)\//;
 
 export function checkBundles(): void {
   mkdirSync(CACHE_FOLDER, { recursive: true });
-  runTool('expo', ['export', '--source-maps', '--output-dir', EXPORT_FOLDER], {
+  // Left to itself, Metro uses one core of two.
+  const workers = ['--max-workers', String(availableParallelism())];
+  runTool('expo', ['export', ...workers, '--source-maps', '--output-dir', EXPORT_FOLDER], {
     // Metro caches in TMPDIR, and must never hand this made-up address to a real release.
     env: { EXPO_PUBLIC_BACKEND_URL: 'https://backend.invalid', TMPDIR: CACHE_FOLDER },
   });
