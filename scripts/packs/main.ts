@@ -4,10 +4,10 @@ import { gzipSync } from 'node:zlib';
 import which from 'which';
 
 import type { PackId } from '../../src/speech/pronunciation/pronouncer';
+import { MEGABYTE } from '../../src/utils/format';
 import { buildPack } from './buildPack';
 import { RECIPES } from './recipes';
 
-const BYTES_PER_MB = 1_000_000;
 const PACK_IDS = [...Object.keys(RECIPES), 'zh', 'ja'];
 const USAGE = `Usage: npm run packs -- --text FOLDER [${PACK_IDS.join(' ')}]
 docs/pronunciation.md says what the folder holds.`;
@@ -34,9 +34,7 @@ for (const id of ids) {
   const zipped = gzipSync(bytes, { level: 9 });
   writeFileSync(`scripts/packs/built/${id}.pack.gz`, zipped);
 
-  const [size, zippedSize] = [bytes, zipped].map(({ length }) =>
-    (length / BYTES_PER_MB).toFixed(1),
-  );
+  const [size, zippedSize] = [bytes, zipped].map(({ length }) => (length / MEGABYTE).toFixed(1));
   const error =
     heldOutError === undefined ? '' : `, ${(100 * heldOutError).toFixed(2)}% phoneme error`;
   console.log(`${id}: ${size} MB, ${zippedSize} MB gzipped${error}`);
