@@ -25,7 +25,14 @@ export const licences: LegalPage = {
     {
       heading: 'Typefaces',
       paragraphs: [
-        'Newsreader by Production Type, DM Sans by Colophon Foundry, JetBrains Mono by JetBrains, Atkinson Hyperlegible by the Braille Institute of America, Literata by TypeTogether, Lora by Cyreal, and EB Garamond by Georg Duffner and Octavio Pardo. All are under the SIL Open Font License 1.1.',
+        'All are under the SIL Open Font License 1.1.',
+        'Atkinson Hyperlegible, © 2020 Braille Institute of America, Inc.',
+        'DM Sans by Colophon Foundry, © 2014 The DM Sans Project Authors.',
+        'EB Garamond by Georg Duffner and Octavio Pardo, © 2017 The EB Garamond Project Authors.',
+        'JetBrains Mono, © 2020 The JetBrains Mono Project Authors.',
+        'Literata by TypeTogether, © 2017 The Literata Project Authors.',
+        'Lora by Cyreal, © 2011 The Lora Project Authors, with the reserved font name “Lora”.',
+        'Newsreader by Production Type, © 2020 The Newsreader Project Authors.',
       ],
     },
     {
@@ -39,12 +46,27 @@ export const licences: LegalPage = {
     },
     {
       heading: 'Voices',
-      paragraphs: ['We have adapted each voice to run faster on a phone.', ...voiceCredits()],
+      paragraphs: [
+        'The voices are synthetic, and were made from the works below, whose makers do not endorse Inkhum. We have adapted each voice to run faster on a phone.',
+        ...voiceCredits(),
+      ],
     },
     {
       heading: 'Software',
       paragraphs: [
         'Inkhum is built on open-source software, chiefly React Native, Expo, React Navigation, ONNX Runtime, JSZip, htmlparser2, fast-xml-parser, franc and n2words (all MIT), and PDF.js (Apache 2.0).',
+      ],
+    },
+    {
+      heading: 'The licences in full',
+      paragraphs: [
+        'Apache 2.0: apache.org/licenses/LICENSE-2.0',
+        'CC BY 4.0: creativecommons.org/licenses/by/4.0',
+        'CC BY 3.0: creativecommons.org/licenses/by/3.0',
+        'CC BY 2.0 FR: creativecommons.org/licenses/by/2.0/fr',
+        'CC0: creativecommons.org/publicdomain/zero/1.0',
+        'MIT: opensource.org/license/mit',
+        'SIL Open Font License 1.1: openfontlicense.org',
       ],
     },
   ],

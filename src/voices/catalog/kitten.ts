@@ -1,7 +1,7 @@
-import type { Credit, VoiceFacts } from './voiceFacts';
+import { creditsFor } from './credits';
+import type { VoiceFacts } from './voiceFacts';
 
 const SIZE_MB = 7;
-const MODEL: Credit = { work: 'Kitten TTS 2 Pico by KittenML', licence: 'Apache 2.0' };
 
 const GROUPS: [language: string, accent: string, names: string][] = [
   ['en', 'American', 'Eleanor Edith Otis Frank'],
@@ -22,6 +22,6 @@ export const KITTEN_VOICES = GROUPS.flatMap(([language, accent, names]) =>
     language,
     accent,
     sizeMb: SIZE_MB,
-    credits: [MODEL],
+    credits: creditsFor(['kitten']),
   })),
 );

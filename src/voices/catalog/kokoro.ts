@@ -1,7 +1,9 @@
-import type { Credit, VoiceFacts } from './voiceFacts';
+import { creditsFor, type Work } from './credits';
+import type { VoiceFacts } from './voiceFacts';
 
 const SIZE_MB = 162;
-const MODEL: Credit = { work: 'Kokoro-82M by hexgrad', licence: 'Apache 2.0' };
+/** The CC BY recordings that Kokoro's model card lists, by their language. */
+const RECORDINGS: Record<string, Work[] | undefined> = { fr: ['siwis'], ja: ['koniwa'] };
 
 /** Kokoro names a voice by a letter for its language, one for its sex, and a name. */
 const GROUPS: [prefix: string, language: string, accent: string, names: string][] = [
@@ -32,6 +34,6 @@ export const KOKORO_VOICES = GROUPS.flatMap(([prefix, language, accent, names]) 
     language,
     accent,
     sizeMb: SIZE_MB,
-    credits: [MODEL],
+    credits: creditsFor(['kokoro', ...(RECORDINGS[language] ?? [])]),
   })),
 );
