@@ -1,16 +1,15 @@
 import type { Device } from '../../src/types/device';
-import type { Sql } from '../../src/types/sqlite';
 import { createSimulatedPhone, type SimulatedPhone } from './audio';
 import { wavLengthMs } from './audio/wavLength';
 import { createFakeBilling, type FakeBilling } from './fakeBilling';
 import { createMemoryFiles, type MemoryFiles } from './memoryFiles';
 import { createMemoryReminders } from './memoryReminders';
-import { openMemorySqlite } from './memorySqlite';
+import { type MemorySqlite, openMemorySqlite } from './memorySqlite';
 import { createNodePdfHost } from './pdfNode';
 
 /** A simulated phone that keeps everything in memory, where it outlives each launch of the app. */
 export interface MemoryPhone extends SimulatedPhone {
-  sqlite: Sql;
+  sqlite: MemorySqlite;
   files: MemoryFiles;
   /** The key-value storage. */
   items: Map<string, string>;
@@ -38,6 +37,8 @@ export async function createMemoryPhone(): Promise<MemoryPhone> {
       return {
         ...parts,
         openSqlite: async () => sqlite,
+        eraseSqlite: sqlite.erase,
+        restartApp: () => Promise.reject(new Error('Only its owner can launch this phone')),
         files,
         storage: {
           getItem: async (key) => items.get(key) ?? null,

@@ -69,7 +69,7 @@ export async function importBook(
   const folder = bookFolder(copy.bookId);
   const format = formatOf(await files.readStart(copy.path, SIGNATURE_BYTES));
   const filePath = `${folder}/book.${format}`;
-  await files.move(copy.path, filePath);
+  if (copy.path !== filePath) await files.move(copy.path, filePath);
 
   const reading = stageOf(job, 0, READING_SHARE[format]);
   const manuscript =

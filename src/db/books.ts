@@ -51,6 +51,20 @@ export function updateBook<Field extends EditableField>(
   return sql.run(`UPDATE books SET ${field} = ? WHERE id = ?`, [value, bookId]);
 }
 
+/** Sets all that does not follow from the book's file alone. */
+export function restoreBookDetails(
+  sql: Sql,
+  book: Omit<Book, 'format' | 'filePath' | 'language' | 'chapterCount'>,
+): Promise<void> {
+  const { id, title, author, source, catalogId, coverPath, addedAt, lastOpenedAt, voiceId } = book;
+  return sql.run(
+    `UPDATE books SET title = ?, author = ?, source = ?, catalogId = ?,
+       coverPath = COALESCE(coverPath, ?), addedAt = ?, lastOpenedAt = ?, voiceId = ?
+     WHERE id = ?`,
+    [title, author, source, catalogId, coverPath, addedAt, lastOpenedAt, voiceId, id],
+  );
+}
+
 /** Everything else that is stored about the book goes with its row. */
 export function deleteBook(sql: Sql, bookId: string): Promise<void> {
   return sql.run('DELETE FROM books WHERE id = ?', [bookId]);

@@ -1,15 +1,13 @@
 import { Directory, File, type FileHandle, FileMode, Paths } from 'expo-file-system';
 import { copyAsync, deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
 import type { DownloadRequest, FileStore, IncomingFile } from '../types/files';
-import { DiskFullError } from '../utils/errors';
+import { DiskFullError, RESERVED_BYTES } from '../utils/errors';
 import { resumeDownload } from '../utils/resumeDownload';
 import { noticingFullDisk } from './diskFull';
 
 /** Where iOS and its picker leave a copy of a book, which is then ours to remove. */
 export const HANDOVER_FOLDERS = ['documents/Inbox', 'cache/DocumentPicker'];
 
-/** A file system refuses to write a little before it reports no room at all. */
-const RESERVED_BYTES = 50_000_000;
 const READ_SLICE_BYTES = 4_000_000;
 
 function uri(path: string): string {

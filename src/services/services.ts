@@ -1,6 +1,5 @@
 import { type Api, createApi } from '../api/api';
 import { createLibrary, type Library } from '../books/library';
-import { openDatabase } from '../db/database';
 import { startAnalytics } from '../outreach/analytics';
 import { type EmailSync, startEmailSync } from '../outreach/emailSync';
 import { startTrialReminder, type TrialReminder } from '../outreach/trialReminder';
@@ -9,12 +8,15 @@ import { openPlan, type Plan } from '../plan/plan';
 import { createPlayer } from '../playback/createPlayer';
 import type { Player } from '../playback/player';
 import { createSpeaker } from '../speech/createSpeaker';
+import { createRepairStore } from '../stores/repair';
 import { openSettingsStore, type SettingsStore } from '../stores/settings';
 import { createToasts, type Toasts } from '../stores/toast';
 import type { Device } from '../types/device';
 import { DiskFullError } from '../utils/errors';
 import { openVoiceShelf, type VoiceShelf } from '../voices/shelf';
 import { type BookInbox, createBookInbox } from './bookInbox';
+import { keepSpareCopy } from './repair/keepSpareCopy';
+import { startDatabase } from './startDatabase';
 
 /** The running app, without its screens. */
 export interface Services {
@@ -33,7 +35,11 @@ export interface Services {
   showFailure(error: unknown): void;
 }
 
-export async function startServices(device: Device, inbox = createBookInbox()): Promise<Services> {
+export async function startServices(
+  device: Device,
+  inbox = createBookInbox(),
+  repair = createRepairStore(),
+): Promise<Services> {
   const { files, storage, clock, online, foreground, reportError } = device;
   const toasts = createToasts();
 
@@ -46,7 +52,7 @@ export async function startServices(device: Device, inbox = createBookInbox()): 
     }
   }
 
-  const db = await openDatabase(await device.openSqlite());
+  const db = await startDatabase(device, repair, toasts);
   const settings = await openSettingsStore(storage, showFailure);
   const api = createApi({ baseUrl: device.backendUrl, storage, files });
 
@@ -105,6 +111,11 @@ export async function startServices(device: Device, inbox = createBookInbox()): 
 
   await library.load();
   await player.restore();
+  keepSpareCopy(device, { db, library: library.store, player: player.store });
+  // The offer of a repair covers the controls.
+  repair.subscribe(({ step }, before) => {
+    if (step && !before.step) player.pause();
+  });
 
   const emailSync = startEmailSync({ api, settings, storage, reportError });
   const trialReminder = startTrialReminder({

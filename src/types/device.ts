@@ -10,6 +10,10 @@ import type { Clock, Condition, KeyValueStore, ReportError, Unsubscribe } from '
 /** Everything that touches the outside world. An entry point builds it and hands it to the app. */
 export interface Device {
   openSqlite(): Promise<Sql>;
+  /** The next `openSqlite` gives an empty database. */
+  eraseSqlite(): Promise<void>;
+  /** Runs the app's JavaScript afresh, as after a kill. */
+  restartApp(): Promise<void>;
   files: FileStore;
   storage: KeyValueStore;
   onnx: OnnxRuntime;

@@ -1,5 +1,6 @@
 export type SqlValue = string | number | null;
 
+/** Any call may reject with `DiskFullError` or `DamagedDatabaseError`. */
 export interface Sql {
   /** Runs several statements that take no parameters. */
   exec(script: string): Promise<void>;

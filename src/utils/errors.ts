@@ -1,6 +1,15 @@
+/** A file system refuses to write a little before it reports no room at all. */
+export const RESERVED_BYTES = 50_000_000;
+
 export class DiskFullError extends Error {
   constructor() {
     super('There is no room left on this phone');
+  }
+}
+
+export class DamagedDatabaseError extends Error {
+  constructor() {
+    super("The database's file is damaged");
   }
 }
 

@@ -1,3 +1,4 @@
+import { DiskFullError } from '../../src/utils/errors';
 import { JOHN, LINDA, startVoiceBackend } from '../voices/voiceBackend';
 import {
   createUsedPhone,
@@ -102,6 +103,13 @@ describe('with the backend stopped', () => {
     expect(await voices.download(JOHN)).toBe('interrupted');
     await expectFilesToMatchRows(phone);
   });
+});
+
+test('a full disk is named as the cause when SQLite blames only its input and output', async () => {
+  jest.spyOn(phone.sqlite, 'all').mockRejectedValue(new Error('disk I/O error'));
+  phone.files.capacityBytes = 0;
+
+  await expect(phone.launch()).rejects.toThrow(DiskFullError);
 });
 
 describe('on a disk too full for the database to write, room is made by', () => {

@@ -25,10 +25,11 @@ const WORK = {
 };
 
 /** Does the work again and again, with the fault one step later each time, until it is too late. */
-async function atEveryStep({ act, hasEncoder }, strike, check) {
+async function atEveryStep({ before, act, hasEncoder }, strike, check) {
   const backend = await startVoiceBackend();
   for (let stepsBefore = 0; ; stepsBefore++) {
     const phone = Object.assign(await createUsedPhone(backend), { hasEncoder });
+    await before?.(phone);
     const steps = [];
     phone.beforeStep = (name) => steps.push(name) === stepsBefore + 1 && strike(phone);
     const [{ reason: failure }] = await Promise.allSettled([phone.launch().then(act)]);
@@ -45,6 +46,12 @@ async function atEveryStep({ act, hasEncoder }, strike, check) {
 const kill = (phone) => phone.killApp();
 const fillDisk = (phone) => (phone.isDiskFull = () => true);
 const freeDisk = (phone) => (phone.isDiskFull = () => false);
+
+function fillDiskWithAudio(phone) {
+  const { contents } = phone.files;
+  const clips = [...contents.keys()].filter((path) => path.startsWith('cache/clips'));
+  phone.isDiskFull = () => clips.some((path) => contents.has(path));
+}
 
 async function expectFullRecovery(phone, { kept, afterReopening } = {}) {
   const app = await phone.launch();
@@ -71,6 +78,26 @@ describe.each(Object.entries(WORK))('at any step of %s', (_, work) => {
     }));
 });
 
+async function expectRecoveryOnceThereIsRoom(phone, failure) {
+  if (failure) expect(failure).toBeInstanceOf(DiskFullError);
+  freeDisk(phone);
+  await expectFullRecovery(phone);
+}
+
+test('a kill at any step of refilling an erased database loses nothing', () => {
+  // A second book would only take the same steps again.
+  async function eraseWithOneBook(phone) {
+    const app = await phone.launch();
+    await app.library.remove(idOf(app, 'Spare'));
+    await phone.advance(0);
+    await phone.sqlite.erase();
+  }
+
+  return atEveryStep({ before: eraseWithOneBook }, kill, (phone) =>
+    expectFullRecovery(phone, { kept: ['Current'] }),
+  );
+});
+
 describe('at any step of a migration', () => {
   beforeAll(() => {
     MIGRATIONS.push('ALTER TABLE progress ADD note TEXT', 'ALTER TABLE books ADD note TEXT');
@@ -81,10 +108,12 @@ describe('at any step of a migration', () => {
 
   test('a kill loses nothing', () => atEveryStep({}, kill, (phone) => expectFullRecovery(phone)));
 
-  test('a full disk is the only reason given for not opening, and loses nothing', () =>
-    atEveryStep({}, fillDisk, async (phone, failure) => {
-      if (failure) expect(failure).toBeInstanceOf(DiskFullError);
-      freeDisk(phone);
-      await expectFullRecovery(phone);
+  test('a disk that is full of saved audio does not keep the app from opening', () =>
+    atEveryStep({}, fillDiskWithAudio, async (phone, failure) => {
+      expect(failure).toBeUndefined();
+      await expectRecoveryOnceThereIsRoom(phone);
     }));
+
+  test('a disk that stays full only puts it off', () =>
+    atEveryStep({}, fillDisk, expectRecoveryOnceThereIsRoom));
 });

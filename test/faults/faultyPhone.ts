@@ -1,6 +1,8 @@
 import { wavLengthMs } from '../../dev/standIns/audio/wavLength';
 import { createMemoryPhone } from '../../dev/standIns/memoryPhone';
+import { beginRepair } from '../../src/services/repair/beginRepair';
 import { startServices } from '../../src/services/services';
+import { createRepairStore } from '../../src/stores/repair';
 import { createCondition } from '../../src/utils/condition';
 import { DiskFullError } from '../../src/utils/errors';
 import { resumeDownload } from '../../src/utils/resumeDownload';
@@ -43,6 +45,11 @@ export async function createFaultyPhone(backend) {
       ...device,
       files,
       openSqlite: async () => ({ exec: stepped('exec'), run: stepped('run'), all: stepped('all') }),
+      async eraseSqlite() {
+        step('erase the database', { needsRoom: false });
+        await memory.sqlite.erase();
+      },
+      restartApp: async () => phone.killApp(),
       storage: {
         ...device.storage,
         async setItem(key, value) {
@@ -62,16 +69,36 @@ export async function createFaultyPhone(backend) {
     isDiskFull: () => false,
     beforeStep() {},
     killApp: () => processNumber++,
+    isRepairOffered: false,
+    /** What the last repair told the listener. */
+    losses: null,
     async launch() {
       const device = newDevice();
       // SQLite undoes what a dead process left uncommitted. The savepoint allows for there being none.
       await memory.sqlite.exec('SAVEPOINT launch; ROLLBACK');
-      const app = await startServices(device);
+      const app = await startServices(device, undefined, watchedRepair(phone));
       await memory.advance(0);
       return app;
     },
+    /** Agrees to a repair, and gives the app that starts after it. */
+    async repair() {
+      await beginRepair(newDevice());
+      return phone.launch();
+    },
   };
   return phone;
+}
+
+function watchedRepair(phone) {
+  const repair = createRepairStore();
+  phone.isRepairOffered = false;
+  repair.subscribe(({ step }) => {
+    phone.isRepairOffered = step?.kind === 'offered';
+    if (step?.kind !== 'done') return;
+    phone.losses = step.losses;
+    step.accept();
+  });
+  return repair;
 }
 
 function filesInSteps(files, step) {

@@ -5,7 +5,7 @@ import { buildEpub, ONE_PIXEL_PNG } from '../support/epubs';
 import { LINDA, startVoiceBackend } from '../voices/voiceBackend';
 import { createFaultyPhone } from './faultyPhone';
 
-const PLACE = { chapterIndex: 1, segmentIndex: 1 };
+export const PLACE = { chapterIndex: 1, segmentIndex: 1 };
 
 const CHAPTERS = [
   { title: 'Dusk', paragraphs: ['The ferry came in.'] },

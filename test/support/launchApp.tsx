@@ -59,12 +59,19 @@ export async function launchApp(options = {}) {
   launchedPhones.push(phone);
   if (!options.firstRun) await prepare(phone, options);
 
-  async function launch() {
-    const App = createApp({ ...phone.newDevice(), ...options.device });
+  function launch() {
+    const App = createApp({ ...phone.newDevice(), restartApp, ...options.device });
     render(<App />);
-    await screen.findAllByRole('heading');
   }
-  await launch();
+
+  async function restartApp() {
+    screen.unmount();
+    launch();
+  }
+
+  const firstScreen = () => screen.findAllByRole('heading');
+  launch();
+  await firstScreen();
 
   return {
     phone,
@@ -83,8 +90,8 @@ export async function launchApp(options = {}) {
     },
     /** Kills the app and launches it again. */
     async restart() {
-      screen.unmount();
-      await launch();
+      await restartApp();
+      await firstScreen();
     },
   };
 }

@@ -57,6 +57,7 @@ export async function createTestPhone() {
       const { output, sampleOutput } = simulated.launchAudio(reportError);
       return {
         openSqlite: async () => phone.sqlite,
+        eraseSqlite: phone.sqlite.erase,
         files: simulated.waitingFor(files),
         storage: phone.storage,
         onnx: simulated.waitingFor(phone.onnx),
