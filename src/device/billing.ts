@@ -27,7 +27,7 @@ const PLANS: { planId: PlanId; productId: string; phases: string }[] = [
 ];
 
 const PLAY_USER_CANCELED = 'PLAY_1';
-/** Also what a declined card gives. */
+/** A declined card at the checkout. Anywhere else, a Play Store that is blocked or out of date. */
 const PLAY_BILLING_UNAVAILABLE = 'PLAY_3';
 const PLAY_ITEM_ALREADY_OWNED = 'PLAY_7';
 
@@ -36,7 +36,6 @@ const FAILURES: Record<string, StoreFailure | undefined> = {
   STOREKIT_TIMED_OUT: 'timedOut',
   STOREKIT_PURCHASE_ERROR: 'refused',
   [PLAY_USER_CANCELED]: 'cancelled',
-  [PLAY_BILLING_UNAVAILABLE]: 'refused',
 };
 
 const storeErrorSchema = z.object({ code: z.string().regex(/^(STOREKIT|PLAY)_/) });
@@ -96,6 +95,16 @@ export function createStoreBilling(native: NativeStore, store: StoreName): Billi
     });
   }
 
+  async function buy(offer: NativeOffer): Promise<NativePurchase[]> {
+    try {
+      return await native.buy(offer.productId, offer.token ?? '');
+    } catch (error) {
+      if (codeOf(error) === PLAY_ITEM_ALREADY_OWNED) return inTime(native.purchases());
+      if (codeOf(error) === PLAY_BILLING_UNAVAILABLE) throw new BillingError('refused');
+      return throwTyped(error);
+    }
+  }
+
   return {
     store,
     getProducts: async () => (await plansOnSale()).map(({ product }) => product),
@@ -103,14 +112,7 @@ export function createStoreBilling(native: NativeStore, store: StoreName): Billi
       const offer = (await plansOnSale()).find(({ product }) => product.planId === planId)?.offer;
       if (!offer) throw new BillingError('unavailable');
 
-      const bought = await native
-        .buy(offer.productId, offer.token ?? '')
-        .catch((error: unknown) =>
-          codeOf(error) === PLAY_ITEM_ALREADY_OWNED
-            ? inTime(native.purchases())
-            : throwTyped(error),
-        );
-      undelivered = bought.filter(({ isPaid }) => isPaid);
+      undelivered = (await buy(offer)).filter(({ isPaid }) => isPaid);
       return undelivered.length > 0 ? 'purchased' : 'pending';
     },
     restore: () => native.sync().catch(throwTyped),

@@ -67,12 +67,13 @@ export function createSubscription(
     if (verdict.outcome === 'not-entitled') {
       const { expiresAt } = cache.current().entitlement;
       await cache.replace({ isPremium: false, isTrial: false, expiresAt, lastVerifiedAt }, null);
-      return 'notEntitled';
+    } else {
+      const { isTrial, expiresAt } = verdict;
+      await cache.replace({ isPremium: true, isTrial, expiresAt, lastVerifiedAt }, proof);
     }
-    const { isTrial, expiresAt } = verdict;
-    await cache.replace({ isPremium: true, isTrial, expiresAt, lastVerifiedAt }, proof);
+    // An ended one too: left unfinished, StoreKit hands it back in place of the next purchase.
     billing.finishPurchases().catch(reportError);
-    return 'entitled';
+    return verdict.outcome === 'entitled' ? 'entitled' : 'notEntitled';
   }
 
   async function check(): Promise<Outcome> {

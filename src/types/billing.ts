@@ -33,7 +33,7 @@ export interface Billing {
   /** Brings the account's purchases to this phone. It may ask the listener to sign in. */
   restore(): Promise<void>;
   getEntitlement(): Promise<StoreEntitlement>;
-  /** Tells the store that what was bought has been delivered. */
+  /** Tells the store that its purchases have been dealt with. */
   finishPurchases(): Promise<void>;
   /** A renewal, an approval or a refund. */
   onChange(listener: () => void): Unsubscribe;

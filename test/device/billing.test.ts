@@ -76,10 +76,16 @@ test.each([
   ['PLAY_1', 'cancelled'],
   ['PLAY_3', 'refused'],
   ['PLAY_-1', 'unavailable'],
-])('%s means %s', async (code, failure) => {
+])('%s at the checkout means %s', async (code, failure) => {
   await expect(billingOver({ buy: failWith(code) }).purchase('trial')).rejects.toMatchObject({
     failure,
   });
+});
+
+test('a Play Store that is blocked is not taken for a declined card', async () => {
+  const billing = billingOver({ offers: failWith('PLAY_3') });
+
+  await expect(billing.purchase('trial')).rejects.toMatchObject({ failure: 'unavailable' });
 });
 
 test("a fault that is not the store's answer is passed on as it is", async () => {
