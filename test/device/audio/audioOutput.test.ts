@@ -72,13 +72,21 @@ test('anything else that stops the ticks counts as an interruption', async () =>
   expect(events).toEqual([{ kind: 'interrupted' }]);
 });
 
-test('a silent player that fails is reported, and replaced at the next Play', async () => {
-  const { output, players, reportError } = await setUp();
+test('a silent player that fails is reported', async () => {
+  const { players, reportError } = await setUp();
+
+  players[0].report({ error: 'Decoder lost' });
+  await delivered();
+
+  expect(reportError).toHaveBeenCalledTimes(1);
+});
+
+test('a silent player that fails is replaced at the next Play', async () => {
+  const { output, players } = await setUp();
   players[0].report({ error: 'Decoder lost' });
   await delivered();
 
   output.play();
 
-  expect(reportError).toHaveBeenCalledTimes(1);
   expect(players.map(({ playing }) => playing)).toEqual([false, true]);
 });
