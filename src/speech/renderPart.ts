@@ -1,8 +1,9 @@
 import { countSymbols } from './beats';
 import { middleCut } from './cuts';
 import { joinSpeech } from './joinSpeech';
-import { runModel, type Part } from './runModel';
+import { runModel } from './runModel';
 import { amplify, audibleSpan, millisecondsIn, quietestPoint, samplesIn } from './samples';
+import type { Part } from './score';
 import type { Speech } from './speaker';
 import type { LoadedVoice } from './voiceData';
 

@@ -17,6 +17,7 @@ export function writeScript(voice: VoiceData, request: SpeechRequest): Script {
   const { language, pronouncer, config } = voice;
   const { text, kind, ending, respellings } = request;
   const words = pronouncer.findWords(text);
+  // Even a blank segment is one word, so that every clip has a timing.
   if (words.length === 0) return { words: [{ text, offset: 0 }], beats: [], ending };
 
   const pronounced = pronouncer.pronounce(spokenForm(words, { language, kind, respellings }));
@@ -26,13 +27,18 @@ export function writeScript(voice: VoiceData, request: SpeechRequest): Script {
 /** The first beat of a word, or of the next word that has one. `beats.length` if none does. */
 export function firstBeatOf({ words, beats }: Script, wordIndex: number): number {
   const offset = words[wordIndex]?.offset ?? Infinity;
-  return beats.filter((beat) => beat.word.offset < offset).length;
+  const first = beats.findIndex(({ word }) => word.offset >= offset);
+  return first === -1 ? beats.length : first;
 }
 
+/** The index of the word that follows an opening from `fromWord`. `words.length` if none does. */
 export function findOpeningEnd(script: Script, fromWord: number, share: number): number {
   const { words } = script;
   const beats = script.beats.slice(firstBeatOf(script, fromWord));
-  const lastBeat = beats[openingLength(beats, share) - 1];
-  const nextBeat = beats.find((beat) => beat.word.offset > lastBeat.word.offset);
-  return nextBeat ? words.findIndex((word) => word.offset === nextBeat.word.offset) : words.length;
+  if (beats.length === 0) return words.length;
+
+  // The best cut may fall inside a printed word, such as a number, which the opening then finishes.
+  const lastWord = beats[openingLength(beats, share) - 1].word;
+  const nextWord = beats.find(({ word }) => word.offset > lastWord.offset)?.word;
+  return nextWord ? words.findIndex(({ offset }) => offset === nextWord.offset) : words.length;
 }

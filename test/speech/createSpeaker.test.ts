@@ -2,13 +2,21 @@ import { sentenceRequest } from '../../scripts/voices/sampleSentences';
 import { VoiceUnavailableError } from '../../src/speech/speaker';
 import { speakerWith } from './speakerWith';
 
-test('a voice is loaded once, on one thread', async () => {
+test('a voice is loaded once', async () => {
   const { say, sessions } = await speakerWith();
 
   await say('The tide was out.');
   await say('The boats lay still.');
 
-  expect(sessions).toMatchObject([{ threads: 1, released: false }]);
+  expect(sessions).toMatchObject([{ released: false }]);
+});
+
+test('a model runs on one thread', async () => {
+  const { speaker, voice, sessions } = await speakerWith();
+
+  await speaker.load(voice);
+
+  expect(sessions).toMatchObject([{ threads: 1 }]);
 });
 
 test('changing to a voice with another model releases the first', async () => {

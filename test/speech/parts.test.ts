@@ -34,27 +34,43 @@ test('an opening from any word moves on', async () => {
   expect(stuck).toEqual([]);
 });
 
-test('the model reads past the end of a part, but voices only a little of that', async () => {
-  const { prepare, runs } = await speakerWith({ id: 'kitten-otis' });
+describe('the first two words of "Green leaves seem sweet."', () => {
+  async function firstRun() {
+    const { prepare, runs } = await speakerWith({ id: 'kitten-otis' });
+    const { render } = await prepare('Green leaves seem sweet.');
+    await render(0, 2);
+    return runs[0];
+  }
 
-  await (await prepare('Green leaves seem sweet.')).render(0, 2);
+  test('are read with the words after them', async () => {
+    expect(textOf(await firstRun())).toBe('ɡɹˈin lˈivz sˈim swˈit.');
+  });
 
-  expect(textOf(runs[0])).toBe('ɡɹˈin lˈivz sˈim swˈit.');
-  expect(textOf(runs[0], { voiced: true })).toBe('ɡɹˈin lˈivz sˈim');
+  test('are voiced with only a little of what follows', async () => {
+    expect(textOf(await firstRun(), { voiced: true })).toBe('ɡɹˈin lˈivz sˈim');
+  });
 });
 
-test('parts join into a clip as long as the whole sentence, with no pause between', async () => {
-  const { prepare } = await speakerWith();
-  const { words, render } = await prepare(REST);
+describe('parts that are joined', () => {
+  let joined;
+  let whole;
 
-  const joined = joinSpeech([
-    await render(0, 3),
-    await render(3, 9),
-    await render(9, words.length),
-  ]);
+  beforeEach(async () => {
+    const { prepare } = await speakerWith();
+    const { words, render } = await prepare(REST);
+    joined = joinSpeech([await render(0, 3), await render(3, 9), await render(9, words.length)]);
+    whole = await render(0, words.length);
+  });
 
-  const whole = await render(0, words.length);
-  expect(Math.abs(joined.durationMs - whole.durationMs)).toBeLessThan(40);
-  expect(joined.wordTimings.map(({ w }) => w).join(' ')).toBe(REST);
-  expectWordsToTile(joined);
+  test('are as long as the whole sentence', () => {
+    expect(Math.abs(joined.durationMs - whole.durationMs)).toBeLessThan(40);
+  });
+
+  test('have each word once', () => {
+    expect(joined.wordTimings.map(({ w }) => w).join(' ')).toBe(REST);
+  });
+
+  test('are tiled by their words', () => {
+    expectWordsToTile(joined);
+  });
 });

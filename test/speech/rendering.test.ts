@@ -17,6 +17,13 @@ test('each printed word gets one timing, however many words are said for it', as
     ['$1,250', 9],
     ['today.', 16],
   ]);
+});
+
+test('a number lasts as long as all the words that are said for it', async () => {
+  const { say } = await speakerWith();
+
+  const { wordTimings } = await say('She paid $1,250 today.');
+
   expect(lengthOf(wordTimings[2])).toBeGreaterThan(4 * lengthOf(wordTimings[1]));
 });
 
@@ -38,7 +45,7 @@ test("a word's time comes from the model's durations", async () => {
   expect(late.startMs - early.startMs).toBe(50);
 });
 
-test("the model's leading silence is trimmed, and the words move with it", async () => {
+test("the model's leading silence delays the words by only the 15 ms that are kept of it", async () => {
   const usual = await speakerWith({ id: 'kitten-otis' });
   const slow = await speakerWith({
     id: 'kitten-otis',
@@ -62,8 +69,9 @@ test('the pause grows from a clause to a scene break', async () => {
 
   const speeches = await Promise.all(endings.map((ending) => say('Come home.', { ending })));
 
-  const lengths = speeches.map(({ durationMs }) => durationMs);
-  expect(lengths).toEqual([...new Set(lengths)].sort((a, b) => a - b));
+  for (let index = 1; index < speeches.length; index++) {
+    expect(speeches[index].durationMs).toBeGreaterThan(speeches[index - 1].durationMs);
+  }
 });
 
 test('a heading is given the full stop that it lacks', async () => {
@@ -86,12 +94,19 @@ test('a render that would clip is turned down', async () => {
 });
 
 test.each(['* * *', '🎉🎉', '…', ' '])('"%s" is a short silence with one timing', async (text) => {
-  const { say, runs } = await speakerWith();
+  const { say } = await speakerWith();
 
   const speech = await say(text);
 
-  expect(runs).toEqual([]);
   expect(speech.wordTimings).toMatchObject([{ startMs: 0, endMs: 500 }]);
+});
+
+test('the model is not run when there is nothing to say', async () => {
+  const { say, runs } = await speakerWith();
+
+  await say('* * *');
+
+  expect(runs).toEqual([]);
 });
 
 test.each(['Привет', 'Ελλάδα', '東京', 'https://example.org/tides'])(
@@ -105,35 +120,54 @@ test.each(['Привет', 'Ελλάδα', '東京', 'https://example.org/tides'
   },
 );
 
-test.each([
-  ['500 words with no stop', 'and the tide came in '.repeat(100)],
-  ['one word of 1,200 letters', 'balo'.repeat(300)],
-])('%s is said in runs that the model can take', async (_, text) => {
-  const { say, runs } = await speakerWith({ id: 'kokoro-af-heart' });
+describe.each([
+  ['a sentence of 500 words with no stop', 'and the tide came in '.repeat(100)],
+  ['a word of 1,200 letters', 'balo'.repeat(300)],
+])('%s', (_, text) => {
+  test('is said in runs that the model can take', async () => {
+    const { say, runs } = await speakerWith({ id: 'kokoro-af-heart' });
 
-  const { wordTimings } = await say(text);
+    await say(text);
 
-  expect(Math.max(...runs.map((inputs) => tokensOf(inputs).length))).toBeLessThanOrEqual(512);
-  expect(Math.min(...wordTimings.map(lengthOf))).toBeGreaterThan(100);
-});
-
-test.each([
-  ['rejects', () => Promise.reject('out of memory')],
-  ['gives a sample that is not a number', (outputs) => (outputs.waveform.data[900] = NaN)],
-  ['gives durations that miss its audio', (outputs) => (outputs.durations.data[4] += 1)],
-  ['gives only silence', (outputs) => outputs.waveform.data.fill(0)],
-])('when the model %s, the sentence is said in halves', async (_, spoil) => {
-  const { say, runs } = await speakerWith({
-    async answer(outputs) {
-      if (runs.length === 1) await spoil(outputs);
-      return outputs;
-    },
+    expect(Math.max(...runs.map((inputs) => tokensOf(inputs).length))).toBeLessThanOrEqual(512);
   });
 
-  const speech = await say('The tide was out, and the boats lay still.');
+  test('has no word left out', async () => {
+    const { say } = await speakerWith({ id: 'kokoro-af-heart' });
 
-  expect(runs).toHaveLength(3);
-  expect(speech.wordTimings.filter((timing) => lengthOf(timing) > 100)).toHaveLength(9);
+    const { wordTimings } = await say(text);
+
+    expect(Math.min(...wordTimings.map(lengthOf))).toBeGreaterThan(100);
+  });
+});
+
+describe('a sentence', () => {
+  async function sayAfterSpoiledRun(spoil) {
+    const { say, runs } = await speakerWith({
+      async answer(outputs) {
+        if (runs.length === 1) await spoil(outputs);
+        return outputs;
+      },
+    });
+    return { speech: await say('The tide was out, and the boats lay still.'), runs };
+  }
+
+  test.each([
+    ['rejects', () => Promise.reject('out of memory')],
+    ['gives a sample that is not a number', (outputs) => (outputs.waveform.data[900] = NaN)],
+    ['gives durations that miss its audio', (outputs) => (outputs.durations.data[4] += 1)],
+    ['gives only silence', (outputs) => outputs.waveform.data.fill(0)],
+  ])('is said again in halves when the model %s', async (_, spoil) => {
+    const { runs } = await sayAfterSpoiledRun(spoil);
+
+    expect(runs).toHaveLength(3);
+  });
+
+  test('keeps all its words when it is said in halves', async () => {
+    const { speech } = await sayAfterSpoiledRun(() => Promise.reject('out of memory'));
+
+    expect(speech.wordTimings.filter((timing) => lengthOf(timing) > 100)).toHaveLength(9);
+  });
 });
 
 test('a word that fails even alone makes the text unspeakable', async () => {

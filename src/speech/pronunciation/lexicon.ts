@@ -8,7 +8,7 @@ export const MOST_ONE_BYTE_SYMBOLS = 256;
 interface Lexicon {
   find(key: string): string | undefined;
   /** Every entry whose key stands in `text` at `start`, shortest first. */
-  findAt(text: string, start: number): { length: number; value: string }[];
+  findAt(text: string, start: number): { key: string; value: string }[];
 }
 
 /** Searches the bytes where they lie, so opening costs nothing however many words there are. */
@@ -73,7 +73,7 @@ export function openLexicon(alphabet: string, bytes: Uint8Array): Lexicon {
         const line = firstLineStartingWith(key);
         if (line === undefined) break;
         const value = valueAfter(line + key.length);
-        if (value !== undefined) entries.push({ length: key.length, value });
+        if (value !== undefined) entries.push({ key: text.slice(start, index + 1), value });
       }
       return entries;
     },

@@ -26,7 +26,7 @@ test('a lexicon lists the words that start at a place in a text', () => {
   const lexicon = lexiconOf(Object.entries({ in: '1', ink: '2', inkwell: '3', inn: '4' }));
 
   expect(lexicon.findAt('an inkwe', 3)).toEqual([
-    { length: 2, value: '1' },
-    { length: 3, value: '2' },
+    { key: 'in', value: '1' },
+    { key: 'ink', value: '2' },
   ]);
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { openPack } from '../../../src/speech/pronunciation/openPack';
 import { unrulyText } from '../../support/unrulyText';
-import { packBytes, pronounce } from './packs';
+import { pack, packBytes, pronounce } from './packs';
 
 const PACK_IDS = 'en-us en-gb es fr de it pt nl pl ru hi zh ja'.split(' ');
 
@@ -36,15 +36,22 @@ describe.each(PACK_IDS)('the %s pack', (id) => {
     expect(words.filter((word) => !/\p{L}/u.test(word.phonemes))).toEqual([]);
   });
 
-  test('finds each letter and digit of unruly text in one word, at its offset', () => {
-    const sayable = (text) => text.replace(/[^\p{L}\p{N}]/gu, '');
-    const property = fc.property(unrulyText, (text) => {
-      const words = pronounce(id, text);
+  const forUnrulyText = (check) =>
+    fc.assert(fc.property(unrulyText, check), { seed: 7, numRuns: 10 });
 
-      expect(sayable(words.map((word) => word.text).join(''))).toBe(sayable(text));
+  test('puts each letter and digit of unruly text in one word', () => {
+    const sayable = (text) => text.replace(/[^\p{L}\p{N}]/gu, '');
+
+    forUnrulyText((text) => {
+      const found = pronounce(id, text).map((word) => word.text);
+      expect(sayable(found.join(''))).toBe(sayable(text));
+    });
+  });
+
+  test('gives each word of unruly text its offset', () => {
+    forUnrulyText((text) => {
+      const words = pack(id).findWords(text);
       expect(words.filter((word) => !text.startsWith(word.text, word.offset))).toEqual([]);
     });
-
-    fc.assert(property, { seed: 7, numRuns: 10 });
   });
 });

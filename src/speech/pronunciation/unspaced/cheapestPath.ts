@@ -1,47 +1,51 @@
 export interface Candidate {
-  length: number;
+  text: string;
   cost: number;
 }
 
-interface Step<Word> {
-  word?: Word;
-  piece: number;
-  total: number;
-  previous?: Step<Word>;
+/** A path through the text so far, known by its last word. The empty path has no word. */
+interface Path<Word> {
+  cost: number;
+  last?: { word: Word; piece: number; before: Path<Word> };
 }
 
 /**
  * Splits each piece of a text into the words that cost least in all (Viterbi). No word spans two
- * pieces. `candidatesAt` must offer a word of one character everywhere.
+ * pieces. `candidatesAt` must offer a word of one character everywhere. `joinCost` is given
+ * `undefined` for the text's start and end.
  */
 export function cheapestPath<Word extends Candidate>(
   pieces: string[],
   candidatesAt: (piece: string, start: number) => Word[],
   joinCost: (left: Word | undefined, right: Word | undefined) => number,
 ): Word[][] {
-  function extend(steps: Step<Word>[], word: Word | undefined, piece: number): Step<Word> {
-    let best: Step<Word> = { piece, total: Infinity };
-    for (const previous of steps) {
-      const total = previous.total + joinCost(previous.word, word) + (word?.cost ?? 0);
-      if (total < best.total) best = { word, piece, total, previous };
+  /** The path that `next` follows most cheaply, with the cost of that join added. */
+  function bestBefore(next: Word | undefined, paths: Path<Word>[]): Path<Word> {
+    let best: Path<Word> = { cost: Infinity };
+    for (const path of paths) {
+      const cost = path.cost + joinCost(path.last?.word, next);
+      if (cost < best.cost) best = { cost, last: path.last };
     }
     return best;
   }
 
-  let lastSteps: Step<Word>[] = [{ piece: 0, total: 0 }];
+  let paths: Path<Word>[] = [{ cost: 0 }];
   pieces.forEach((text, piece) => {
-    const endingAt = [lastSteps];
+    const endingAt = [paths];
     for (let start = 0; start < text.length; start++) {
       for (const word of candidatesAt(text, start)) {
-        (endingAt[start + word.length] ??= []).push(extend(endingAt[start], word, piece));
+        const before = bestBefore(word, endingAt[start]);
+        const end = start + word.text.length;
+        endingAt[end] ??= [];
+        endingAt[end].push({ cost: before.cost + word.cost, last: { word, piece, before } });
       }
     }
-    lastSteps = endingAt[text.length];
+    paths = endingAt[text.length];
   });
 
-  const path = pieces.map((): Word[] => []);
-  for (let step = extend(lastSteps, undefined, 0).previous; step?.word; step = step.previous) {
-    path[step.piece].unshift(step.word);
+  const words = pieces.map((): Word[] => []);
+  for (let step = bestBefore(undefined, paths).last; step; step = step.before.last) {
+    words[step.piece].unshift(step.word);
   }
-  return path;
+  return words;
 }

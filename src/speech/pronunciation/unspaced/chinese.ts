@@ -12,7 +12,6 @@ export interface ChineseDescription {
 }
 
 interface Word extends Candidate {
-  text: string;
   /** Left out when each character has its usual sound. */
   phonemes?: string;
 }
@@ -20,36 +19,41 @@ interface Word extends Candidate {
 const UNKNOWN_COST = 99;
 
 /** A lexicon value is the word's cost, then its phonemes if it has any of its own. */
+function toWord(text: string, value: string): Word {
+  const [cost, phonemes] = value.split(' ');
+  return { text, cost: Number(cost), phonemes };
+}
+
 export function openChinese(description: ChineseDescription, sections: Sections): UnspacedLanguage {
   const { lexiconAlphabet, traditional, simplified } = description;
   const lexicon = openLexicon(lexiconAlphabet, sections.lexicon);
 
+  function simplify(character: string): string {
+    const place = traditional.indexOf(character);
+    return place === -1 ? character : simplified[place];
+  }
+
   function wordsAt(run: string, start: number): Word[] {
-    const known = lexicon.findAt(run, start).map(({ length, value }) => {
-      const [cost, phonemes] = value.split(' ');
-      return { text: run.slice(start, start + length), length, cost: Number(cost), phonemes };
-    });
-    return [...known, { text: run[start], length: 1, cost: UNKNOWN_COST }];
+    const known = lexicon.findAt(run, start).map(({ key, value }) => toWord(key, value));
+    return [...known, { text: run[start], cost: UNKNOWN_COST }];
   }
 
   function wordsOf(run: string): Word[] {
-    const text = run.replace(/./g, (sign) => simplified[traditional.indexOf(sign)] ?? sign);
-    return cheapestPath([text], wordsAt, () => 0)[0];
+    const [words] = cheapestPath([run.replace(/./g, simplify)], wordsAt, () => 0);
+    return words;
+  }
+
+  function usualSound(character: string): string {
+    return toWord(character, lexicon.find(character) ?? '').phonemes ?? '';
   }
 
   function sayWord({ text, phonemes }: Word): string {
-    return phonemes ?? text.replace(/./g, (sign) => lexicon.find(sign)?.split(' ')[1] ?? '');
+    return phonemes ?? text.replace(/./g, usualSound);
   }
 
   return {
     script: /([\u3400-\u9fff]+)/,
-    split(run) {
-      let end = 0;
-      return wordsOf(run).map(({ length }) => {
-        end += length;
-        return run.slice(end - length, end);
-      });
-    },
+    split: (run) => wordsOf(run).map(({ text }) => text),
     say: (runs) => runs.map((run) => wordsOf(run).map(sayWord).join(' ')),
   };
 }

@@ -2,7 +2,7 @@ import { openLexicon } from '../lexicon';
 import { asSigned, type Sections } from '../packFile';
 import { cheapestPath, type Candidate } from './cheapestPath';
 import { readingsWithCounting } from './japaneseCounting';
-import { sayKatakana, toKatakana } from './kana';
+import { sayKatakana, toKatakana, VOICED_MARK, withMark } from './kana';
 import type { UnspacedLanguage } from './unspacedPronouncer';
 
 /** The lexicon writes a number as the character this far from zero's. */
@@ -19,7 +19,6 @@ export interface JapaneseDescription {
 }
 
 interface Word extends Candidate {
-  text: string;
   wordClass: number;
   katakana: string;
 }
@@ -28,7 +27,9 @@ const SENTENCE_EDGE_CLASS = 0;
 const UNKNOWN_COST = 200;
 const LOANWORD_COST = 95;
 const LOANWORD = /^[ァ-ヺ][ァ-ヺー]+/;
-const LONGEST_LOANWORD = 24;
+const LONGEST_LOANWORD_KANA = 24;
+const CANNOT_START_WORD = /^[ァィゥェォャュョッンー々]/;
+const REPEATED_KANJI = '々';
 // Whatever stands between two runs weighs on its neighbours much as a comma does.
 const INTERRUPTION = '、';
 
@@ -36,7 +37,7 @@ const INTERRUPTION = '、';
 function withRepeats(run: string): string {
   return run
     .replace(/(.)[ゝヽ]/g, '$1$1')
-    .replace(/(.)[ゞヾ]/g, (_, kana: string) => kana + `${kana}\u3099`.normalize('NFC')[0]);
+    .replace(/(.)[ゞヾ]/g, (_, kana: string) => kana + withMark(kana, VOICED_MARK));
 }
 
 /** The ending う only lengthens the "o" before it, and no pause falls inside a long sound. */
@@ -58,20 +59,18 @@ export function openJapanese(
   const joinCosts = asSigned(sections.joinCosts);
 
   function unknownWord(text: string, cost: number): Word {
-    return { text, length: text.length, cost, wordClass: nounClass, katakana: toKatakana(text) };
+    return { text, cost, wordClass: nounClass, katakana: toKatakana(text) };
   }
 
   function wordsAt(run: string, start: number): Word[] {
     const words = [unknownWord(run[start], UNKNOWN_COST)];
-    const loanword = LOANWORD.exec(run.slice(start, start + LONGEST_LOANWORD));
+    const loanword = LOANWORD.exec(run.slice(start, start + LONGEST_LOANWORD_KANA));
     if (loanword) words.push(unknownWord(loanword[0], LOANWORD_COST));
 
-    for (const { length, value } of lexicon.findAt(run, start)) {
-      const text = run.slice(start, start + length);
+    for (const { key: text, value } of lexicon.findAt(run, start)) {
       for (const sense of value.split(' ')) {
         words.push({
           text,
-          length,
           wordClass: sense.charCodeAt(0) - ZERO_CODE,
           cost: sense.charCodeAt(1) - ZERO_CODE,
           katakana: sense.slice(2) || toKatakana(text),
@@ -87,33 +86,30 @@ export function openJapanese(
   }
 
   function continuesWord({ wordClass, text }: Word): boolean {
-    return (
-      endingClasses.includes(wordClass) || /^[ァィゥェォャュョッンー々]/.test(toKatakana(text))
-    );
+    return endingClasses.includes(wordClass) || CANNOT_START_WORD.test(toKatakana(text));
   }
 
   return {
     script: /([々〆ぁ-ゖゝゞァ-ヺー-ヾ\u3400-\u9fff]+)/,
 
     split(run) {
+      const [words] = cheapestPath([withRepeats(run)], wordsAt, joinCost);
       const texts: string[] = [];
-      let start = 0;
-      for (const word of cheapestPath([withRepeats(run)], wordsAt, joinCost)[0]) {
-        const stem = continuesWord(word) ? (texts.pop() ?? '') : '';
-        texts.push(stem + run.slice(start, start + word.length));
-        start += word.length;
+      for (const word of words) {
+        if (texts.length > 0 && continuesWord(word)) texts[texts.length - 1] += word.text;
+        else texts.push(word.text);
       }
       return texts;
     },
 
     say(runs) {
       const pieces = runs.map((run) => withRepeats(run) || INTERRUPTION);
-      const path = cheapestPath(pieces, wordsAt, joinCost);
-      const readings = readingsWithCounting(path.flat());
+      const wordsByRun = cheapestPath(pieces, wordsAt, joinCost);
+      const readings = readingsWithCounting(wordsByRun.flat());
       const sounds = readings.map((reading, index) =>
-        sayKatakana(reading === '々' ? (readings[index - 1] ?? '') : reading),
+        sayKatakana(reading === REPEATED_KANJI ? (readings[index - 1] ?? '') : reading),
       );
-      return path.map((words) => joinSounds(sounds.splice(0, words.length)));
+      return wordsByRun.map((words) => joinSounds(sounds.splice(0, words.length)));
     },
   };
 }

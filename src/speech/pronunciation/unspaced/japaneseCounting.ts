@@ -1,4 +1,5 @@
 import { wordTable } from '../../../utils/wordLists';
+import { PLOSIVE_MARK, VOICED_MARK, withMark } from './kana';
 
 interface Reading {
   text: string;
@@ -23,23 +24,29 @@ const COUNTERS = wordTable(`
   本=ホン, 杯=ハイ, 匹=ヒキ, 歩=ホ, 発=ハツ, 泊=ハク, 回=カイ, 階=カイ, 個=コ, 軒=ケン, 件=ケン,
   ヶ月=カゲツ, か月=カゲツ, カ月=カゲツ, 巻=カン, 歳=サイ, 冊=サツ, 章=ショー, 週間=シューカン,
   世紀=セーキ, 点=テン, 頭=トー, 通=ツー`);
-const VOICED = '\u3099';
-const PLOSIVE = '\u309a';
+const STARTS_WITH_K_OR_H = /^[カキクケコハヒフヘホ]/;
+const STARTS_WITH_S_OR_T = /^[サシスセソタチツテト]/;
+/** After ン, the "h" of these counters becomes "b". That of the others becomes "p". */
+const VOICED_AFTER_N = ['ヒャク', 'ホン', 'ハイ', 'ヒキ'];
 
 /** Turns a first "h" into "b" or "p". */
 function marked(katakana: string, mark: string): string {
-  return katakana.replace(/^[ハヒフヘホ]/, (kana) => (kana + mark).normalize('NFC'));
+  return katakana.replace(/^[ハヒフヘホ]/, (kana) => withMark(kana, mark));
+}
+
+/** Whether the numeral's last syllable gives way to the counter's first sound. */
+function isClipped(numeral: string, counter: string): boolean {
+  if (STARTS_WITH_K_OR_H.test(counter)) return /(?:チ|ジュー|ク)$/.test(numeral);
+  return STARTS_WITH_S_OR_T.test(counter) && /(?:チ|ジュー)$/.test(numeral);
 }
 
 function joinRegularly(numeral: string, counter: string): string[] {
-  const isClipped =
-    (/(?:チ|ジュー)$/.test(numeral) &&
-      /^[カキクケコサシスセソタチツテトハヒフヘホ]/.test(counter)) ||
-    (numeral.endsWith('ク') && /^[カキクケコハヒフヘホ]/.test(counter));
-  if (isClipped) return [`${numeral.slice(0, -1)}ッ`, marked(counter, PLOSIVE)];
+  if (isClipped(numeral, counter)) {
+    return [`${numeral.slice(0, -1)}ッ`, marked(counter, PLOSIVE_MARK)];
+  }
   if (!numeral.endsWith('ン')) return [numeral, counter];
-  if (!/^(?:ヒャク|ホン|ハイ|ヒキ)$/.test(counter)) return [numeral, marked(counter, PLOSIVE)];
-  return [numeral, numeral === 'ヨン' ? counter : marked(counter, VOICED)];
+  if (!VOICED_AFTER_N.includes(counter)) return [numeral, marked(counter, PLOSIVE_MARK)];
+  return [numeral, numeral === 'ヨン' ? counter : marked(counter, VOICED_MARK)];
 }
 
 /** Each word's reading once numerals and counters have changed each other: ichi, hon to ippon. */

@@ -1,6 +1,8 @@
 import { wordTable } from '../../../utils/wordLists';
 
 const HIRAGANA_TO_KATAKANA = 0x60;
+export const VOICED_MARK = '\u3099';
+export const PLOSIVE_MARK = '\u309a';
 
 /** In the alphabet that Kokoro learned Japanese in. */
 const MORAS = wordTable(`
@@ -23,6 +25,11 @@ export function toKatakana(text: string): string {
   );
 }
 
+/** Always one character: a kana that cannot take the mark stays as it is. */
+export function withMark(kana: string, mark: string): string {
+  return (kana + mark).normalize('NFC')[0];
+}
+
 function sayMora(kana: string, small: string): string {
   const sound = MORAS.get(kana) ?? '';
   const ending = SMALL_KANA.get(small);
@@ -31,6 +38,7 @@ function sayMora(kana: string, small: string): string {
   return (GLIDES.get(kana) ?? sound.slice(0, -1)) + ending;
 }
 
+/** A soft consonant is not softened twice, and ン is made where the sound after it is. */
 export function sayKatakana(katakana: string): string {
   return katakana
     .replace(/(.)([ァィゥェォャュョ]?)/g, (_, kana: string, small: string) => sayMora(kana, small))

@@ -11,7 +11,7 @@ import type { WordReader } from '../wordReader';
 export interface UnspacedLanguage {
   /** Captures a run of the language's own characters. */
   script: RegExp;
-  /** The words of such a run, which together are the whole of it. */
+  /** The words that make up such a run. They may be respelled, but never in length. */
   split(run: string): string[];
   /** The phonemes of each run of a sentence. An empty run stands for whatever else came between. */
   say(runs: string[]): string[];
@@ -20,33 +20,51 @@ export interface UnspacedLanguage {
 const SAYABLE = /[\p{L}\p{N}]/u;
 /** Whatever closes the word before, then what is a word itself, then what opens the word after. */
 const BETWEEN_RUNS = /^([^\p{L}\p{N}\p{Sc}\p{Ps}\p{Pi}−-]*)([^]*?)([\p{Ps}\p{Pi}]*)$/u;
+const OPENING_MARK = /^[\p{Ps}\p{Pi}]/u;
 const WIDE_QUOTES = /[“”「」『』《》]/g;
 const WIDE_MARKS = /[，。、；：！？（）]/g;
+
+/** A run of the language's own characters, or what stands between two runs. */
+interface Stretch {
+  text: string;
+  isRun: boolean;
+}
+
+function stretchesOf(text: string, script: RegExp): Stretch[] {
+  // Splitting at a captured pattern leaves its matches at the odd places.
+  return text
+    .split(script)
+    .map((stretch, place) => ({ text: stretch, isRun: place % 2 === 1 }))
+    .filter((stretch) => stretch.text !== '');
+}
+
+/** Where words start. An opening mark clings to the word after it, any other to the one before. */
+function wordStarts(pieces: string[]): number[] {
+  const starts: number[] = [];
+  let position = 0;
+  let openedAt: number | undefined = 0;
+  for (const piece of pieces) {
+    if (SAYABLE.test(piece)) {
+      starts.push(openedAt ?? position);
+      openedAt = undefined;
+    } else if (OPENING_MARK.test(piece)) {
+      openedAt ??= position;
+    }
+    position += piece.length;
+  }
+  return starts;
+}
 
 export function createUnspacedPronouncer(
   language: UnspacedLanguage,
   english: WordReader,
 ): Pronouncer {
-  /** Splitting at the script leaves its runs at the odd places. */
-  const splitAtScript = (text: string): string[] => text.split(language.script);
-  const isRun = (place: number): boolean => place % 2 === 1;
+  function piecesOf({ text, isRun }: Stretch): string[] {
+    return isRun ? language.split(text) : text.split(BETWEEN_RUNS);
+  }
 
   function splitFurther({ text, offset }: PrintedWord): PrintedWord[] {
-    const parts = splitAtScript(text).flatMap((part, place) =>
-      isRun(place) ? language.split(part) : (BETWEEN_RUNS.exec(part)?.slice(1) ?? [part]),
-    );
-    const starts: number[] = [];
-    let position = 0;
-    let opening: number | undefined = 0;
-    for (const part of parts) {
-      if (SAYABLE.test(part)) {
-        starts.push(opening ?? position);
-        opening = undefined;
-      } else if (/^[\p{Ps}\p{Pi}]/u.test(part)) {
-        opening ??= position;
-      }
-      position += part.length;
-    }
+    const starts = wordStarts(stretchesOf(text, language.script).flatMap(piecesOf));
     return starts.map((start, index) => ({
       text: text.slice(start, starts[index + 1]),
       offset: offset + start,
@@ -63,15 +81,13 @@ export function createUnspacedPronouncer(
     findWords: (text) => splitWords(text).flatMap(splitFurther),
 
     pronounce(words) {
-      const parts = words.flatMap(({ spoken }, word) =>
-        splitAtScript(spoken)
-          .map((text, place) => ({ text, word, isRun: isRun(place) }))
-          .filter(({ text }) => text !== ''),
+      const stretches = words.flatMap(({ spoken }, wordIndex) =>
+        stretchesOf(spoken, language.script).map((stretch) => ({ ...stretch, wordIndex })),
       );
-      const said = language.say(parts.map((part) => (part.isRun ? part.text : '')));
+      const said = language.say(stretches.map(({ text, isRun }) => (isRun ? text : '')));
       const pronounced = words.map((word) => ({ ...word, phonemes: '' }));
-      parts.forEach((part, index) => {
-        pronounced[part.word].phonemes += part.isRun ? said[index] : sayForeign(part.text);
+      stretches.forEach(({ text, isRun, wordIndex }, index) => {
+        pronounced[wordIndex].phonemes += isRun ? said[index] : sayForeign(text);
       });
       return pronounced;
     },
