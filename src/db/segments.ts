@@ -8,7 +8,10 @@ export async function listSegments(sql: Sql, chapterId: string): Promise<Segment
     'SELECT * FROM segments WHERE chapterId = ? ORDER BY "index"',
     [chapterId],
   );
-  return rows.map((row) => ({ ...row, skipped: row.skipped === 1 }));
+  // Field by field, because spreading each row of a long chapter is slow on Hermes.
+  return rows.map(({ id, index, text, charStart, charEnd, kind, ending, skipped }) => {
+    return { id, chapterId, index, text, charStart, charEnd, kind, ending, skipped: skipped === 1 };
+  });
 }
 
 /** The text of some of a chapter's segments, by their index. */
