@@ -35,6 +35,11 @@ export function listBooks(sql: Sql): Promise<Book[]> {
   return sql.all<Book>(`${SELECT_BOOKS} ORDER BY addedAt, rowid`);
 }
 
+export async function listBookIds(sql: Sql): Promise<Set<string>> {
+  const rows = await sql.all<Pick<Book, 'id'>>('SELECT id FROM books');
+  return new Set(rows.map(({ id }) => id));
+}
+
 export function insertBook(sql: Sql, book: Book, checksum: string): Promise<void> {
   return sql.run(
     `INSERT INTO books (checksum, ${FIELDS.join(', ')}) VALUES (?${', ?'.repeat(FIELDS.length)})`,

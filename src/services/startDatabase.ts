@@ -1,12 +1,12 @@
 import { type Database, openDatabase } from '../db/database';
-import { isAwaitingRefill, markIfEmpty } from '../db/refillMark';
+import { isAwaitingRefill, markForRefill, markIfEmpty } from '../db/refillMark';
 import { CLIPS_FOLDER } from '../playback/cache/clipPaths';
 import { closeRepair, offerRepair, type RepairStore } from '../stores/repair';
 import type { Toasts } from '../stores/toast';
 import type { Device } from '../types/device';
 import type { Sql, SqlValue } from '../types/sqlite';
 import { DamagedDatabaseError, DiskFullError, RESERVED_BYTES } from '../utils/errors';
-import { refill } from './repair/refill';
+import { hasForgottenBooks, refill } from './repair/refill';
 
 /** A damaged page can go unread for months, so any query may be the one that finds it. */
 function offeringRepair(sql: Sql, repair: RepairStore): Sql {
@@ -26,6 +26,7 @@ async function openAndFill(device: Device, repair: RepairStore): Promise<Databas
     const connection = offeringRepair(await device.openSqlite(), repair);
     await markIfEmpty(connection);
     const db = await openDatabase(connection);
+    if (await hasForgottenBooks(db, device)) await markForRefill(db);
     if (await isAwaitingRefill(db)) {
       await refill(db, device, repair).finally(() => closeRepair(repair));
     }

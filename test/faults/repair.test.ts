@@ -71,6 +71,12 @@ test('a database that comes back empty is refilled before any file is swept', as
   await expectAllWell(await phone.launch());
 });
 
+test('a book whose rows went with a damaged log comes back, and is not swept', async () => {
+  await phone.sqlite.exec(`PRAGMA foreign_keys = ON; DELETE FROM books WHERE title = 'Current'`);
+
+  await expectAllWell(await phone.launch());
+});
+
 test('a disk that fills while a book is read again only puts the repair off', async () => {
   phone.beforeStep = (name) => {
     if (name.startsWith('INSERT INTO books')) phone.isDiskFull = () => true;

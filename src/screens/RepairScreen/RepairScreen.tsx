@@ -28,7 +28,7 @@ export function RepairScreen({ step, onBegin, onDecline }: RepairScreenProps): R
         <EmptyState
           picture="alert"
           headline="Your library needs repair"
-          text="Inkhum can't read part of what it has stored. A repair reads your books again from the copies on this phone, and needs no connection."
+          text="Inkhum can't read part of what it has stored. A repair reads your books again from the copies on this phone, and clears saved audio."
           actions={[
             { label: 'Repair library', busy: hasBegun, onPress: begin },
             { label: 'Not now', look: 'plain', disabled: hasBegun, onPress: onDecline },

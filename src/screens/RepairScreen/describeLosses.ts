@@ -14,6 +14,6 @@ export function describeLosses({ titles, lackedSpareCopy }: Losses): string {
     lackedSpareCopy
       ? "Your places, bookmarks, pronunciations, voices and listening time couldn't all be put back."
       : 'Your places, bookmarks and voices are back.',
-    'Saved audio is made again as you listen, and chapters no longer show how much you have heard.',
+    'Saved audio is made again as you listen, and chapters you have heard may show as unheard.',
   ].join('\n\n');
 }

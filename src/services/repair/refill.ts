@@ -1,7 +1,7 @@
 import { BOOKS_FOLDER } from '../../books/bookPaths';
 import { ImportError } from '../../books/importError';
 import { rereadBook } from '../../books/rereadBook';
-import { listBooks, restoreBookDetails } from '../../db/books';
+import { listBookIds, restoreBookDetails } from '../../db/books';
 import { insertBookmark } from '../../db/bookmarks';
 import type { Database } from '../../db/database';
 import { findProgress, saveProgress } from '../../db/progress';
@@ -16,6 +16,15 @@ import type { Sql } from '../../types/sqlite';
 import { DamagedDatabaseError, DiskFullError } from '../../utils/errors';
 import { readSpareCopy, type SpareCopy } from './spareCopy';
 
+/** SQLite drops a damaged log without a word, and with it the newest books. */
+export async function hasForgottenBooks(sql: Sql, device: Device): Promise<boolean> {
+  const knownIds = await listBookIds(sql);
+  const strayIds = (await device.files.list(BOOKS_FOLDER)).filter((id) => !knownIds.has(id));
+  if (strayIds.length === 0) return false;
+  const { books } = await readSpareCopy(device);
+  return books !== null && books.some(({ id }) => strayIds.includes(id));
+}
+
 /** Gives the ids of the books that could not be read. Skips those that an earlier launch read. */
 async function rereadBooks(
   db: Database,
@@ -23,7 +32,7 @@ async function rereadBooks(
   bookIds: string[],
   repair: RepairStore,
 ): Promise<string[]> {
-  const readIds = new Set((await listBooks(db)).map(({ id }) => id));
+  const readIds = await listBookIds(db);
   const lostIds: string[] = [];
   for (const [index, bookId] of bookIds.entries()) {
     if (readIds.has(bookId)) continue;
@@ -60,7 +69,7 @@ async function putBack(sql: Sql, spare: SpareCopy): Promise<void> {
 }
 
 /**
- * Fills an empty database from the books' own files and the spare copy. It must come before the
+ * Fills the database from the books' own files and the spare copy. It must come before the
  * sweeps of start-up, which remove each file that the database does not name.
  */
 export async function refill(db: Database, device: Device, repair: RepairStore): Promise<void> {
