@@ -1,7 +1,8 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { FontId, ThemeId } from '../types/settings';
 import { READING_FONTS } from './fonts';
+import { LARGE_TEXT_SCALE } from './measures';
 import { type Colors, type PaletteId, PALETTES } from './palettes';
 import { textStyles } from './textStyles';
 import { useSystemReducesMotion } from './useSystemReducesMotion';
@@ -12,6 +13,9 @@ export interface Theme {
   /** The text of a book, in the face and size that the listener chose. */
   reading: { fontFamily: string; fontSize: number; lineHeight: number };
   reducedMotion: boolean;
+  /** The phone's text size setting, 1 by default. */
+  fontScale: number;
+  hasLargeText: boolean;
 }
 
 interface ThemeProviderProps {
@@ -21,11 +25,13 @@ interface ThemeProviderProps {
   children: ReactNode;
 }
 
+type SystemChoices = Pick<Theme, 'reducedMotion' | 'fontScale'>;
+
 function composeTheme(
   paletteId: PaletteId,
   fontId: FontId,
   readingScale: number,
-  reducedMotion: boolean,
+  system: SystemChoices,
 ): Theme {
   const { colors, isDark } = PALETTES[paletteId];
   const reading = {
@@ -33,19 +39,22 @@ function composeTheme(
     fontSize: Math.round(textStyles.reading.fontSize * readingScale),
     lineHeight: Math.round(textStyles.reading.lineHeight * readingScale),
   };
-  return { colors, isDark, reading, reducedMotion };
+  return { ...system, colors, isDark, reading, hasLargeText: system.fontScale > LARGE_TEXT_SCALE };
 }
 
-const CurrentTheme = createContext(composeTheme('light', 'newsreader', 1, false));
+const CurrentTheme = createContext(
+  composeTheme('light', 'newsreader', 1, { reducedMotion: false, fontScale: 1 }),
+);
 
 export function ThemeProvider(props: ThemeProviderProps): ReactElement {
   const { themeId, fontId, readingScale, children } = props;
   const systemPaletteId = useColorScheme() === 'dark' ? 'dark' : 'light';
   const paletteId = themeId === 'system' ? systemPaletteId : themeId;
   const reducedMotion = useSystemReducesMotion();
+  const { fontScale } = useWindowDimensions();
   const theme = useMemo(
-    () => composeTheme(paletteId, fontId, readingScale, reducedMotion),
-    [paletteId, fontId, readingScale, reducedMotion],
+    () => composeTheme(paletteId, fontId, readingScale, { reducedMotion, fontScale }),
+    [paletteId, fontId, readingScale, reducedMotion, fontScale],
   );
   return <CurrentTheme value={theme}>{children}</CurrentTheme>;
 }

@@ -16,6 +16,9 @@ export const corner = { tight: 6, control: 10, card: 16, sheet: 24, round: 999 }
 /** The least width and height of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 
+/** Past this text size, bars and icons stop growing and decoration gives its room to the words. */
+export const LARGE_TEXT_SCALE = 1.5;
+
 export const shadow = {
   resting: '0 2px 6px rgba(51, 35, 14, 0.14)',
   floating: '0 8px 24px rgba(51, 35, 14, 0.18)',

@@ -1,7 +1,7 @@
 import { corner, space, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles((colors) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

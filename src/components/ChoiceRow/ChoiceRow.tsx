@@ -14,7 +14,7 @@ export function ChoiceRow({ chosen, ...row }: ChoiceRowProps): ReactElement {
       {...row}
       role="radio"
       aria-checked={chosen}
-      trailing={chosen ? <Icon name="check" size={20} color="accent" /> : null}
+      trailing={chosen ? <Icon name="check" size={20} color="accent" besideText /> : null}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { type ColorName, useTheme } from '../../theme';
+import { type ColorName, LARGE_TEXT_SCALE, useTheme } from '../../theme';
 import { OUTLINES } from './outlines';
 
 export type IconName = keyof typeof OUTLINES;
@@ -11,14 +11,18 @@ interface IconProps {
   size?: number;
   color?: ColorName;
   filled?: boolean;
+  /** A small mark that is read with the words beside it, and so grows with them. */
+  besideText?: boolean;
 }
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({ name, size = 24, color = 'ink', filled = false }: IconProps): ReactElement {
-  const { colors } = useTheme();
+export function Icon(props: IconProps): ReactElement {
+  const { name, size = 24, color = 'ink', filled = false, besideText = false } = props;
+  const { colors, fontScale } = useTheme();
+  const side = besideText ? size * Math.min(fontScale, LARGE_TEXT_SCALE) : size;
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
+      <Svg width={side} height={side} viewBox="0 0 24 24">
         <Path
           d={OUTLINES[name]}
           fill={filled ? colors[color] : 'none'}

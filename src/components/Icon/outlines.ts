@@ -51,5 +51,6 @@ export const OUTLINES = {
   textSize: 'M3 18.5 8 5.5l5 13M4.8 14h6.4M15 18.5l3-7.5 3 7.5M16 16.3h4',
   trash: 'M4.5 7h15M9.5 7V4.5h5V7M6.5 7l1 13h9l1-13M10.3 11v5M13.7 11v5',
   undo: 'M8.5 5 4.5 9l4 4M5 9h9.5a5 5 0 0 1 0 10H10',
+  up: 'M5.5 14.5 12 8l6.5 6.5',
   voice: 'M4 10.5v3M8 7v10M12 4v16M16 8v8M20 10.5v3',
 };

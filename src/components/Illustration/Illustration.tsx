@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { type Colors, EMBLEM, useTheme } from '../../theme';
+import { styles } from './Illustration.styles';
 
 function drawShelf(colors: Colors): ReactElement {
   return (
@@ -55,11 +56,12 @@ const DRAWINGS = { shelf: drawShelf, voice: drawVoice, openBook: drawOpenBook };
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
+/** As tall as whatever holds it. */
 export function Illustration({ name }: { name: IllustrationName }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Svg width={240} height={200} viewBox="0 0 240 200">
+    <View aria-hidden style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox="0 0 240 200">
         <Circle cx={120} cy={100} r={94} fill={colors.accentWash} />
         <G
           fill="none"

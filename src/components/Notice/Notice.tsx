@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useTheme } from '../../theme';
 import { Announcement } from '../Announcement';
 import { AppText } from '../AppText';
 import { Button, type ButtonProps } from '../Button';
@@ -16,31 +17,32 @@ interface NoticeProps {
 }
 
 /** A message that sits in the page, with what can be done about it. */
-export function Notice({
-  text,
-  icon = 'info',
-  actions = [],
-  onDismiss,
-}: NoticeProps): ReactElement {
+export function Notice(props: NoticeProps): ReactElement {
+  const { text, icon = 'info', actions = [], onDismiss } = props;
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
+  const buttons =
+    onDismiss && hasLargeText ? [...actions, { label: 'Dismiss', onPress: onDismiss }] : actions;
   return (
     <View style={styles.notice}>
       <Announcement text={text} />
       <View style={styles.message}>
-        <Icon name={icon} size={18} color={icon === 'alert' ? 'alert' : 'accent'} />
+        {!hasLargeText && (
+          <Icon name={icon} size={18} color={icon === 'alert' ? 'alert' : 'accent'} besideText />
+        )}
         <AppText variant="supporting" style={styles.text}>
           {text}
         </AppText>
-        {onDismiss && (
+        {onDismiss && !hasLargeText && (
           <View style={styles.dismiss}>
             <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
           </View>
         )}
       </View>
-      {actions.length > 0 && (
+      {buttons.length > 0 && (
         <View style={styles.actions}>
-          {actions.map((action) => (
-            <Button key={action.label} look="plain" size="compact" {...action} />
+          {buttons.map((button) => (
+            <Button key={button.label} look="plain" size="compact" {...button} />
           ))}
         </View>
       )}

@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, useWindowDimensions, View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
 import { useStyles } from './Row.styles';
-
-// Past this, the words need the icon's room.
-const LARGEST_TEXT_WITH_ICON = 1.5;
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -23,11 +21,11 @@ export interface RowProps extends AccessibilityProps {
 export function Row(props: RowProps): ReactElement {
   const { title, detail, value, icon, destructive, trailing, onPress, ...accessibility } = props;
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { hasLargeText } = useTheme();
   const chevron = onPress && <Icon name="forward" size={18} color="inkSoft" />;
   const content = (
     <>
-      {icon && fontScale <= LARGEST_TEXT_WITH_ICON && (
+      {icon && !hasLargeText && (
         <View style={[styles.badge, destructive && styles.quietBadge]}>
           <Icon name={icon} size={20} color={destructive ? 'alert' : 'accent'} />
         </View>

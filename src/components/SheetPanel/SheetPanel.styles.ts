@@ -1,10 +1,12 @@
-import { corner, space, themedStyles } from '../../theme';
+import { corner, space, textStyles, themedStyles, TOUCH_TARGET } from '../../theme';
 
 export const useStyles = themedStyles((colors) => ({
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
+    // In a dark theme the scrim alone does not set the sheet apart.
+    boxShadow: `0 0 0 1px ${colors.hairline}`,
     backgroundColor: colors.panel,
   },
   handle: {
@@ -17,11 +19,11 @@ export const useStyles = themedStyles((colors) => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: space.xl,
     paddingRight: space.sm,
     paddingVertical: space.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: (TOUCH_TARGET - textStyles.title.lineHeight) / 2 },
   body: { gap: space.lg, paddingHorizontal: space.xl },
 }));

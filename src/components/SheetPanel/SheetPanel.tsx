@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, ScrollView, type Text, View } from 'react-
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { motionMs, space, useTheme } from '../../theme';
+import { LARGE_TEXT_SCALE, motionMs, space, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { useStyles } from './SheetPanel.styles';
@@ -60,7 +60,8 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
               ref={heading}
               role="heading"
               variant="title"
-              numberOfLines={4}
+              numberOfLines={3}
+              maxFontSizeMultiplier={LARGE_TEXT_SCALE}
               style={styles.title}
             >
               {title}

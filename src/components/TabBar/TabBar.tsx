@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LARGE_TEXT_SCALE } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { Tappable } from '../Tappable';
@@ -33,7 +34,7 @@ export function TabBar({ tabs, currentName, onSelect }: TabBarProps): ReactEleme
             <View style={[styles.pill, isCurrent && styles.currentPill]}>
               <Icon name={icon} size={22} color={color} />
             </View>
-            <AppText variant="caption" color={color} maxFontSizeMultiplier={2}>
+            <AppText variant="caption" color={color} maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
               {name}
             </AppText>
           </Tappable>

@@ -13,6 +13,10 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.well,
     color: colors.ink,
+    // The border shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  focused: { borderColor: colors.accent, backgroundColor: colors.panel },
   invalid: { borderColor: colors.alert },
 }));

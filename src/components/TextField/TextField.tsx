@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useInputColors } from '../../theme';
 import { Announcement } from '../Announcement';
 import { AppText } from '../AppText';
 import { useStyles } from './TextField.styles';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
 }
@@ -13,6 +13,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, error, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const inputColors = useInputColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <AppText variant="control" color="inkSoft" aria-hidden>
@@ -22,7 +23,9 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps): Reac
         aria-label={label}
         {...inputColors}
         {...inputProps}
-        style={[styles.input, error !== undefined && styles.invalid]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isFocused && styles.focused, error !== undefined && styles.invalid]}
       />
       {error !== undefined && (
         <AppText variant="supporting" color="alert">

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { LARGE_TEXT_SCALE } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { styles } from './TopBar.styles';
@@ -29,7 +30,7 @@ export function TopBar(props: TopBarProps): ReactElement {
           <AppText
             role="heading"
             variant={onLeave ? 'title' : 'display'}
-            maxFontSizeMultiplier={onLeave ? 1.5 : 1.2}
+            maxFontSizeMultiplier={onLeave ? LARGE_TEXT_SCALE : 1.2}
           >
             {title}
           </AppText>
