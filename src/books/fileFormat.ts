@@ -1,8 +1,10 @@
 import type { BookFormat } from '../types/book';
 import { ImportError } from './importError';
 
-const MAX_FILE_MB = 200;
-export const BYTES_PER_MB = 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
+
+/** The larger reading of "200 MB", so that a refused file is over that however it is counted. */
+const MAX_FILE_BYTES = 200 * MEBIBYTE;
 
 /** A PDF's header may come anywhere in its first kilobyte. */
 export const SIGNATURE_BYTES = 1024;
@@ -16,8 +18,8 @@ const OTHER_KINDS: [signature: RegExp, kind: string][] = [
 ];
 
 export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_FILE_MB * BYTES_PER_MB) {
-    throw new ImportError('too-large', `This file is over ${MAX_FILE_MB} MB, too large to import`);
+  if (bytes > MAX_FILE_BYTES) {
+    throw new ImportError('too-large', 'This file is over 200 MB, too large to import');
   }
 }
 

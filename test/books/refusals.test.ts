@@ -131,3 +131,11 @@ test('a large file that reported no size is refused once it is copied', async ()
 
   expect(result.reason).toBe('too-large');
 });
+
+test('a file of exactly 200 MiB is accepted', async () => {
+  const { library } = await openLibrary();
+
+  const result = await library.add({ ...(await incomingFile(shortNovel())), bytes: 200 * 2 ** 20 });
+
+  expect(result.kind).toBe('added');
+});

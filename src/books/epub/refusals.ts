@@ -1,7 +1,13 @@
+import { MEBIBYTE } from '../fileFormat';
 import { ImportError, PROTECTED_MESSAGE } from '../importError';
 
 /** Each is far above any real book: War and Peace has 400 entries, 4 MB of markup and a depth of 10. */
-export const LIMITS = { entries: 20_000, entryMb: 32, unpackedMb: 128, nesting: 500 };
+export const LIMITS = {
+  entries: 20_000,
+  entryBytes: 32 * MEBIBYTE,
+  unpackedBytes: 128 * MEBIBYTE,
+  nesting: 500,
+};
 
 export function damaged(): ImportError {
   return new ImportError('unreadable', 'This EPUB is damaged. Try getting a new copy.');

@@ -1,5 +1,4 @@
 import JSZip from 'jszip';
-import { BYTES_PER_MB } from '../../fileFormat';
 import { ImportError } from '../../importError';
 import type { ImportJob } from '../../manuscript';
 import { damaged, LIMITS, notUtf8, unpacksTooLarge } from '../refusals';
@@ -29,13 +28,13 @@ export interface Archive {
 export async function openArchive(bytes: Uint8Array, job: ImportJob): Promise<Archive> {
   const listed = await unlessDamaged(async () => listEntries(bytes));
   const entries = new Map(listed.map((entry) => [pathKey(entry.name), entry]));
-  let bytesLeft = LIMITS.unpackedMb * BYTES_PER_MB;
+  let bytesLeft = LIMITS.unpackedBytes;
 
   /** Claims can lie, so the bytes are counted as they come. */
   async function unpack(path: string, onChunk: (chunk: Uint8Array) => void): Promise<number> {
     const entry = entries.get(path);
     if (!entry) throw damaged();
-    const allowedBytes = Math.min(bytesLeft, LIMITS.entryMb * BYTES_PER_MB);
+    const allowedBytes = Math.min(bytesLeft, LIMITS.entryBytes);
     if (entry.claimedBytes > allowedBytes) throw unpacksTooLarge();
 
     let unpackedBytes = 0;

@@ -1,4 +1,4 @@
-import { BYTES_PER_MB } from '../../fileFormat';
+import { MEBIBYTE } from '../../fileFormat';
 import { ImportError } from '../../importError';
 import type { Manuscript } from '../../manuscript';
 import type { Page } from '../page/markedBlock';
@@ -7,7 +7,7 @@ import type { Archive } from './archive';
 import type { ManifestItem, PackageFile } from './packageFile';
 import { findAll, hasWord, parseXml } from './xml';
 
-const MAX_COVER_BYTES = 10 * BYTES_PER_MB;
+const MAX_COVER_BYTES = 10 * MEBIBYTE;
 const MAX_FRAME_BYTES = 50_000;
 const SVG = 'image/svg+xml';
 

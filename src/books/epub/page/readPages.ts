@@ -1,5 +1,4 @@
 import { Parser } from 'htmlparser2';
-import { BYTES_PER_MB } from '../../fileFormat';
 import type { ImportJob } from '../../manuscript';
 import type { Archive } from '../container/archive';
 import type { ManifestItem, PackageFile } from '../container/packageFile';
@@ -34,7 +33,7 @@ export async function readPages(
     .map((item) => item.path)
     .filter(archive.has);
   const totalBytes = paths.reduce((sum, path) => sum + archive.claimedBytes(path), 0);
-  if (totalBytes > LIMITS.unpackedMb * BYTES_PER_MB) throw unpacksTooLarge();
+  if (totalBytes > LIMITS.unpackedBytes) throw unpacksTooLarge();
 
   const book: BookMarkup = {
     roleOf: createRoleFinder(),
