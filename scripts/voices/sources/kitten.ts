@@ -21,9 +21,9 @@ export function kittenSource({ name, language }: VoiceProfile): VoiceSource {
   const pack = language === 'en' ? 'en-us' : (language as PackId);
   return {
     model: hubFile(`kitten_tts_2_pico_${language}_int4.onnx`),
+    config: hubFile('vocab.json'),
     pack,
-    readConfig: async (workshop) =>
-      misakiConfig(pack, JSON.parse(String(await readHubFile(hubFile('vocab.json'), workshop)))),
+    parseConfig: (json) => misakiConfig(pack, JSON.parse(json)),
     async readStyles(workshop) {
       const archive = await readHubFile(hubFile(`voices_${language}.npz`), workshop);
       const entry = (await JSZip.loadAsync(archive)).file(`${name.toLowerCase()}.npy`);

@@ -8,7 +8,7 @@ import { extract } from 'tar';
 import type { PackId } from '../../../src/speech/pronunciation/pronouncer';
 import type { VoiceProfile } from '../../../src/types/voice';
 import { digest } from '../digest';
-import { ModelUnavailableError, readHubFile, type Workshop } from '../hub';
+import { ModelUnavailableError, type Workshop } from '../hub';
 import { writeWhole } from '../writeWhole';
 import { misakiConfig, type VoiceSource } from './source';
 
@@ -58,9 +58,9 @@ export function kokoroSource({ id, language }: VoiceProfile): VoiceSource {
   const pack = language === 'en' ? english : (language as PackId);
   return {
     model: MODEL,
+    config: TOKENIZER,
     pack,
-    readConfig: async (workshop) =>
-      misakiConfig(pack, JSON.parse(String(await readHubFile(TOKENIZER, workshop))).model.vocab),
+    parseConfig: (json) => misakiConfig(pack, JSON.parse(json).model.vocab),
     readStyles: (workshop) => readStyles(`${prefix}_${name}.bin`, workshop),
   };
 }

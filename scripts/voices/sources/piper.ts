@@ -1,36 +1,48 @@
 import { z } from 'zod';
 import type { VoiceProfile } from '../../../src/types/voice';
-import { readHubFile } from '../hub';
+import { withNearestSounds } from './nearestSounds';
 import { PIPER_MODELS } from './piperModels';
 import type { ModelConfig, VoiceSource } from './source';
 
 const REPO = 'rhasspy/piper-voices';
-/** The map's names for padding, start and end. eSpeak also writes ^ inside Russian words. */
-const FRAMING_SYMBOLS = ['_', '^', '$'];
 
 const piperConfigSchema = z.object({
   audio: z.object({ sample_rate: z.number() }),
   espeak: z.object({ voice: z.string() }),
   hop_length: z.number().default(256),
   inference: z.object({ noise_scale: z.number(), length_scale: z.number(), noise_w: z.number() }),
+  num_speakers: z.number(),
+  /** How often each symbol occurs in the voice's recordings. */
+  phoneme_counts: z.record(z.string(), z.number()).optional(),
   phoneme_id_map: z.record(z.string(), z.tuple([z.number()])),
   vowel_clusters: z.array(z.array(z.string())).default([]),
 });
 
+type PiperConfig = z.infer<typeof piperConfigSchema>;
+
+/** Piper's voices all have much the same map, so it lists symbols that this one never learned. */
+function learnedTokenIds(piper: PiperConfig): ModelConfig['tokenIds'] {
+  const clusters = piper.vowel_clusters.map((vowels) => vowels.join(''));
+  const learned = Object.entries(piper.phoneme_id_map)
+    .filter(([symbol]) => symbol.length === 1 || clusters.includes(symbol))
+    // The counts leave out ^, the start token, which eSpeak also writes for a Russian soft sign.
+    .filter(
+      ([symbol]) => !piper.phoneme_counts || symbol in piper.phoneme_counts || symbol === '^',
+    );
+  return Object.fromEntries(learned.map(([symbol, [id]]) => [symbol, id]));
+}
+
 export function fromPiperConfig(json: string): ModelConfig {
   const piper = piperConfigSchema.parse(JSON.parse(json));
+  if (piper.num_speakers > 1) {
+    throw new Error('This model has several speakers, and the app cannot choose among them.');
+  }
   const { noise_scale, length_scale, noise_w } = piper.inference;
-  // The map may list a diphthong that this voice never learned as one token.
-  const clusters = piper.vowel_clusters.map((vowels) => vowels.join(''));
-  const tokens = Object.entries(piper.phoneme_id_map)
-    .filter(([symbol]) => symbol.length === 1 || clusters.includes(symbol))
-    .filter(([symbol]) => !FRAMING_SYMBOLS.includes(symbol))
-    .map(([symbol, [id]]) => [symbol, id]);
   return {
     sampleRate: piper.audio.sample_rate,
     samplesPerFrame: piper.hop_length,
     alphabet: piper.espeak.voice === 'pt-br' ? 'piper-brazilian' : 'piper',
-    tokenIds: Object.fromEntries(tokens),
+    tokenIds: withNearestSounds(learnedTokenIds(piper)),
     scales: [noise_scale, length_scale, noise_w],
   };
 }
@@ -40,8 +52,8 @@ export function piperSource({ id }: VoiceProfile): VoiceSource {
   const path = `${name.slice(0, 2)}/${name.replaceAll('-', '/')}/${name}.onnx`;
   return {
     model: { repo: REPO, path, md5 },
+    config: { repo: REPO, path: `${path}.json` },
     pack,
-    readConfig: async (workshop) =>
-      fromPiperConfig(String(await readHubFile({ repo: REPO, path: `${path}.json` }, workshop))),
+    parseConfig: fromPiperConfig,
   };
 }

@@ -7,8 +7,10 @@ export type ModelConfig = Omit<VoiceConfig, 'gain'>;
 /** Where a voice's makers publish it, and how to read their files. */
 export interface VoiceSource {
   model: HubFile;
+  /** The file that holds the model's table of tokens. */
+  config: HubFile;
   pack: PackId;
-  readConfig(workshop: Workshop): Promise<ModelConfig>;
+  parseConfig(json: string): ModelConfig;
   readStyles?(workshop: Workshop): Promise<Uint8Array>;
 }
 

@@ -8,7 +8,17 @@ function configWith(more) {
       audio: { sample_rate: 22_050 },
       espeak: { voice: 'en-us' },
       inference: { length_scale: 1, noise_w: 0.333, noise_scale: 0.5 },
-      phoneme_id_map: { '^': [1], a: [14], n: [26], ɪ: [74], aɪ: [161] },
+      num_speakers: 1,
+      phoneme_id_map: {
+        '^': [1],
+        ',': [8],
+        ';': [12],
+        a: [14],
+        n: [26],
+        ɑ: [51],
+        ɪ: [74],
+        aɪ: [161],
+      },
       ...more,
     }),
   );
@@ -29,6 +39,22 @@ test('the scales come in the order that the model reads them', () => {
   expect(configWith({}).scales).toEqual([0.5, 1, 0.333]);
 });
 
-test("eSpeak's ^ inside a word is not taken for the start token", () => {
-  expect(idsOf('nɪ^', configWith({}))).toEqual([26, 74]);
+test("eSpeak's ^ for a Russian soft sign keeps the token that it had in training", () => {
+  expect(idsOf('nɪ^', configWith({ phoneme_counts: { n: 9, ɪ: 9 } }))).toEqual([26, 74, 1]);
+});
+
+test("a sound that is not in a voice's recordings is said as the nearest that is", () => {
+  expect(idsOf('ɑ', configWith({ phoneme_counts: { a: 9 } }))).toEqual([14]);
+});
+
+test('a sound that is in them keeps its own token', () => {
+  expect(idsOf('ɑ', configWith({ phoneme_counts: { a: 9, ɑ: 9 } }))).toEqual([51]);
+});
+
+test('a voice that never read a semicolon pauses as for a comma', () => {
+  expect(idsOf('a;', configWith({ phoneme_counts: { a: 9, ',': 9 } }))).toEqual([14, 8]);
+});
+
+test('a model with several speakers is refused', () => {
+  expect(() => configWith({ num_speakers: 2 })).toThrow('several speakers');
 });
