@@ -10,22 +10,48 @@ const PIPER: Substitution[] = [
   // eSpeak writes the Russian vowel after a soft consonant as u", which is no quotation.
   [/[“”„«»‹›¿¡]|(?<![ʲjɕ][ˈˌ]?u)"/g, ''],
   [/—/g, ';'],
+  [/(?<=[,.;:!?]\s)[([]/g, ''],
   [/[()[\]…]/g, ','],
   // A run of marks becomes its last full stop, or else its first mark.
   [/[,.;:!?]*([.!?])[,;:]*|([,;:])[,;:]*/g, '$1$2 '],
 ];
 
-/** Piper's Brazilian voices learned from a newer eSpeak than the pack, which suits Kokoro's. */
-const PIPER_BRAZILIAN: Substitution[] = [
+// The alphabets below are of Piper's voices that learned from a newer eSpeak than the packs did.
+
+/** An i that is no part of a diphthong glides into the next vowel, even of the next word. */
+const PIPER_GLIDING: Substitution[] = [
+  [/(?<!\u0361)iː?(?=\s?[ˈˌ]?[aeiouyæɐɑɒɔəɚɛɜɪøœʊʌᵻ])/g, '$&ʲ'],
   ...PIPER,
+];
+
+const PIPER_AMERICAN: Substitution[] = [...PIPER_GLIDING, [/ðɪ(?=\s)/g, 'ðɪʲ'], [/o(?!ʊ)/g, 'ɔ']];
+
+const PIPER_GERMAN: Substitution[] = [...PIPER, [/(?<=[ptkbdɡfvʃ])ɾ/g, 'r']];
+
+/** An r is a tap, unless it follows a vowel and leads to another or to a second r. */
+const PIPER_ITALIAN: Substitution[] = [
+  ...PIPER_GLIDING,
+  [/(?<![aeiouɛɔɪʊ]ː?)r|r(?![rɾˈˌaeiouɛɔɪʊ])/g, 'ɾ'],
+];
+
+/** The prepositions о, по, во and со have no stress of their own. */
+const PIPER_RUSSIAN: Substitution[] = [...PIPER, [/(?<!\S)([pvs]?)ˈo(?=\s)/g, '$1ʌ']];
+
+const PIPER_BRAZILIAN: Substitution[] = [
+  ...PIPER_GLIDING,
   [/æ/g, 'ɐ'],
+  [/y(?=\s[ˈˌ]?[aeiouɐɛɔʊ])/g, 'yʲ'],
   [/y/g, 'ɪ'],
   [/r|ɾə/g, 'ɾ'],
-  [/ow/g, 'oʊ'],
+  [/(?<=ˈ)ow|ow(?!\p{L})/gu, 'oʊ'],
   [/lj/g, 'ʎ'],
+  [/l(?=[ptkbdɡsfvm])/g, 'w'],
+  [/mw([ˈˌ]?)iŋt/g, 'm$1u\u0303ɪ\u0303t'],
+  [/o\u0303j/g, 'o\u0303ɪ\u0303'],
   [/eɪ(?=[ŋm][ptkbdɡszfvʃʒ])/g, 'e\u0303'],
-  [/([iou])ŋ/g, '$1\u0303ŋ'],
-  [/ŋ(?=[tdszfvʃʒ])/g, 'n'],
+  [/[iou](?=ŋ|m[pb])/g, '$&\u0303'],
+  [/ŋ(?=\s?[tdszfvʃʒ])/g, 'n'],
+  [/ŋ(?=\s?[pb])/g, 'm'],
 ];
 
 /** misaki, the phonemizer of Kokoro and Kitten, has one symbol for each of these. */
@@ -83,6 +109,11 @@ const MISAKI_ENGLISH: Substitution[] = [
 
 const ALPHABETS: Record<VoiceConfig['alphabet'], Substitution[]> = {
   piper: PIPER,
+  'piper-gliding': PIPER_GLIDING,
+  'piper-american': PIPER_AMERICAN,
+  'piper-german': PIPER_GERMAN,
+  'piper-italian': PIPER_ITALIAN,
+  'piper-russian': PIPER_RUSSIAN,
   'piper-brazilian': PIPER_BRAZILIAN,
   misaki: MISAKI,
   'misaki-american': [...MISAKI_ENGLISH, [/ɜːɹ?/g, 'ɜɹ'], [/ɪə/g, 'iə'], [/ː/g, '']],

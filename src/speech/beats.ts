@@ -39,9 +39,13 @@ export function toBeats(
   ending: SegmentEnding,
   { alphabet, tokenIds }: VoiceConfig,
 ): Beat[] {
+  // A word to a line, since a word's last symbol may depend on the next word's first.
+  const lines = words.map(({ phonemes }) => phonemes.replace(/\n/g, ' ')).join('\n');
+  const spellings = inAlphabet(lines, alphabet).split('\n');
+
   const runs: { word: PrintedWord; text: string }[] = [];
-  for (const word of words) {
-    for (const text of inAlphabet(word.phonemes, alphabet).match(RUNS) ?? []) {
+  for (const [index, word] of words.entries()) {
+    for (const text of spellings[index].match(RUNS) ?? []) {
       if (HAS_SOUND.test(text)) runs.push({ word, text });
       else if (runs.length > 0) runs[runs.length - 1].text += text;
     }

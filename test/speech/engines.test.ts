@@ -1,4 +1,5 @@
 import { inAlphabet } from '../../src/speech/alphabets';
+import { toBeats } from '../../src/speech/beats';
 import { QUICK_TOKEN_IDS } from '../support/quickVoice';
 import { speakerWith, tokensOf } from './speakerWith';
 
@@ -42,12 +43,27 @@ test("a style has a buffer of its own, since the phone's runtime reads a buffer 
   expect(new Float32Array(runs[0].style.data.buffer)).toHaveLength(256);
 });
 
+test("a word's last symbol may depend on the next word", () => {
+  const words = [{ phonemes: 'i' }, { phonemes: 'a' }];
+  const config = { alphabet: 'piper-gliding', tokenIds: { i: 1, ʲ: 2, a: 3 } };
+
+  expect(toBeats(words, 'sentence', config).map(({ symbols }) => symbols)).toEqual([[1, 2], [3]]);
+});
+
 test.each([
   ['piper', 't͡ʃˈa͡ɪld', 'tʃˈaɪld'],
   ['piper', 'ɪç', 'ɪc\u0327'],
   ['piper', '“wˈɛl—”', 'wˈɛl; '],
   ['piper', '"ɭʲˈu"dʲɪ"', 'ɭʲˈu"dʲɪ'],
   ['piper', 'wˈɒt?)', 'wˈɒt? '],
+  ['piper', 'jˈɛs;\n(nˈəʊ)', 'jˈɛs; \nnˈəʊ, '],
+  ['piper-gliding', 'dˈia i ˈel', 'dˈiʲa iʲ ˈel'],
+  ['piper-american', 'ðɪ a͡ɪdˈi͡ə', 'ðɪʲ aɪdˈiə'],
+  ['piper-american', 'nˈo͡ʊ mˈoː͡ɹ', 'nˈoʊ mˈɔːɹ'],
+  ['piper-german', 'dɛɾ kɾˈiːk', 'dɛɾ krˈiːk'],
+  ['piper-italian', 'per amˈore tra rˈoze', 'peɾ amˈore tɾa ɾˈoze'],
+  ['piper-russian', 'vˈot pˈo pˈoɭʲu', 'vˈot pʌ pˈoɭʲu'],
+  ['piper-brazilian', 'mwˈiŋtʊ', 'mˈu\u0303ɪ\u0303tʊ'],
   ['piper-brazilian', 'frˈe͡ɪŋt͡ʃy', 'fɾˈe\u0303ntʃɪ'],
   ['misaki-american', 'a͡ɪ a͡ɪdˈi͡ə', 'ˌI Idˈiə'],
   ['misaki-american', 't͡ʃˈe͡ɪnd͡ʒ', 'ʧˈAnʤ'],

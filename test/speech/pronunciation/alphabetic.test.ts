@@ -36,6 +36,10 @@ test('a name sounds the same in the possessive', () => {
   expect(say('en-gb', "Quillamore's")).toBe(`${say('en-gb', 'Quillamore')}z`);
 });
 
+test.each(['en-us', 'en-gb'])('"Mrs." ends in a z in %s', (id) => {
+  expect(say(id, 'Mrs. Fenn')).toBe('mˈɪsɪz fˈɛn');
+});
+
 test('a hum is not spelled out', () => {
   expect(say('en-us', 'Hmmm')).toBe('hˈəm');
 });
