@@ -6,6 +6,19 @@ import type { ModelConfig, VoiceSource } from './source';
 
 const REPO = 'rhasspy/piper-voices';
 
+const FIRST_VERSION_WITH_NEWER_ESPEAK = '1.5';
+/** By eSpeak voice, where that eSpeak differs from the one that built the pack. */
+const NEWER_ALPHABETS: Record<string, ModelConfig['alphabet'] | undefined> = {
+  'en-us': 'piper-american',
+  es: 'piper-gliding',
+  fr: 'piper-gliding',
+  pl: 'piper-gliding',
+  de: 'piper-german',
+  it: 'piper-italian',
+  'pt-br': 'piper-brazilian',
+  ru: 'piper-russian',
+};
+
 const piperConfigSchema = z.object({
   audio: z.object({ sample_rate: z.number() }),
   espeak: z.object({ voice: z.string() }),
@@ -15,10 +28,17 @@ const piperConfigSchema = z.object({
   /** How often each symbol occurs in the voice's recordings. */
   phoneme_counts: z.record(z.string(), z.number()).optional(),
   phoneme_id_map: z.record(z.string(), z.tuple([z.number()])),
+  piper_version: z.string(),
   vowel_clusters: z.array(z.array(z.string())).default([]),
 });
 
 type PiperConfig = z.infer<typeof piperConfigSchema>;
+
+function alphabetOf({ piper_version, espeak }: PiperConfig): ModelConfig['alphabet'] {
+  const isOlder =
+    piper_version.localeCompare(FIRST_VERSION_WITH_NEWER_ESPEAK, 'en', { numeric: true }) < 0;
+  return isOlder ? 'piper' : (NEWER_ALPHABETS[espeak.voice] ?? 'piper');
+}
 
 /** Piper's voices all have much the same map, so it lists symbols that this one never learned. */
 function learnedTokenIds(piper: PiperConfig): ModelConfig['tokenIds'] {
@@ -41,7 +61,7 @@ export function fromPiperConfig(json: string): ModelConfig {
   return {
     sampleRate: piper.audio.sample_rate,
     samplesPerFrame: piper.hop_length,
-    alphabet: piper.espeak.voice === 'pt-br' ? 'piper-brazilian' : 'piper',
+    alphabet: alphabetOf(piper),
     tokenIds: withNearestSounds(learnedTokenIds(piper)),
     scales: [noise_scale, length_scale, noise_w],
   };

@@ -9,6 +9,7 @@ function configWith(more) {
       espeak: { voice: 'en-us' },
       inference: { length_scale: 1, noise_w: 0.333, noise_scale: 0.5 },
       num_speakers: 1,
+      piper_version: '1.5.0',
       phoneme_id_map: {
         '^': [1],
         ',': [8],
@@ -53,6 +54,14 @@ test('a sound that is in them keeps its own token', () => {
 
 test('a voice that never read a semicolon pauses as for a comma', () => {
   expect(idsOf('a;', configWith({ phoneme_counts: { a: 9, ',': 9 } }))).toEqual([14, 8]);
+});
+
+test.each([
+  ['1.0.0', 'piper'],
+  ['1.5.0', 'piper-american'],
+  ['1.10.0', 'piper-american'],
+])('an American voice of Piper %s takes the alphabet %s', (version, alphabet) => {
+  expect(configWith({ piper_version: version }).alphabet).toBe(alphabet);
 });
 
 test('a model with several speakers is refused', () => {
