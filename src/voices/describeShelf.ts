@@ -1,14 +1,16 @@
 import type { HeldVoice } from '../db/voices';
 import type { DownloadFailure, ShelfVoice } from '../stores/voices';
-import type { PublishedVoice } from '../types/voice';
+import type { PublishedVoice, VoiceFile } from '../types/voice';
 import { MEGABYTE } from '../utils/format';
 import { VOICE_PROFILES } from './catalog';
-import { storedPath, totalBytes } from './voiceFiles';
+import { storedPath } from './voiceFiles';
 
 export interface ShelfContents {
   /** Null until the backend has answered once. */
   published: PublishedVoice[] | null;
   held: HeldVoice[];
+  /** By file name, how much has come of the voices that are not ready yet. */
+  arrivedBytes: Map<string, number>;
   /** By voice id, for the downloads under way. */
   fractions: Map<string, number>;
   failures: Map<string, DownloadFailure>;
@@ -21,9 +23,11 @@ function stateOf(voiceId: string, contents: ShelfContents): ShelfVoice['state'] 
 }
 
 export function describeShelf(contents: ShelfContents): ShelfVoice[] {
-  const { published, held, fractions, failures } = contents;
+  const { published, held, arrivedBytes, fractions, failures } = contents;
   const ready = held.filter((voice) => voice.state === 'ready');
   const namesOnPhone = new Set(ready.flatMap((voice) => voice.files.map((file) => file.name)));
+  const bytesToFetch = ({ name, bytes }: VoiceFile): number =>
+    namesOnPhone.has(name) ? 0 : bytes - (arrivedBytes.get(name) ?? 0);
 
   const voices: ShelfVoice[] = [];
   for (const profile of VOICE_PROFILES) {
@@ -40,7 +44,7 @@ export function describeShelf(contents: ShelfContents): ShelfVoice[] {
       state,
       localPath: model && state === 'ready' ? storedPath(model) : null,
       downloadBytes: offer
-        ? totalBytes(offer.files.filter((file) => !namesOnPhone.has(file.name)))
+        ? offer.files.reduce((sum, file) => sum + bytesToFetch(file), 0)
         : profile.sizeMb * MEGABYTE,
       fraction: fractions.get(profile.id) ?? 0,
       failure: failures.get(profile.id) ?? null,

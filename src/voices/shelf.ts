@@ -18,6 +18,7 @@ import {
   DamagedDownloadError,
   fetchVoiceFiles,
   locateFiles,
+  measureArrivals,
   removeFilesUnless,
 } from './voiceFiles';
 
@@ -55,6 +56,7 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
   const contents: ShelfContents = {
     published: await readStored(storage, PUBLISHED_KEY, publishedVoiceSchema.array()),
     held: await listHeldVoices(db),
+    arrivedBytes: new Map(),
     fractions: new Map(),
     failures: new Map(),
   };
@@ -67,6 +69,7 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
 
   async function rereadHeld(): Promise<void> {
     contents.held = await listHeldVoices(db);
+    contents.arrivedBytes = await measureArrivals(files, contents.held);
     show();
   }
 
@@ -80,6 +83,7 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
 
   async function askWhatIsOffered(): Promise<PublishedVoice[]> {
     contents.published = await api.voices();
+    contents.failures = new Map([...contents.failures].filter(([, why]) => why !== 'offline'));
     show();
     await storage.setItem(PUBLISHED_KEY, JSON.stringify(contents.published));
     return contents.published;
@@ -132,6 +136,7 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
       await transfer(voiceId, signal);
     } catch (error) {
       if (!signal.aborted) failure = nameFailure(error);
+      await rereadHeld().catch(reportError);
     }
     if (signal.aborted) {
       // A last piece may have landed after `remove` tidied up.

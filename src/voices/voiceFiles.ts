@@ -22,7 +22,7 @@ interface Transfer {
 export const storedPath = (file: VoiceFile): string => `${VOICES_FOLDER}/${file.name}`;
 const partialPath = (file: VoiceFile): string => `${PARTIAL_FOLDER}/${file.name}`;
 
-export function totalBytes(voiceFiles: VoiceFile[]): number {
+function totalBytes(voiceFiles: VoiceFile[]): number {
   return voiceFiles.reduce((sum, file) => sum + file.bytes, 0);
 }
 
@@ -66,6 +66,20 @@ async function fetchFile(
     throw new DamagedDownloadError();
   }
   await files.move(path, storedPath(file));
+}
+
+/** By file name, how much has come of the voices that are not ready yet. */
+export async function measureArrivals(
+  files: FileStore,
+  held: HeldVoice[],
+): Promise<Map<string, number>> {
+  const unfinished = held.filter(({ state }) => state === 'downloading');
+  const arrivedBytes = new Map<string, number>();
+  for (const file of unfinished.flatMap((voice) => voice.files)) {
+    const bytes = (await files.size(partialPath(file))) ?? (await files.size(storedPath(file)));
+    arrivedBytes.set(file.name, bytes ?? 0);
+  }
+  return arrivedBytes;
 }
 
 /** Null if a file has gone or been cut short. */

@@ -1,3 +1,5 @@
+import { UnreachableError } from '../../src/api/errors';
+import previewedIds from '../../src/voices/catalog/previewed.json';
 import { setUpShelf } from './shelfSetUp';
 import { JOHN, LINDA } from './voiceBackend';
 
@@ -22,21 +24,56 @@ test("the list follows the backend's once it has been seen", async () => {
   expect(voices.map((voice) => voice.id)).toEqual([LINDA, JOHN]);
 });
 
+test('a fresh install lists the voices that have a preview', async () => {
+  const { shelf } = await setUpShelf();
+
+  const ids = shelf.store.getState().voices.map((voice) => voice.id);
+
+  expect(ids.sort()).toEqual(previewedIds);
+});
+
+test('a download says how much of it has come', async () => {
+  const { voice, stallDownload } = await setUpShelf();
+
+  await stallDownload(LINDA);
+
+  expect(voice(LINDA)).toMatchObject({ state: 'downloading', fraction: expect.closeTo(0.4, 1) });
+});
+
+test('a download that is cut off says so', async () => {
+  const { cutDownload } = await setUpShelf();
+
+  expect(await cutDownload(LINDA)).toBe('interrupted');
+});
+
+test('the size of a download cut at 40% is that of the rest', async () => {
+  const { backend, voice, cutDownload } = await setUpShelf();
+
+  await cutDownload(LINDA);
+
+  expect(voice(LINDA).downloadBytes / backend.pack.bytes).toBeCloseTo(0.6, 1);
+});
+
+test('giving up a download that was cut off makes its size whole again', async () => {
+  const { shelf, backend, voice, cutDownload } = await setUpShelf();
+  await cutDownload(LINDA);
+
+  await shelf.remove(LINDA);
+
+  expect(voice(LINDA).downloadBytes).toBeGreaterThan(backend.pack.bytes);
+});
+
 test('a download cut at 40% resumes from there', async () => {
-  const { shelf, backend, stallDownload } = await setUpShelf();
-  const { outcome } = await stallDownload(LINDA);
-  backend.server.closeAllConnections();
-  expect(await outcome).toBe('interrupted');
+  const { shelf, backend, cutDownload } = await setUpShelf();
+  await cutDownload(LINDA);
 
   expect(await shelf.download(LINDA)).toBe('ready');
   expect(backend.packStarts[1] / backend.pack.bytes).toBeCloseTo(0.4, 1);
 });
 
 test('a download that was cut off carries on after a restart', async () => {
-  const { backend, stallDownload, restart } = await setUpShelf();
-  const { outcome } = await stallDownload(LINDA);
-  backend.server.closeAllConnections();
-  await outcome;
+  const { cutDownload, restart } = await setUpShelf();
+  await cutDownload(LINDA);
 
   const restarted = await restart();
   await restarted.catchUp();
@@ -90,6 +127,16 @@ test('removing a voice keeps the files that another uses', async () => {
   expect(await shelf.locate(JOHN)).not.toBeNull();
 });
 
+test('shared files go with the last voice that uses them', async () => {
+  const { shelf, files } = await setUpShelf();
+  await Promise.all([shelf.download(LINDA), shelf.download(JOHN)]);
+
+  await shelf.remove(LINDA);
+  await shelf.remove(JOHN);
+
+  expect(await storedNames(files)).toEqual([]);
+});
+
 test('a download that would not fit is refused before it starts', async () => {
   const { shelf, files, backend } = await setUpShelf();
   files.freeBytes = async () => 1000;
@@ -126,12 +173,22 @@ test('with no connection a download says that it is offline', async () => {
   expect(await shelf.download(LINDA)).toBe('offline');
 });
 
+test('a voice no longer says that it is offline once the backend answers', async () => {
+  const { shelf, api, online, voice } = await setUpShelf();
+  jest.spyOn(api, 'voices').mockRejectedValueOnce(new UnreachableError());
+  online.set(false);
+  await shelf.download(LINDA);
+
+  online.set(true);
+  await shelf.catchUp();
+
+  expect(voice(LINDA)).toMatchObject({ state: 'remote', failure: null });
+});
+
 test('half a voice that the plan no longer allows gives its space back', async () => {
   const refusalToAdd = jest.fn(() => null);
-  const { backend, files, stallDownload, restart } = await setUpShelf({ refusalToAdd });
-  const { outcome } = await stallDownload(LINDA);
-  backend.server.closeAllConnections();
-  await outcome;
+  const { files, cutDownload, restart } = await setUpShelf({ refusalToAdd });
+  await cutDownload(LINDA);
   refusalToAdd.mockReturnValue('voiceLimit');
 
   await (await restart()).catchUp();

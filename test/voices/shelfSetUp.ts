@@ -35,5 +35,13 @@ export async function setUpShelf(changes = {}) {
     return { outcome };
   }
 
-  return { ...parts, backend, shelf, voice, stallDownload, restart: () => openVoiceShelf(parts) };
+  /** Starts a download, breaks the connection at 40%, and gives the outcome. */
+  async function cutDownload(id) {
+    const { outcome } = await stallDownload(id);
+    backend.server.closeAllConnections();
+    return outcome;
+  }
+
+  const restart = () => openVoiceShelf(parts);
+  return { ...parts, backend, shelf, voice, stallDownload, cutDownload, restart };
 }
