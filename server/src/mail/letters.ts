@@ -8,6 +8,7 @@ export interface Letter {
 }
 
 export const TRIAL_REMINDER_TOPIC = 'trial-reminder';
+export const NEWSLETTER_TOPIC_PREFIX = 'newsletter:';
 
 export function confirmationLetter(publicUrl: string, linkToken: string): Letter {
   return {
@@ -46,5 +47,6 @@ export function newsletterFrom(text: string): Letter {
   const subject = firstLine.trim();
   const body = otherLines.join('\n').trim();
   if (!body) throw new Error('A newsletter needs its subject on the first line and its text below');
-  return { topic: `newsletter:${sha256(`${subject}\n${body}`).toString('hex')}`, subject, body };
+  const topic = NEWSLETTER_TOPIC_PREFIX + sha256(`${subject}\n${body}`).toString('hex');
+  return { topic, subject, body };
 }

@@ -1,10 +1,11 @@
 import type { NotNull } from 'kysely';
 import type { Clock } from '../../../src/types/system';
+import { DAY_MS } from '../../../src/utils/time';
 import type { Database } from '../db/database';
 import { TRIAL_REMINDER_TOPIC, trialReminderLetter, type Letter } from './letters';
 import { queueLetter } from './outbox';
 
-const REMINDER_NOTICE_MS = 3 * 24 * 60 * 60_000;
+const REMINDER_NOTICE_MS = 3 * DAY_MS;
 
 export async function queueDueReminders(db: Database, clock: Clock): Promise<void> {
   const due = await db

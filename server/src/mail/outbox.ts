@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
+import type { EmailChoice } from '../../../src/api/contract';
 import type { Database } from '../db/database';
-import type { Letter } from './letters';
+import { NEWSLETTER_TOPIC_PREFIX, TRIAL_REMINDER_TOPIC, type Letter } from './letters';
 
 // The queue waits longer after each failure; this many attempts span about two days.
 const MAX_ATTEMPTS = 18;
@@ -25,4 +26,20 @@ export async function queueLetter(
     ) FROM queued
   `.execute(db);
   return rows.length > 0;
+}
+
+/** A letter can wait for days, and must not go out once its box has been unticked. */
+export async function dropUnwantedLetters(
+  db: Database,
+  recipientId: string,
+  choice: EmailChoice,
+): Promise<void> {
+  const dropUnsent = db
+    .deleteFrom('outbox')
+    .where('recipient_id', '=', recipientId)
+    .where('is_done', '=', false);
+  if (!choice.trialReminder) await dropUnsent.where('topic', '=', TRIAL_REMINDER_TOPIC).execute();
+  if (!choice.newsletter) {
+    await dropUnsent.where('topic', 'like', `${NEWSLETTER_TOPIC_PREFIX}%`).execute();
+  }
 }

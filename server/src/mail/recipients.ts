@@ -1,13 +1,14 @@
 import type { EmailChoice } from '../../../src/api/contract';
 import type { Clock } from '../../../src/types/system';
+import { DAY_MS } from '../../../src/utils/time';
 import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { randomToken, sha256 } from '../secrets';
 import { confirmationLetter } from './letters';
-import { queueLetter } from './outbox';
+import { dropUnwantedLetters, queueLetter } from './outbox';
 
 const MAX_CONFIRMATIONS_PER_DAY = 3;
-const UNCONFIRMED_KEPT_MS = 35 * 24 * 60 * 60_000;
+const UNCONFIRMED_KEPT_MS = 35 * DAY_MS;
 
 interface ChoiceRequest {
   installId: string;
@@ -52,6 +53,7 @@ export async function saveChoice(
       .set({ trial_reminder: choice.trialReminder, newsletter: choice.newsletter })
       .where('id', '=', known.id)
       .execute();
+    await dropUnwantedLetters(transaction, known.id, choice);
   });
 }
 

@@ -1,12 +1,14 @@
 import { newsletterFrom } from '../../../server/src/mail/letters';
 import { queueNewsletter } from '../../../server/src/mail/mailings';
-import { DAY_MS, emptyDatabaseUrl, NOW, startTestServer } from '../support/testServer';
+import { DAY_MS } from '../../../src/utils/time';
+import { emptyDatabaseUrl, NOW, startTestServer } from '../support/testServer';
 
 const ADA = 'ada@one.test';
 const TRIAL_END = NOW + 30 * DAY_MS;
 
 let now;
 let sent;
+let isMailDown = false;
 let subscription;
 let parts;
 let server;
@@ -17,6 +19,7 @@ beforeAll(async () => {
     clock: { now: () => now },
     verifiers: { apple: async () => subscription },
     async mailer(mail) {
+      if (isMailDown) throw new Error('Try later');
       sent.push(mail);
       return 'sent';
     },
@@ -58,14 +61,27 @@ async function newsletterRecipients(text = 'New voices\n\nThere are three.') {
   return sent.map((mail) => mail.to);
 }
 
+async function whileMailIsDown(act) {
+  isMailDown = true;
+  await act();
+  isMailDown = false;
+}
+
 describe('confirming', () => {
-  test('a repeated request sends one confirmation', async () => {
+  test('two requests at once send one confirmation', async () => {
     const phone = await server.newInstall();
 
     await Promise.all([choose(phone), choose(phone)]);
-    await choose(phone, { email: ' ADA@one.test ', newsletter: false });
 
     expect(sent).toMatchObject([{ to: ADA, subject: 'Confirm your address for Inkhum' }]);
+  });
+
+  test('the same address in other capitals needs no second confirmation', async () => {
+    const phone = await confirmedPhone();
+
+    await choose(phone, { email: ' ADA@one.test ' });
+
+    expect(sent).toHaveLength(1);
   });
 
   test('opening the link, as a scanner does, confirms nothing', async () => {
@@ -138,6 +154,25 @@ describe('the trial reminder', () => {
     await verify(await confirmedPhone({ trialReminder: false }), true);
 
     expect(await mailAt(TRIAL_END - DAY_MS)).toEqual([]);
+  });
+
+  test('is not sent to an address that was never confirmed', async () => {
+    const phone = await server.newInstall();
+    await choose(phone);
+    await verify(phone, true);
+
+    expect(await mailAt(TRIAL_END - DAY_MS)).toEqual([]);
+  });
+
+  test('that is waiting to be sent again is dropped when its box is unticked', async () => {
+    const phone = await confirmedPhone();
+    await verify(phone, true);
+    await whileMailIsDown(() => mailAt(TRIAL_END - DAY_MS));
+
+    await choose(phone, { trialReminder: false });
+    await server.retryFailedJobs();
+
+    expect(sent).toEqual([]);
   });
 
   test('is not sent once the trial has become a paid plan', async () => {
@@ -226,6 +261,16 @@ describe('the newsletter', () => {
     await confirmedPhone({ email: 'bo@two.test' });
 
     expect(await newsletterRecipients('Spring\r\n\r\nIt is here.\r\n')).toEqual(['bo@two.test']);
+  });
+
+  test('that is waiting to be sent again is dropped when its box is unticked', async () => {
+    const phone = await confirmedPhone();
+    await whileMailIsDown(newsletterRecipients);
+
+    await choose(phone, { newsletter: false });
+    await server.retryFailedJobs();
+
+    expect(sent).toEqual([]);
   });
 
   test('needs a subject and a text', () => {
