@@ -38,11 +38,12 @@ afterEach(() => wiretap.stop());
 
 const launchTapped = (options) =>
   launchApp({ ...options, device: { backendUrl: wiretap.backendUrl } });
+const markedRequests = () =>
+  wiretap.requests.filter((request) => MARK.test(JSON.stringify(request)));
 const emailMethods = () =>
   wiretap.requests.filter(({ url }) => url === '/email').map(({ method }) => method);
 
-test('a whole journey, and a crash, give away no title, file name, text or address', async () => {
-  const reportError = startCrashReports(wiretap.dsn);
+test('of all that is private, a whole journey sends only the address that was given', async () => {
   const app = await launchTapped({ voices: ['piper-ljspeech'] });
   await press('Settings', 'tab');
   await press(/^Free plan/);
@@ -53,29 +54,31 @@ test('a whole journey, and a crash, give away no title, file name, text or addre
   await press('Library', 'tab');
   await app.importBook(markedBook(), FILE_NAME);
   await playBook(app, TITLE);
-
-  const cause = errorOnPhone(`No such file: file:///Download/${FILE_NAME}`);
-  reportError(
-    errorOnPhone(`${TITLE}\n  at ${SENTENCE} (quokka.js:1:2)\n${ADDRESS}\n/${FILE_NAME}`, {
-      cause,
-    }),
-  );
-  reportError(SENTENCE);
-  reportError({ [TITLE]: FILE_NAME });
-  await waitFor(() => {
-    expect(wiretap.crashes()).toHaveLength(3);
+  await waitFor(() =>
     expect(wiretap.eventNames().sort()).toEqual([
       'app_opened',
       'book_imported',
       'playback_started',
       'trial_started',
-    ]);
-  });
+    ]),
+  );
 
-  const marked = wiretap.requests.filter((request) => MARK.test(JSON.stringify(request)));
-  expect(marked.map(({ url, body }) => [url, body])).toEqual([
+  expect(markedRequests().map(({ url, body }) => [url, body])).toEqual([
     ['/email', JSON.stringify({ email: ADDRESS, trialReminder: true, newsletter: false })],
   ]);
+});
+
+test('a crash report gives away no title, file name, text or address', async () => {
+  const reportError = startCrashReports(wiretap.dsn);
+  const cause = errorOnPhone(`No such file: file:///Download/${FILE_NAME}`);
+  const message = `${TITLE}\n  at ${SENTENCE} (quokka.js:1:2)\n${ADDRESS}\n/${FILE_NAME}`;
+
+  reportError(errorOnPhone(message, { cause }));
+  reportError(SENTENCE);
+  reportError({ [TITLE]: FILE_NAME });
+
+  await waitFor(() => expect(wiretap.crashes()).toHaveLength(3));
+  expect(markedRequests()).toEqual([]);
 });
 
 test('a crash report still says what went wrong, and where', async () => {

@@ -1,11 +1,15 @@
 import { wavLengthMs } from '../../dev/standIns/audio/wavLength';
-import { allWords, MINUTE, numberedChapters, SECOND, setUp, word } from './listener';
-import { SAMPLE_MS } from './scriptedSpeaker';
-
-const CLIP_BYTES = 1_044;
-
-const cachedFractions = async (player) =>
-  (await player.overview('novel')).chapters.map(({ cachedFraction }) => cachedFraction);
+import {
+  allWords,
+  cachedFractions,
+  CLIP_BYTES,
+  MINUTE,
+  numberedChapters,
+  SECOND,
+  setUp,
+  word,
+} from './listener';
+import { SAMPLE_MS, WAV_HEADER_BYTES } from './scriptedSpeaker';
 
 test('over its limit, the cache drops the chapter played least recently', async () => {
   const chapters = numberedChapters(20, 20, 20);
@@ -100,7 +104,6 @@ test('what the system purged between launches no longer counts as cached', async
 describe('compression', () => {
   const chapters = numberedChapters(3);
   const LEAD_IN_MS = 400;
-  const HEADER_BYTES = 44;
 
   /** Puts silence before the sound, as AAC does. `spoil` may change the file it writes. */
   const encoderThat =
@@ -111,8 +114,10 @@ describe('compression', () => {
         const wav = await files.readBytes(wavUri);
         await phone.wait(200);
         const silence = new Uint8Array((2 * LEAD_IN_MS) / SAMPLE_MS);
-        const header = wav.subarray(0, HEADER_BYTES);
-        const file = spoil(new Uint8Array([...header, ...silence, ...wav.subarray(HEADER_BYTES)]));
+        const header = wav.subarray(0, WAV_HEADER_BYTES);
+        const file = spoil(
+          new Uint8Array([...header, ...silence, ...wav.subarray(WAV_HEADER_BYTES)]),
+        );
         await files.write(encodedUri, file);
         return { durationMs: wavLengthMs(file), leadInMs: LEAD_IN_MS };
       },
@@ -127,15 +132,26 @@ describe('compression', () => {
     expect(formats(clipPaths())).toEqual(['m4a', 'wav', 'wav']);
   });
 
-  test('allows for the lead-in when a word is tapped and shown', async () => {
-    const { player, play, listen, clipPaths } = await setUp({ chapters, encoder: encoderThat() });
-    await play(20 * SECOND);
-    expect(formats(clipPaths())).toEqual(['m4a', 'm4a', 'm4a']);
+  async function tapWordInEncodedClip() {
+    const listener = await setUp({ chapters, encoder: encoderThat() });
+    await listener.play(20 * SECOND);
+    expect(formats(listener.clipPaths())).toEqual(['m4a', 'm4a', 'm4a']);
+    await listener.player.seekToWord({ chapterIndex: 0, segmentIndex: 1 }, 24);
+    return listener;
+  }
 
-    await player.seekToWord({ chapterIndex: 0, segmentIndex: 1 }, 24);
+  test('allows for the lead-in in what is heard', async () => {
+    const { play } = await tapWordInEncodedClip();
 
     expect(await play(450)).toEqual([word(0, 1, 3)]);
+  });
+
+  test('allows for the lead-in in what is shown', async () => {
+    const { player, play, listen } = await tapWordInEncodedClip();
+
+    await play(450);
     expect(player.shownWord(0).text).toBe(word(0, 1, 3));
+
     await listen(100);
     expect(player.shownWord(0).text).toBe(word(0, 1, 4));
   });
@@ -153,9 +169,13 @@ describe('compression', () => {
     expect(formats(clipPaths())).toEqual(['m4a', 'm4a', 'm4a']);
   });
 
+  function giveUp() {
+    throw new Error('The encoder gave up');
+  }
+
   test.each([
     ['is cut short', (file) => file.slice(0, -20)],
-    ['fails', () => JSON.parse('')],
+    ['fails', giveUp],
   ])('that %s keeps the WAV', async (_, spoil) => {
     const { play, clipPaths, takeReports } = await setUp({ chapters, encoder: encoderThat(spoil) });
 

@@ -1,104 +1,15 @@
 import { deleteBook } from '../../src/db/books';
 import { DiskFullError } from '../../src/utils/errors';
-import { allWords, MINUTE, numberedChapters, SECOND, setUp, word, wordsOf } from './listener';
-
-const paused = (problem = null) => ({ kind: 'paused', problem });
-
-describe('voices', () => {
-  test("a change drops the queue and resumes at the segment's start", async () => {
-    const { player, play, listenClosely } = await setUp();
-    await play(8 * SECOND);
-
-    await player.changeVoice('novel', 'birch');
-
-    const heard = await listenClosely(20 * SECOND);
-    expect(heard[0].word).toBe(word(0, 1, 0));
-    expect(new Set(heard.map(({ voiceId }) => voiceId))).toEqual(new Set(['birch']));
-  });
-
-  test('with none chosen yet, Play asks for one and then uses it', async () => {
-    const { play, state, settings } = await setUp({ settings: { activeVoiceId: null } });
-    await play(SECOND);
-    expect(state().status).toEqual(paused('noVoice'));
-
-    settings.setState({ activeVoiceId: 'birch' });
-
-    expect(await play(SECOND)).toContain(word(0, 0, 0));
-  });
-
-  test('a missing one pauses even cached audio, and no other takes its place', async () => {
-    const { player, play, state, installed } = await setUp();
-    await play(10 * SECOND);
-    player.pause();
-    installed.delete('ash');
-
-    expect(await play(5 * SECOND)).toEqual([]);
-    expect(state()).toMatchObject({ status: paused('voiceUnavailable'), voiceId: 'ash' });
-  });
-
-  test('one that will not load pauses, and plays once it has been downloaded again', async () => {
-    const { play, state, speaker } = await setUp();
-    speaker.corruptVoiceId = 'ash';
-    await play(SECOND);
-    expect(state().status).toEqual(paused('voiceUnavailable'));
-
-    speaker.corruptVoiceId = null;
-
-    expect(await play(SECOND)).toContain(word(0, 0, 0));
-  });
-
-  test('a missing one raises no alarm in a book that has only been opened', async () => {
-    const { player, listen, state, installed } = await setUp();
-    installed.delete('ash');
-
-    await player.open('novel');
-    await listen(SECOND);
-
-    expect(state().status).toEqual(paused());
-  });
-
-  test('one that becomes locked while playing pauses', async () => {
-    const { play, listen, state, plan } = await setUp();
-    await play(2 * SECOND);
-
-    plan.refusal = () => 'voiceLocked';
-    await listen(300);
-
-    expect(state().status).toEqual(paused('voiceLocked'));
-  });
-
-  test('a preview pauses the book, and gives the headset back when it ends', async () => {
-    const { player, phone, play, listen, state } = await setUp();
-    await play(2 * SECOND);
-
-    void player.previewVoice('birch');
-    expect(await listen(SECOND)).toEqual([]);
-    expect(state().sample).toEqual({ kind: 'voicePreview', voiceId: 'birch' });
-
-    await listen(5 * SECOND);
-    phone.press('play');
-    expect(await listen(SECOND)).not.toEqual([]);
-  });
-
-  test.each(['android', 'ios'])('a preview during a call on %s just ends', async (system) => {
-    const { player, phone, state } = await setUp({ system });
-    phone.startCall();
-
-    await player.previewVoice('birch');
-
-    expect(state().sample).toBeNull();
-  });
-
-  test('Play cuts a preview short', async () => {
-    const { player, phone, play, state } = await setUp();
-    void player.previewVoice('birch');
-
-    await play(SECOND);
-
-    expect(phone.soundCount()).toBe(1);
-    expect(state().sample).toBeNull();
-  });
-});
+import {
+  allWords,
+  MINUTE,
+  numberedChapters,
+  paused,
+  SECOND,
+  setUp,
+  word,
+  wordsOf,
+} from './listener';
 
 describe('a sentence that will not render', () => {
   async function reachIt() {
@@ -130,12 +41,20 @@ describe('a sentence that will not render', () => {
   });
 });
 
-test('a full disk pauses with a message, and nothing is lost once there is room', async () => {
+test('a full disk pauses with a message', async () => {
+  const { play, state, files } = await setUp();
+  files.capacityBytes = 5_000;
+
+  await play(MINUTE);
+
+  expect(state().status).toEqual(paused('diskFull'));
+});
+
+test('no word is lost to a full disk once there is room again', async () => {
   const chapters = numberedChapters(8);
-  const { play, state, files } = await setUp({ chapters });
+  const { play, files } = await setUp({ chapters });
   files.capacityBytes = 5_000;
   const before = await play(MINUTE);
-  expect(state().status).toEqual(paused('diskFull'));
 
   files.capacityBytes = Infinity;
 

@@ -12,6 +12,13 @@ import { createScriptedSpeaker } from './scriptedSpeaker';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
+/** The WAV of one numbered sentence. */
+export const CLIP_BYTES = 1_044;
+
+export const paused = (problem = null) => ({ kind: 'paused', problem });
+
+export const cachedFractions = async (player, bookId = 'novel') =>
+  (await player.overview(bookId)).chapters.map(({ cachedFraction }) => cachedFraction);
 
 const range = (length) => Array.from({ length }, (_, index) => index);
 

@@ -66,15 +66,23 @@ test('a skip past the end finishes the book', async () => {
   expect(state().status.kind).toBe('finished');
 });
 
-test('"previous chapter" restarts the chapter, and from its start goes to the one before', async () => {
+test('"previous chapter" restarts a chapter that is under way', async () => {
   const { player, listen, state } = await setUp();
   await player.playChapter('novel', 2);
   await listen(12 * SECOND);
 
   await player.previousChapter();
+
   expect(state().place).toEqual(place(2, 0));
+});
+
+test('"previous chapter" leaves a chapter that has only just begun', async () => {
+  const { player, listen, state } = await setUp();
+  await player.playChapter('novel', 2);
+  await listen(3 * SECOND);
 
   await player.previousChapter();
+
   expect(state().place).toEqual(place(1, 0));
 });
 

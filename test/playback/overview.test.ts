@@ -62,3 +62,18 @@ test("near a long book's end, the time left is that of the sentences left", asyn
 
   expect((await player.overview('novel')).leftMs).toBe(10 * SECOND);
 });
+
+test('the overview gives the progress and cache state of each chapter', async () => {
+  const { player, play } = await setUp({ chapters: numberedChapters(2, 30, 2) });
+  await play(24 * SECOND);
+  player.pause();
+
+  const { chapters, place } = await player.overview('novel');
+
+  expect(place).toEqual({ chapterIndex: 1, segmentIndex: 2 });
+  expect(chapters).toMatchObject([
+    { heardFraction: 1, cachedFraction: 1, lengthMs: 10 * SECOND },
+    { heardFraction: expect.closeTo(0.1, 1), cachedFraction: 0.5 },
+    { heardFraction: 0, cachedFraction: 0 },
+  ]);
+});

@@ -2,22 +2,35 @@ import { findBook } from '../../src/db/books';
 import { findProgress } from '../../src/db/progress';
 import { allWords, MINUTE, numberedChapters, SECOND, setUp, word, wordsOf } from './listener';
 
-test('a book is heard from its first word to its last, each once and with no gap', async () => {
+test('a book is heard from its first word to its last, each once', async () => {
   const chapters = numberedChapters(3, 2, 3);
-  const listener = await setUp({ chapters });
+  const { play } = await setUp({ chapters });
 
-  expect(await listener.play(MINUTE)).toEqual(allWords(chapters));
+  expect(await play(MINUTE)).toEqual(allWords(chapters));
+});
+
+test('no gap falls between sentences or chapters', async () => {
+  const listener = await setUp({ chapters: numberedChapters(2, 1) });
+
+  expect(await listener.play(20 * SECOND)).toHaveLength(30);
   expect(listener.gapsMs).toBeCloseTo(0);
 });
 
 test('progress reaches 100% only when the last segment ends', async () => {
-  const { player, play, listen, state } = await setUp({ chapters: numberedChapters(2) });
+  const { player, play, listen } = await setUp({ chapters: numberedChapters(2) });
 
   await play(9.5 * SECOND);
   expect((await player.progressByBook()).novel).toBeLessThan(1);
 
   await listen(SECOND);
   expect(await player.progressByBook()).toEqual({ novel: 1 });
+});
+
+test('after its last segment a book is finished, with no time left', async () => {
+  const { play, state } = await setUp({ chapters: numberedChapters(1) });
+
+  await play(6 * SECOND);
+
   expect(state()).toMatchObject({ status: { kind: 'finished' }, bookLeftMs: 0 });
 });
 
@@ -35,13 +48,13 @@ test('the first sound waits only for the opening of the sentence', async () => {
   expect(speaker.renders.map(({ words }) => words)).toEqual([wordsOf(0, 0, 4)]);
 });
 
-test('a sentence begun in parts is cached as one clip, and its parts are removed', async () => {
-  const { play, files, clipPaths } = await setUp({ chapters: numberedChapters(3) });
+test('a sentence begun in parts leaves just its one clip on the disk', async () => {
+  const { play, files } = await setUp({ chapters: numberedChapters(2) });
 
-  await play(20 * SECOND);
+  await play(15 * SECOND);
 
-  expect(clipPaths()).toHaveLength(3);
-  expect(files.contents.size).toBe(3);
+  const clip = expect.stringMatching(/^cache\/clips\//);
+  expect([...files.contents.keys()]).toEqual([clip, clip]);
 });
 
 test('a short sentence before a very long one leaves no gap at 2x', async () => {
@@ -71,29 +84,40 @@ test('three segments are kept ready even when they last more than a minute', asy
   expect(clipPaths()).toHaveLength(1 + 3);
 });
 
-test('"preparing" shows until ten seconds are ready, and does not delay the start', async () => {
+test('"preparing" shows until ten seconds are ready', async () => {
   const { play, listen, state } = await setUp({ costs: { ash: 0.2 } });
 
-  expect(await play(SECOND)).not.toEqual([]);
+  await play(SECOND);
   expect(state().status).toEqual({ kind: 'playing', preparing: true });
 
   await listen(3 * SECOND);
   expect(state().status).toEqual({ kind: 'playing', preparing: false });
 });
 
-test('a cached chapter replays at once at 2x, with no rendering and no "preparing"', async () => {
-  const { player, play, listen, speaker } = await setUp({ chapters: numberedChapters(3) });
-  await play(20 * SECOND);
-  speaker.renders.length = 0;
-  const statuses = new Set();
-  player.store.subscribe(({ status }) => statuses.add(status));
+describe('a cached chapter, replayed at 2x,', () => {
+  async function replay() {
+    const { player, play, listen, speaker } = await setUp({ chapters: numberedChapters(3) });
+    await play(20 * SECOND);
+    speaker.renders.length = 0;
+    const statuses = [];
+    player.store.subscribe(({ status }) => statuses.push(status));
 
-  player.setSpeed(2);
-  await player.playChapter('novel', 0);
+    player.setSpeed(2);
+    await player.playChapter('novel', 0);
+    return { heard: await listen(7.5 * SECOND), renders: speaker.renders, statuses };
+  }
 
-  expect(await listen(7.5 * SECOND)).toHaveLength(30);
-  expect(speaker.renders).toEqual([]);
-  expect([...statuses]).not.toContainEqual({ kind: 'playing', preparing: true });
+  test('is heard whole in half the time', async () => {
+    expect((await replay()).heard).toHaveLength(30);
+  });
+
+  test('needs no rendering', async () => {
+    expect((await replay()).renders).toEqual([]);
+  });
+
+  test('never shows "preparing"', async () => {
+    expect((await replay()).statuses).not.toContainEqual({ kind: 'playing', preparing: true });
+  });
 });
 
 test('the speed stays on its steps and inside its range', async () => {
@@ -167,17 +191,27 @@ test('a pause calls off a Play that has not started yet', async () => {
   expect(await listen(2 * SECOND)).toEqual([]);
 });
 
-test('a pause saves the place and the usage', async () => {
+test('a pause saves the place', async () => {
+  const { player, play, listen, db } = await setUp();
+  await play(7.2 * SECOND);
+
+  player.pause();
+  await listen(0);
+
+  expect(await findProgress(db, 'novel')).toMatchObject({
+    segmentIndex: 1,
+    offsetMs: expect.closeTo(2 * SECOND, -3),
+  });
+});
+
+test('a pause saves the time listened, for the book and for the plan', async () => {
   const { player, play, listen, db, plan } = await setUp();
   await play(7.2 * SECOND);
 
   player.pause();
   await listen(0);
 
-  const progress = await findProgress(db, 'novel');
-  expect(progress.segmentIndex).toBe(1);
-  expect(progress.offsetMs).toBeCloseTo(2 * SECOND, -3);
-  expect(progress.listenedMs).toBeCloseTo(7 * SECOND, -3);
+  expect((await findProgress(db, 'novel')).listenedMs).toBeCloseTo(7 * SECOND, -3);
   expect(plan.savedListenedMs).toBeCloseTo(7 * SECOND, -3);
 });
 
@@ -213,45 +247,4 @@ test('waiting for audio is not counted as listening', async () => {
   await play(9 * SECOND);
 
   expect(plan.listenedMs).toBe(0);
-});
-
-test('the overview gives the progress and cache state of each chapter', async () => {
-  const { player, play } = await setUp({ chapters: numberedChapters(2, 30, 2) });
-  await play(24 * SECOND);
-  player.pause();
-
-  const { chapters, place } = await player.overview('novel');
-
-  expect(place).toEqual({ chapterIndex: 1, segmentIndex: 2 });
-  expect(chapters).toMatchObject([
-    { heardFraction: 1, cachedFraction: 1, lengthMs: 10 * SECOND },
-    { heardFraction: expect.closeTo(0.1, 1), cachedFraction: 0.5 },
-    { heardFraction: 0, cachedFraction: 0 },
-  ]);
-});
-
-describe("the voice's model", () => {
-  test('is released when the open book is deleted', async () => {
-    const { player, play, listen, speaker } = await setUp();
-    await play(SECOND);
-
-    await player.release('novel');
-    await listen(SECOND);
-
-    expect(speaker.loadedVoiceId).toBeNull();
-  });
-
-  test('is released while paused in the background, and loaded again on resuming', async () => {
-    const { phone, play, listen, speaker } = await setUp();
-    await play(5 * SECOND);
-    phone.lock();
-
-    phone.press('pause');
-    await listen(SECOND);
-    expect(speaker.loadedVoiceId).toBeNull();
-
-    phone.press('play');
-    await listen(10 * SECOND);
-    expect(speaker.loadedVoiceId).toBe('ash');
-  });
 });

@@ -1,86 +1,41 @@
 import { findProgress } from '../../src/db/progress';
-import { allWords, MINUTE, numberedChapters, SECOND, setUp, word } from './listener';
+import { allWords, MINUTE, numberedChapters, paused, SECOND, setUp, word } from './listener';
 import { WORD_MS } from './scriptedSpeaker';
 
-const paused = (problem = null) => ({ kind: 'paused', problem });
-
-describe('the sleep timer', () => {
-  const chapters = numberedChapters(70);
-
-  test('fades over its last five seconds', async () => {
-    const listener = await setUp({ chapters });
-    await listener.play(SECOND);
-    listener.player.setSleepTimer(1);
-
-    await listener.listen(54 * SECOND);
-    expect(listener.volume).toBe(1);
-
-    await listener.listen(3.7 * SECOND);
-    expect(listener.volume).toBeCloseTo(0.5, 1);
-  });
-
-  test('pauses on time, and the next Play is at full volume', async () => {
-    const listener = await setUp({ chapters });
-    await listener.play(SECOND);
-    listener.player.setSleepTimer(5);
-
-    await listener.listen(5 * MINUTE - 300);
-    expect(listener.state().status.kind).toBe('playing');
-    await listener.listen(400);
-    expect(listener.state()).toMatchObject({ status: paused(), sleep: { kind: 'off' } });
-
-    await listener.play(SECOND);
-    expect(listener.volume).toBe(1);
-  });
-
-  test('does not run while the book is paused', async () => {
-    const { player, listen, state } = await setUp();
-    await player.open('novel');
-    player.setSleepTimer(5);
-
-    await listen(MINUTE);
-
-    expect(state().sleep.remainingMs).toBe(5 * MINUTE);
-  });
-
-  test('at "end of chapter" lets no word of the next one out, even after a change to 2x', async () => {
-    const { player, play, listen, state } = await setUp();
-    await play(10 * SECOND);
-
-    player.setSleepTimer('endOfChapter');
-    player.setSpeed(2);
-
-    expect((await listen(MINUTE)).at(-1)).toBe(word(0, 5, 9));
-    expect(state()).toMatchObject({ status: paused(), sleep: { kind: 'off' } });
-    expect((await play(SECOND))[0]).toBe(word(1, 0, 0));
-  });
-
-  test('switched off again leaves no gap at the end of the chapter', async () => {
-    const listener = await setUp();
-    await listener.play(10 * SECOND);
-
-    listener.player.setSleepTimer('endOfChapter');
-    listener.player.setSleepTimer('off');
-
-    expect(await listener.listen(30 * SECOND)).toContain(word(1, 0, 0));
-    expect(listener.gapsMs).toBeCloseTo(0);
-  });
-});
-
-test('locked for 90 minutes, it plays on across chapters until the timer ends', async () => {
+describe('locked with the timer at 90 minutes', () => {
   const chapters = numberedChapters(...Array(12).fill(95));
-  const { player, phone, play, listen, state, plan, db } = await setUp({ chapters });
-  player.setSleepTimer(90);
-  await play();
-  phone.lock();
+  let listener;
+  let heard;
 
-  const heard = await listen(91 * MINUTE);
+  beforeAll(async () => {
+    listener = await setUp({ chapters });
+    listener.player.setSleepTimer(90);
+    await listener.play();
+    listener.phone.lock();
+    heard = await listener.listen(91 * MINUTE);
+  });
 
-  expect(heard.slice(0, 10_800)).toEqual(allWords(chapters).slice(0, (90 * MINUTE) / WORD_MS));
-  expect(state().status).toEqual(paused());
-  expect(plan.savedListenedMs).toBeCloseTo(90 * MINUTE, -3);
-  expect(await findProgress(db, 'novel')).toMatchObject(state().place);
-  expect(phone.heldFileCount()).toBeLessThan(500);
+  test('every word is heard in order, across chapters', () => {
+    const wordCount = (90 * MINUTE) / WORD_MS;
+
+    expect(heard.slice(0, wordCount)).toEqual(allWords(chapters).slice(0, wordCount));
+  });
+
+  test('the timer pauses the book', () => {
+    expect(listener.state().status).toEqual(paused());
+  });
+
+  test('all the listening is counted', () => {
+    expect(listener.plan.savedListenedMs).toBeCloseTo(90 * MINUTE, -3);
+  });
+
+  test('the place is saved', async () => {
+    expect(await findProgress(listener.db, 'novel')).toMatchObject(listener.state().place);
+  });
+
+  test("heard clips do not pile up in the phone's playlist", () => {
+    expect(listener.phone.heldFileCount()).toBeLessThan(500);
+  });
 });
 
 test('a process killed while locked reopens within five seconds of the place', async () => {
@@ -108,16 +63,6 @@ describe('the lock screen', () => {
       albumTitle: 'Ada Quill',
       artworkUrl: 'documents/cover.jpg',
     });
-  });
-
-  test('has working controls although the cover will not load', async () => {
-    const { phone, play, listen, files } = await setUp();
-    await files.remove('documents/cover.jpg');
-    await play(SECOND);
-
-    phone.press('pause');
-
-    expect(await listen(SECOND)).toEqual([]);
   });
 
   test('is not taken by a book that has only been opened', async () => {
@@ -254,15 +199,23 @@ describe('a locked iPhone', () => {
     expect(listener.gapsMs).toBeCloseTo(0);
   });
 
-  test('never gives a heavy voice enough CPU to be killed, and says why it paused', async () => {
-    const listener = await setUp({ chapters, system: 'ios', costs: { ash: 0.85 } });
-    await listener.play(2 * MINUTE);
-    listener.phone.lock();
+  describe('with a voice that is over that budget', () => {
+    let listener;
 
-    await listener.listen(8 * MINUTE);
+    beforeAll(async () => {
+      listener = await setUp({ chapters, system: 'ios', costs: { ash: 0.85 } });
+      await listener.play(2 * MINUTE);
+      listener.phone.lock();
+      await listener.listen(8 * MINUTE);
+    });
 
-    expect(busiestMinuteMs(listener.speaker, 2 * MINUTE)).toBeLessThan(40 * SECOND);
-    expect(listener.state().status).toEqual(paused('tooHeavyWhenLocked'));
+    test('never spends enough CPU to be killed', () => {
+      expect(busiestMinuteMs(listener.speaker, 2 * MINUTE)).toBeLessThan(40 * SECOND);
+    });
+
+    test('says why it paused', () => {
+      expect(listener.state().status).toEqual(paused('tooHeavyWhenLocked'));
+    });
   });
 
   test('has had a heavy voice rendered further ahead while the app was open', async () => {

@@ -3,13 +3,21 @@ import { SECOND, setUp } from './listener';
 const chapters = [['Ann came.', 'We cannot stay.', 'It was Ann’s.', '“ANN!”']];
 const fix = { word: 'Ann', sayAs: 'ahn' };
 
-test('a respelled word is said the new way and shown the old way', async () => {
+test('a respelled word is said the new way', async () => {
   const { player, play } = await setUp({ chapters });
   await play(10 * SECOND);
 
   await player.respellings.save(fix);
 
   expect(await play(300)).toEqual(['ahn']);
+});
+
+test('a respelled word is still shown as printed', async () => {
+  const { player, play } = await setUp({ chapters });
+  await player.respellings.save(fix);
+
+  await play(300);
+
   expect(player.shownWord(0).text).toBe('Ann');
 });
 

@@ -4,7 +4,7 @@ import { splitWords, wordKey } from '../../src/utils/words';
 export const WORD_MS = 500;
 export const SAMPLE_MS = 10;
 const OPENING_WORDS = 4;
-const WAV_HEADER_BYTES = 44;
+export const WAV_HEADER_BYTES = 44;
 
 /**
  * Says each word in half a second, on the simulated clock. Every sample holds its word's number, so

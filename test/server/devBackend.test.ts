@@ -2,16 +2,10 @@ import JSZip from 'jszip';
 import { startDevBackend } from '../../dev/backend/startDevBackend';
 import { createFolderFiles } from '../../scripts/node/folderFiles';
 import { createApi } from '../../src/api/api';
+import { DAY_MS } from '../../src/utils/time';
 import { memoryStorage } from '../support/memoryStorage';
 import { scratchFolder } from '../support/scratch';
-import {
-  DAY_MS,
-  emptyDatabaseUrl,
-  eventually,
-  fixedClock,
-  NOW,
-  whenFileEnds,
-} from './support/testServer';
+import { emptyDatabaseUrl, eventually, fixedClock, NOW, whenFileEnds } from './support/testServer';
 
 const PREVIEW = 'http://preview.test';
 const files = createFolderFiles(scratchFolder());

@@ -35,21 +35,34 @@ test('the mirror is asked once for a book, however many want it', async () => {
   expect(mirror.paths).toEqual(['/7/pg7.epub']);
 });
 
-test.each([
+describe.each([
   ['lacks the file', 404, (response) => response.writeHead(404).end()],
   ['is overloaded', 502, (response) => response.writeHead(503).end()],
   ['sends an error page as a success', 502, (response) => response.end('<html>Sorry</html>')],
   ['holds only half the file', 502, (response) => response.end(HALF)],
   ['breaks off', 502, (response) => response.write(HALF, () => response.destroy())],
-])('a mirror that %s gives %i and poisons nothing', async (_, statusCode, answer) => {
-  const { mirror, folder, read } = await cacheOverMirror();
-  mirror.answer = answer;
-  await expect(read(7)).rejects.toMatchObject({ statusCode });
-  expect(readdirSync(folder)).toEqual([]);
+])('a mirror that %s', (_, statusCode, answer) => {
+  async function readFromIt() {
+    const cache = await cacheOverMirror();
+    cache.mirror.answer = answer;
+    return { ...cache, failure: await cache.read(7).catch((error) => error) };
+  }
 
-  mirror.answer = sendWhole;
+  test(`gives ${statusCode}`, async () => {
+    expect((await readFromIt()).failure).toMatchObject({ statusCode });
+  });
 
-  expect(await read(7)).toEqual(EPUB);
+  test('leaves nothing in the cache', async () => {
+    expect(readdirSync((await readFromIt()).folder)).toEqual([]);
+  });
+
+  test('is asked again the next time', async () => {
+    const { mirror, read } = await readFromIt();
+
+    mirror.answer = sendWhole;
+
+    expect(await read(7)).toEqual(EPUB);
+  });
 });
 
 test('a mirror that stalls mid-file is given up on', async () => {

@@ -11,8 +11,8 @@ const BOOKS = [
     authors: ['Ashgrove, Miriam', 'Quill, Ada'],
     downloads: 90,
   }),
-  record(2, "Le Cœur de l'été", { languages: ['fr', 'la'], downloads: 80 }),
-  record(3, "The Beekeeper's Thunderstorm", { aliases: ['Пчёлкин, Иван'], downloads: 70 }),
+  record(2, "Le Cœur de l'été", { languages: ['fr', 'la'], downloads: 50 }),
+  record(3, "The Beekeeper's Thunderstorm", { aliases: ['Пчёлкин, Иван'], downloads: 95 }),
   record(4, '山中的灯塔', { languages: ['zh'], downloads: 60 }),
   record(5, 'Velvet Nights', { isErotica: true, downloads: 99 }),
   record(6, 'Modern Engines', { deathYear: 1960 }),
@@ -79,8 +79,12 @@ test('any text at all is a valid search', async () => {
   await fc.assert(fc.asyncProperty(text, isAnswered), { seed: 8, numRuns: 80 });
 });
 
-test('the popular list is ordered by downloads and leaves out erotica', async () => {
-  expect((await idsFor({})).slice(0, 5)).toEqual([1, 2, 3, 4, 7]);
+test('the popular list is ordered by downloads', async () => {
+  expect((await idsFor({})).slice(0, 4)).toEqual([3, 1, 4, 2]);
+});
+
+test('the popular list leaves out erotica', async () => {
+  expect(await idsFor({})).not.toContain(5);
 });
 
 test('erotica is found by whoever searches for it', async () => {

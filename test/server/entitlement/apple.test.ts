@@ -1,5 +1,6 @@
 import { createAppleVerifier } from '../../../server/src/entitlement/apple';
-import { DAY_MS, fixedClock, NOW, serveOnLoopback } from '../support/testServer';
+import { DAY_MS } from '../../../src/utils/time';
+import { fixedClock, NOW, serveOnLoopback } from '../support/testServer';
 import { createAppleSigner } from './appleSigner';
 
 const [ACTIVE, EXPIRED, BILLING_RETRY, GRACE, REVOKED] = [1, 2, 3, 4, 5];

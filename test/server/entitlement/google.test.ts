@@ -1,6 +1,7 @@
 import { auth } from '@googleapis/androidpublisher';
 import { createGoogleVerifier } from '../../../server/src/entitlement/google';
-import { DAY_MS, fixedClock, NOW, serveOnLoopback, startTestServer } from '../support/testServer';
+import { DAY_MS } from '../../../src/utils/time';
+import { fixedClock, NOW, serveOnLoopback, startTestServer } from '../support/testServer';
 
 const NEXT_MONTH = NOW + 30 * DAY_MS;
 const PURCHASES_PATH = '/androidpublisher/v3/applications/test.inkhum/purchases';

@@ -8,7 +8,6 @@ import { scratchFolder } from '../../support/scratch';
 import { createTestDatabase } from '../../support/testDatabase';
 
 export const NOW = Date.UTC(2030, 5, 1, 12);
-export const DAY_MS = 24 * 60 * 60_000;
 export const fixedClock = { now: () => NOW };
 
 const cleanups = [];
