@@ -6,6 +6,7 @@ export const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     paddingVertical: space.sm,
     borderRadius: corner.control,
   },

@@ -15,5 +15,5 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
   },
   selected: { backgroundColor: colors.accentWash, borderColor: colors.accent },
-  label: { flexShrink: 1 },
+  shrinking: { flexShrink: 1 },
 }));

@@ -24,6 +24,6 @@ export const useStyles = themedStyles((colors) => ({
     paddingRight: space.sm,
     paddingVertical: space.xs,
   },
-  title: { flex: 1, paddingVertical: (TOUCH_TARGET - textStyles.title.lineHeight) / 2 },
+  title: { flex: 1, marginVertical: (TOUCH_TARGET - textStyles.title.lineHeight) / 2 },
   body: { gap: space.lg, paddingHorizontal: space.xl },
 }));

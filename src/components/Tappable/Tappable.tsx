@@ -8,6 +8,8 @@ interface TappableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of everything tappable: big enough for a thumb, and it shows the press. */
 export function Tappable({ style, ...pressableProps }: TappableProps): ReactElement {
+  // A busy control says what is under way, so it must stay legible.
+  const isFaded = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
@@ -16,7 +18,7 @@ export function Tappable({ style, ...pressableProps }: TappableProps): ReactElem
         styles.target,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
+        isFaded && styles.disabled,
       ]}
     />
   );

@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
   },
+  tabBar: { paddingHorizontal: space.lg },
   title: { flex: 1 },
-  tabTitle: { paddingLeft: space.sm, paddingTop: space.xs },
+  tabTitle: { paddingTop: space.xs },
 });

@@ -17,7 +17,7 @@ interface TopBarProps {
 export function TopBar(props: TopBarProps): ReactElement {
   const { title, onLeave, leaveIcon = 'back', children } = props;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, !onLeave && styles.tabBar]}>
       {onLeave && (
         <IconButton
           icon={leaveIcon}
