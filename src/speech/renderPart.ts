@@ -1,5 +1,6 @@
 import { countSymbols } from './beats';
 import { middleCut } from './cuts';
+import type { Engine } from './engines/engine';
 import { joinSpeech } from './joinSpeech';
 import { runModel } from './runModel';
 import { amplify, audibleSpan, millisecondsIn, quietestPoint, samplesIn } from './samples';
@@ -14,6 +15,15 @@ const ONSET_MS = 15;
 const DECAY_MS = 40;
 /** How far before a word's start a cut may move to find a quiet moment. */
 const CUT_REACH_MS = 35;
+/** About the length of a sentence's loud start. */
+const LOUD_START_SYMBOLS = 12;
+
+/** The factor that makes an opening as loud as it is in its whole sentence. */
+function openingLift({ beats, from, to }: Part, { openingLiftDb }: Engine): number {
+  if (from > 0 || to === beats.length) return 1;
+  const loudShare = Math.min(1, LOUD_START_SYMBOLS / countSymbols(beats.slice(0, to)));
+  return 10 ** ((openingLiftDb * loudShare) / 20);
+}
 
 async function renderOnce(voice: LoadedVoice, part: Part): Promise<Speech> {
   const { beats, from, to } = part;
@@ -33,7 +43,7 @@ async function renderOnce(voice: LoadedVoice, part: Part): Promise<Speech> {
     to < beats.length ? cutNear(heardAt[to - from]) : audible.end + samplesIn(DECAY_MS, sampleRate);
 
   const samples = take.samples.subarray(start, end);
-  amplify({ samples, sampleRate }, gain, take.peak);
+  amplify({ samples, sampleRate }, gain * openingLift(part, voice.engine), take.peak);
 
   const durationMs = millisecondsIn(samples.length, sampleRate);
   const timesMs = heardAt.map((sample) =>

@@ -14,7 +14,7 @@ interface Take extends Sound {
 /** Runs the model once. Rejects if what it returns cannot be trusted. */
 export async function runModel(voice: LoadedVoice, part: Part): Promise<Take> {
   const { engine, config, styles, session } = voice;
-  const { tokens, frameLimits, boundaryTokens } = writeScore(part, engine);
+  const { tokens, frameLimits, boundaryTokens } = writeScore(part, voice);
   const { waveform, durations } = await session.run({
     ...engine.inputs({ tokens, segmentSymbols: countSymbols(part.beats), config, styles }),
     frame_limits: floatTensor(frameLimits),

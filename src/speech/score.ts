@@ -1,5 +1,5 @@
-import { symbolsOf, type Beat } from './beats';
-import type { Engine } from './engines/engine';
+import { countSymbols, symbolIds, symbolsOf, type Beat } from './beats';
+import type { VoiceData } from './voiceData';
 
 /** Frame limits: more than any token takes, and none, for one that is read but not voiced. */
 const VOICED = 10_000;
@@ -25,7 +25,8 @@ interface Score {
   boundaryTokens: number[];
 }
 
-export function writeScore({ beats, from, to }: Part, engine: Engine): Score {
+export function writeScore({ beats, from, to }: Part, voice: VoiceData): Score {
+  const { engine, config, language } = voice;
   const score: Score = { tokens: [], frameLimits: [], boundaryTokens: [] };
   function addTokens(tokens: number[], frameLimit: number): void {
     score.tokens.push(...tokens);
@@ -37,11 +38,18 @@ export function writeScore({ beats, from, to }: Part, engine: Engine): Score {
 
   const before = symbolsOf(beats.slice(0, from)).slice(-engine.contextSymbols);
   const after = symbolsOf(beats.slice(to)).slice(0, engine.contextSymbols);
-  const isWholeSegment = from === 0 && to === beats.length;
+  const preamble = symbolIds(engine.preambles?.[language] ?? '', config.tokenIds);
+  // The silence that we trim also shapes the speech, so a whole segment keeps all of it.
+  const leadInFrames = from === 0 && to === beats.length ? VOICED : PART_LEAD_IN_FRAMES;
   const isVoicedToEnd = after.length <= OVERLAP_SYMBOLS;
 
-  // The silence that we trim also shapes the speech, so a whole segment keeps all of it.
-  addTokens(engine.startTokens, isWholeSegment ? VOICED : PART_LEAD_IN_FRAMES);
+  if (countSymbols(beats) < preamble.length) {
+    addTokens(engine.startTokens, UNVOICED);
+    addSymbols(preamble, UNVOICED);
+    addSymbols(symbolIds(' ', config.tokenIds), leadInFrames);
+  } else {
+    addTokens(engine.startTokens, leadInFrames);
+  }
   addSymbols(before.slice(0, -OVERLAP_SYMBOLS), UNVOICED);
   addSymbols(before.slice(-OVERLAP_SYMBOLS), VOICED);
   for (const beat of beats.slice(from, to)) {

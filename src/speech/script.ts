@@ -20,8 +20,8 @@ export function writeScript(voice: VoiceData, request: SpeechRequest): Script {
   // Even a blank segment is one word, so that every clip has a timing.
   if (words.length === 0) return { words: [{ text, offset: 0 }], beats: [], ending };
 
-  const pronounced = pronouncer.pronounce(spokenForm(words, { language, kind, respellings }));
-  return { words, beats: toBeats(pronounced, ending, config), ending };
+  const spoken = spokenForm(words, { text, language, kind, respellings });
+  return { words, beats: toBeats(pronouncer.pronounce(spoken), ending, config), ending };
 }
 
 /** The first beat of a word, or of the next word that has one. `beats.length` if none does. */

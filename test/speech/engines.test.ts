@@ -1,8 +1,9 @@
 import { inAlphabet } from '../../src/speech/alphabets';
 import { toBeats } from '../../src/speech/beats';
 import { QUICK_TOKEN_IDS } from '../support/quickVoice';
-import { speakerWith, tokensOf } from './speakerWith';
+import { speakerWith, textOf, tokensOf } from './speakerWith';
 
+const PREAMBLE = 'hiː sˈɛd ɪt wʌz ɪn ðə kˈɪtʃɪn.';
 /** Ten styles, each filled with the number of its row. */
 const NUMBERED_STYLES = new Uint8Array(
   Float32Array.from({ length: 10 * 256 }, (_, index) => Math.floor(index / 256)).buffer,
@@ -11,7 +12,7 @@ const NUMBERED_STYLES = new Uint8Array(
 const idsOf = (symbols) => [...symbols].map((symbol) => QUICK_TOKEN_IDS[symbol]);
 
 test.each([
-  ['piper-ljspeech', [1, 0, ...idsOf('tˈiː.').flatMap((id) => [id, 0]), 2]],
+  ['piper-ljspeech', [1, 0, ...idsOf(`${PREAMBLE} tˈiː.`).flatMap((id) => [id, 0]), 2]],
   ['kokoro-af-heart', [0, ...idsOf('tˈi.'), 0]],
   ['kitten-otis', [0, ...idsOf('tˈi.'), 10, 0]],
 ])('%s frames its tokens as it was trained to', async (id, tokens) => {
@@ -20,6 +21,30 @@ test.each([
   await say('Tea.');
 
   expect(tokensOf(runs[0])).toEqual(tokens);
+});
+
+test('Piper does not voice the sentence that it reads before a lone word', async () => {
+  const { say, runs } = await speakerWith();
+
+  await say('Tea.');
+
+  expect(textOf(runs[0], { voiced: true })).toBe(' tˈiː.');
+});
+
+test('Piper reads nothing before a sentence of ordinary length', async () => {
+  const { say, runs } = await speakerWith();
+
+  await say('Tea was laid on the table by the window.');
+
+  expect(textOf(runs[0])).toMatch(/^tˈiː /);
+});
+
+test("Piper runs with less noise than its voice's config gives", async () => {
+  const { say, runs } = await speakerWith();
+
+  await say('Tea.');
+
+  expect(runs[0].scales.data).toEqual(Float32Array.of(0.333, 1, 0.8));
 });
 
 test.each([

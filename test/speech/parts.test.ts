@@ -1,4 +1,5 @@
 import { joinSpeech } from '../../src/speech/joinSpeech';
+import { peakOf } from '../../src/speech/samples';
 import { expectWordsToTile, speakerWith, textOf } from './speakerWith';
 
 const REST =
@@ -48,6 +49,32 @@ describe('the first two words of "Green leaves seem sweet."', () => {
 
   test('are voiced with only a little of what follows', async () => {
     expect(textOf(await firstRun(), { voiced: true })).toBe('ɡɹˈin lˈivz sˈim');
+  });
+});
+
+describe('against its whole sentence', () => {
+  async function decibelsOver(id, fromWord, toWord) {
+    const { prepare } = await speakerWith({ id });
+    const { words, render } = await prepare(REST);
+    const part = await render(fromWord, toWord);
+    const whole = await render(0, words.length);
+    return 20 * Math.log10(peakOf(part.samples) / peakOf(whole.samples));
+  }
+
+  test.each([
+    ['kokoro-af-heart', 4],
+    ['kitten-otis', 2],
+    ['piper-ljspeech', 0],
+  ])('a short opening by %s is turned up by %i dB', async (id, decibels) => {
+    expect(await decibelsOver(id, 0, 2)).toBeCloseTo(decibels);
+  });
+
+  test('a long opening is hardly turned up', async () => {
+    expect(await decibelsOver('kokoro-af-heart', 0, 12)).toBeLessThan(1);
+  });
+
+  test('a later part is not turned up', async () => {
+    expect(await decibelsOver('kokoro-af-heart', 2, 4)).toBe(0);
   });
 });
 

@@ -172,10 +172,10 @@ describe('a sentence', () => {
 
 test('a word that fails even alone makes the text unspeakable', async () => {
   const { say } = await speakerWith({
-    answer: (outputs, inputs) => (textOf(inputs).includes('ʃ') ? Promise.reject('no') : outputs),
+    answer: (outputs, inputs) => (textOf(inputs).includes('ɡ') ? Promise.reject('no') : outputs),
   });
 
-  await expect(say('The ship was late.')).rejects.toThrow(UnspeakableError);
+  await expect(say('The tug was late.')).rejects.toThrow(UnspeakableError);
 });
 
 test('the words of any text tile its audio', async () => {

@@ -19,10 +19,17 @@ export interface Engine {
   maxSymbols: number;
   /** How much it reads, unvoiced, on each side of a part, to give the part its sentence's tune. */
   contextSymbols: number;
+  /** By language, the symbols of a sentence that it reads, unvoiced, before any shorter segment. */
+  preambles?: Record<string, string | undefined>;
   /** How long before its first token a word is heard, as `bench speech` measures it. */
   wordLeadMs: number;
   /** The least share of a segment that plays for as long as the next part takes to render. */
   openingShare: number;
+  /**
+   * What the shortest opening must be turned up by. A sentence starts louder than it goes on, which
+   * is lost on a model that brings each run to one level.
+   */
+  openingLiftDb: number;
   inputs(request: EngineRequest): Record<string, Tensor>;
 }
 

@@ -13,5 +13,6 @@ export const kitten: Engine = {
   contextSymbols: 40,
   wordLeadMs: 40,
   openingShare: 0.15,
+  openingLiftDb: 2,
   inputs: (request) => styledInputs(request, request.segmentSymbols + TOKENS_AROUND_TEXT - 1),
 };

@@ -11,5 +11,6 @@ export const kokoro: Engine = {
   contextSymbols: 70,
   wordLeadMs: 45,
   openingShare: 0.2,
+  openingLiftDb: 4,
   inputs: (request) => styledInputs(request, request.segmentSymbols - 1),
 };

@@ -8,6 +8,8 @@ import { sayToken } from './sayToken';
 import { tokenize } from './tokenize';
 
 interface SpokenFormOptions {
+  /** The segment that the words are from. Only its line breaks matter. */
+  text?: string;
   language: string;
   kind: SegmentKind;
   /** How the listener wants words said, keyed by `wordKey`. */
@@ -25,6 +27,9 @@ export function spokenForm(words: PrintedWord[], options: SpokenFormOptions): Sp
   );
 
   const tokensByWord = tokenize(texts, reading.language);
+  tokensByWord.forEach(([first], index) => {
+    first.startsLine = options.text?.[words[index].offset - 1] === '\n';
+  });
   for (const token of tokensByWord.flat()) token.said ??= sayToken(token, reading);
 
   const spoken = tokensByWord.map((tokens) =>

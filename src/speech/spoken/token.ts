@@ -9,6 +9,8 @@ export interface Token {
   trail: string;
   /** In a run of capitals, where capitals are no sign of an acronym. */
   isShouted: boolean;
+  /** After a line break, as in verse, where any word may have a capital. */
+  startsLine?: boolean;
   previous?: Token;
   next?: Token;
   /** Set early when the rule for a token before it has spoken for this one too. */

@@ -110,6 +110,7 @@ describe('capitals', () => {
     ['LET US IN', 'let us in'],
     ['the US envoy', 'the U S envoy'],
     ['it was NOT mine', 'it was not mine'],
+    ['and on the sea\nA gull', 'and on the sea a gull'],
     ['three MPs', "three M P's"],
     ['A dose of vitamin A helps', 'a dose of vitamin A helps'],
   ])('%s is said "%s"', (text, spoken) => {

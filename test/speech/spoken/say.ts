@@ -2,7 +2,7 @@ import { spokenForm } from '../../../src/speech/spoken/spokenForm';
 import { splitWords } from '../../../src/utils/words';
 
 export function sayEach(text, { language = 'en', kind = 'body', respellings = {} } = {}) {
-  const options = { language, kind, respellings: new Map(Object.entries(respellings)) };
+  const options = { text, language, kind, respellings: new Map(Object.entries(respellings)) };
   return spokenForm(splitWords(text), options).map(({ spoken }) => spoken);
 }
 

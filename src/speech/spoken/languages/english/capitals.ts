@@ -31,7 +31,10 @@ export const sayLetterA: Rule = (token) => {
   const isLabel =
     isOneOf(LETTERED_THINGS, before) || isOneOf(NEVER_AFTER_ARTICLE, wordAfter(token));
   const isMidSentence =
-    before?.trail === '' && matches(/^[a-z]/i, before) && !isCapitalised(token.next);
+    !token.startsLine &&
+    before?.trail === '' &&
+    matches(/^[a-z]/i, before) &&
+    !isCapitalised(token.next);
   return isLabel || /^[,:;)']/.test(token.trail) || (isMidSentence && !token.isShouted)
     ? 'A'
     : undefined;
