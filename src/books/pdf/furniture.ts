@@ -1,3 +1,4 @@
+import { hasWords } from '../../utils/words';
 import type { ImportJob } from '../manuscript';
 import type { BodyType } from './bodyType';
 import { rowsAtEdge, type EdgeRow } from './edgeRows';
@@ -61,10 +62,12 @@ export async function findFurniture(
 function furnitureAmong(rows: Candidate[], rowsBefore: Candidate[], survey: Survey): Candidate[] {
   let count = 0;
   for (const [index, row] of rows.entries()) {
+    // Specks recur at a scan's edge too, but they do not use up the page's one header.
+    const isFirst = !rows.slice(0, count).some(({ text }) => hasWords(text));
     const isFurniture =
       isRunning(row, survey) ||
       repeatsTitle(row, rowsBefore[index]) ||
-      (count === 0 && (isLonePageNumber(row) || isMisreadHeader(row, survey)));
+      (isFirst && (isLonePageNumber(row) || isMisreadHeader(row, survey)));
     if (isFurniture) count = index + 1;
     else if (!SPECK.test(row.text)) break;
   }
@@ -121,12 +124,14 @@ function echoes(row: Candidate, other: Candidate): boolean {
 
   const countsOn = row.offsets.some((offset) => other.offsets.includes(offset));
   if (countsOn && isPageNumber(row.text)) return true;
-  if (!row.apart || row.large || other.large) return false;
-  if (row.text === other.text) return true;
+  if (row.large || other.large) return false;
+  if (row.text === other.text) return row.apart;
   if (NUMBERED_HEADING.test(row.text)) return false;
   // Notes also count up, or differ only in their numbers, but they are sentences.
   if (row.edge === 'bottom' && endsSentence(row.text)) return false;
-  return countsOn || row.letters === other.letters;
+  const repeatsWords = row.letters === other.letters;
+  // A browser prints its footer close under a full page. There, only both signs together will do.
+  return row.apart ? countsOn || repeatsWords : countsOn && repeatsWords && row.letters !== '';
 }
 
 function isRunning(row: Candidate, survey: Survey): boolean {

@@ -14,6 +14,7 @@ import { planChapters } from './outline';
 import { measureMargins } from './paragraphs';
 import { findPrintedContents } from './printedContents';
 import { inReadingOrder } from './readingOrder';
+import { mendScrambledCase } from './scrambledCase';
 import type { Sheet } from './sheet';
 import { gatherVocabulary, type Vocabulary } from './vocabulary';
 import { endsSentence } from './wording';
@@ -28,6 +29,7 @@ export async function layOut(
 ): Promise<ManuscriptChapter[]> {
   const body = await measureBodyType(sheets, job);
   const vocabulary = await gatherVocabulary(sheets, job);
+  await mendScrambledCase(sheets, vocabulary, job);
   const furniture = await findFurniture(sheets, body, job);
   const starts = planChapters(outline, sheets.length);
   const writer = createChapterWriter(body, vocabulary);

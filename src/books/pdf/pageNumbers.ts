@@ -3,6 +3,8 @@ const ROMAN_VALUES: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 
 const SEPARATORS = /[\s|·•.,()[\]–—-]+/;
 const LABELLED_NUMBER =
   /^(?:(?:page|p|seite|página|pagina|strona|sida|стр|第) ?)?\d{1,4}(?: ?(?:of|von|de|sur|di|van|из|\/) ?\d{1,4})?(?: ?[页頁])?$/;
+// The end of "3/17", as browsers number pages.
+const PAGE_COUNT = /( \d{1,4})\/\d{1,4}$/;
 // Arabic, Persian and full-width digits. Each zero's code is a multiple of 16.
 const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
 
@@ -14,7 +16,7 @@ export function isPageNumber(text: string): boolean {
 
 /** The numbers that a line starts or ends with, where a header would have the page's. */
 export function numbersAtEnds(text: string): number[] {
-  const words = wordsOf(text);
+  const words = wordsOf(text.replace(PAGE_COUNT, '$1'));
   const ends = words.filter((_, index) => index === 0 || index === words.length - 1);
   return ends.flatMap((word) => {
     if (/^\d{1,6}$/.test(word)) return [Number(word)];

@@ -7,6 +7,7 @@ import { startsInLowerCase } from './wording';
 const LETTERS = '[A-Za-z\\u00C0-\\u1FFF]+';
 const WORD = `${LETTERS}(?:-${LETTERS})*`;
 const WORDS = new RegExp(WORD, 'g');
+const UNHYPHENATED_WORDS = new RegExp(LETTERS, 'g');
 const FIRST_WORD = new RegExp(`^${WORD}`);
 // OCR programs write ¬ for a hyphen that breaks a word.
 const BROKEN_WORD = new RegExp(`(${WORD})[-‐¬]$`);
@@ -27,6 +28,11 @@ export interface Vocabulary {
 
 /** The last word of a line and the first of the next. */
 type Seam = [string, string];
+
+/** Each part of a hyphenated word counts as one. */
+export function wordsIn(text: string): string[] {
+  return text.match(UNHYPHENATED_WORDS) ?? [];
+}
 
 export function firstWord(text: string): string {
   return FIRST_WORD.exec(text)?.[0] ?? '';

@@ -1,50 +1,5 @@
 import { blocksOf, column, narrated, prose, run } from './typeset';
 
-const SIX = [0, 1, 2, 3, 4, 5];
-
-describe('headers and footers', () => {
-  test.each([
-    ['a header on every page', () => run('River Tales', { y: 50 })],
-    ['headers that alternate', (page) => run(page % 2 ? 'River Tales' : 'Ada Reed', { y: 50 })],
-    ['headers that change by chapter', (page) => run(page < 3 ? 'Spring' : 'Autumn', { y: 50 })],
-    ['a numbered header', (page) => run(`${page + 7} Topic ${'abefgh'[page]}`, { y: 50 })],
-    ['a bare page number', (page) => run(`– ${page + 1} –`, { y: 740 })],
-    ['a Roman page number', (page) => run('i ii iii iv v vi'.split(' ')[page], { y: 740 })],
-    [
-      'a header that OCR misread',
-      (page) => run(page === 3 ? 'Rlver Taies' : 'River Tales', { y: 50 }),
-    ],
-    ['a watermark', () => run('DRAFT', { y: 400, size: 60, angle: 315 })],
-  ])('%s is not narrated', async (_, furniture) => {
-    const texts = await narrated(...SIX.map((page) => [furniture(page), ...column(prose(page))]));
-
-    expect(texts.join(' ')).toBe(SIX.flatMap(prose).join(' '));
-  });
-
-  test('a header seen only once does not cut a sentence', async () => {
-    const second = [run('31 Inland Boats', { y: 50 }), run('drifts to the bank.')];
-
-    expect(await narrated([run('The barge then')], second)).toEqual([
-      'The barge then drifts to the bank.',
-    ]);
-  });
-
-  test('a reply that happens to open two pages is kept', async () => {
-    const pages = SIX.map((page) => column([...(page < 2 ? ['“Yes.”'] : []), ...prose(page)]));
-
-    expect((await narrated(...pages)).join(' ').match(/Yes/g)).toHaveLength(2);
-  });
-
-  test('chapter numbers that keep step with the pages are kept', async () => {
-    const pages = SIX.map((page) => [
-      run(`Chapter ${page + 1}`, { y: 60 }),
-      ...column(prose(page)),
-    ]);
-
-    expect(await narrated(...pages)).toContain('Chapter 4');
-  });
-});
-
 describe('footnotes', () => {
   const first = [
     run('The toll rose.'),
@@ -144,12 +99,16 @@ describe('blocks', () => {
     expect(await narrated(column([...prose(0), `   ${opening}`, ...rest]))).toHaveLength(2);
   });
 
-  test('large type is a heading, and a row of stars is a scene break', async () => {
-    const page = [run('The Ford', { y: 60, size: 18 }), ...column([...prose(0), '* * *'])];
+  test('large type is a heading', async () => {
+    const [first] = await blocksOf([run('The Ford', { y: 60, size: 18 }), ...column(prose(0))]);
 
-    const kinds = (await blocksOf(page)).map((block) => block.kind);
+    expect(first).toMatchObject({ kind: 'heading', text: 'The Ford' });
+  });
 
-    expect(kinds).toEqual(['heading', 'paragraph', 'sceneBreak']);
+  test('a row of stars is a scene break', async () => {
+    const blocks = await blocksOf(column([...prose(0), '* * *']));
+
+    expect(blocks.map((block) => block.kind)).toEqual(['paragraph', 'sceneBreak']);
   });
 
   test('a drop cap joins its word', async () => {

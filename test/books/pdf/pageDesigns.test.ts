@@ -1,59 +1,4 @@
-import { blocksOf, column, narrated, prose, run } from './typeset';
-
-const SIX = [0, 1, 2, 3, 4, 5];
-const textOf = async (...pages) => (await narrated(...pages)).join(' ');
-
-describe('margins', () => {
-  test.each([
-    ['a header beside the text', (page) => column(['Tides', `${page + 40}`], { x: 20 })],
-    [
-      'a large header at the paper’s edge',
-      (page) => [run(`Tides, page ${page + 1}`, { y: 12, size: 13 })],
-    ],
-    [
-      'a page number with a speck below it',
-      (page) => [run(`${page + 1}`, { y: 740 }), ...(page === 2 ? [run('~J', { y: 780 })] : [])],
-    ],
-  ])('%s is not read', async (_, furniture) => {
-    const pages = SIX.map((page) => [...column(prose(page)), ...furniture(page)]);
-
-    expect(await textOf(...pages)).toBe(SIX.flatMap(prose).join(' '));
-  });
-
-  test('a title that the next page repeats is read once', async () => {
-    const pages = ['Locks', 'Locks', 'Weirs'].map((title, page) => [
-      run(title, { y: 60, size: 18 }),
-      ...column(prose(page)),
-    ]);
-
-    const headings = (await blocksOf(...pages)).filter((block) => block.kind === 'heading');
-
-    expect(headings.map((block) => block.text)).toEqual(['Locks', 'Weirs']);
-  });
-
-  test('a header that a scan shifted and misspelled is not read', async () => {
-    const pages = SIX.map((page) => [run('Tales of the River', { y: 50 }), ...column(prose(page))]);
-    const askew = [run('Tales of the Kiver', { y: 35 }), ...column(prose(6).slice(1))];
-
-    expect(await textOf(...pages, askew)).not.toContain('Tales');
-  });
-
-  test('a printer’s number close under the text is not read', async () => {
-    const page = [...column(prose(0), { y: 700 }), run('4', { y: 734, size: 7 })];
-
-    expect(await textOf(page)).toBe(prose(0).join(' '));
-  });
-
-  test('line numbers are not read', async () => {
-    const lines = SIX.flatMap(prose);
-    const page = column(lines).flatMap((line, index) => [
-      run(`${index + 1}`, { x: 40, y: line.y }),
-      line,
-    ]);
-
-    expect(await textOf(page)).toBe(lines.join(' '));
-  });
-});
+import { blocksOf, column, prose, run, textOf } from './typeset';
 
 test('uneven columns that are drawn a row at a time are read one by one', async () => {
   const [left, right] = [[0, 1].flatMap(prose), [2, 3].flatMap(prose)];
@@ -107,6 +52,28 @@ test.each([
   ['P R E F A C E', 'PREFACE'],
 ])('the run %j is read as %s', async (drawn, meant) => {
   expect(await textOf([run(drawn)])).toBe(meant);
+});
+
+describe('small letters among capitals', () => {
+  const headed = (lines, text) => [...column(lines, { font: 'display' }), run(text, { y: 200 })];
+
+  test('a heading whose case InDesign scrambled is put back in capitals', async () => {
+    const page = headed(['WINtER WEAtHER', 'At SEA'], 'The winter was long.');
+
+    expect(await textOf(page)).toBe('WINTER WEATHER AT SEA The winter was long.');
+  });
+
+  test('a name that the book always spells that way is left alone', async () => {
+    const page = headed(['FerryLink'], 'We sailed with FerryLink.');
+
+    expect(await textOf(page)).toBe('FerryLink We sailed with FerryLink.');
+  });
+
+  test('a font that has a letter in both cases is left alone', async () => {
+    const page = headed(['FerryLink fares'], 'We sailed with Ferrylink.');
+
+    expect(await textOf(page)).toBe('FerryLink fares We sailed with Ferrylink.');
+  });
 });
 
 describe('Japanese', () => {

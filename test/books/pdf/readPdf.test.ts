@@ -8,7 +8,8 @@ import { createMessageHost } from '../../../src/device/pdf/messageHost';
 import { CancelledError } from '../../../src/utils/errors';
 import { buildPdf } from '../../support/pdfs';
 import { scratchFolder } from '../../support/scratch';
-import { column, prose, quietJob } from './typeset';
+import { idleJob } from '../idleJob';
+import { column, prose } from './typeset';
 
 function openPdf(facts = {}, runs = column(prose(0))) {
   return {
@@ -19,7 +20,7 @@ function openPdf(facts = {}, runs = column(prose(0))) {
   };
 }
 
-const read = (opened, job = quietJob) => readPdf({ open: async () => opened }, 'book.pdf', job);
+const read = (opened, job = idleJob) => readPdf({ open: async () => opened }, 'book.pdf', job);
 
 test('a real file with sideways pages is read through pdf.js', async () => {
   const path = join(scratchFolder(), 'river tales.pdf');
@@ -30,7 +31,7 @@ test('a real file with sideways pages is read through pdf.js', async () => {
   const pages = [['We cast off at', 'first light.'], ['We came home late.']];
   writeFileSync(path, await buildPdf({ title: 'River Tales', pages, outline, rotation: 90 }));
 
-  expect(await readPdf(createNodePdfHost(), pathToFileURL(path).href, quietJob)).toMatchObject({
+  expect(await readPdf(createNodePdfHost(), pathToFileURL(path).href, idleJob)).toMatchObject({
     title: 'River Tales',
     cover: { extension: 'jpg' },
     chapters: [
@@ -81,7 +82,7 @@ test('a killed web process ends the import with a message', async () => {
     return { send: () => events.onStopped('killed'), close() {} };
   });
 
-  await expect(readPdf(host, 'book.pdf', quietJob)).rejects.toThrow('stopped partway');
+  await expect(readPdf(host, 'book.pdf', idleJob)).rejects.toThrow('stopped partway');
 });
 
 function withDamagedPages(damaged) {

@@ -1,7 +1,6 @@
 import { layOut } from '../../../src/books/pdf/layOut';
 import { toSheet } from '../../../src/books/pdf/sheet';
-
-export const quietJob = { report() {}, async breathe() {} };
+import { idleJob } from '../idleJob';
 
 /** A run in a font whose every character is half an em wide. */
 export function run(text, { x = 72, y = 100, size = 10, font = 'roman', angle = 0 } = {}) {
@@ -15,9 +14,9 @@ export function column(texts, { x = 72, y = 100, size = 10, ...rest } = {}) {
   );
 }
 
-export function chaptersOf(pages, outline = [], job = quietJob) {
+export function chaptersOf(pages, outline = []) {
   const sheets = pages.map((runs, index) => toSheet({ width: 612, height: 792, runs }, index));
-  return layOut(sheets, outline, job);
+  return layOut(sheets, outline, idleJob);
 }
 
 export async function blocksOf(...pages) {
@@ -26,6 +25,10 @@ export async function blocksOf(...pages) {
 
 export async function narrated(...pages) {
   return (await blocksOf(...pages)).filter((block) => !block.skipped).map((block) => block.text);
+}
+
+export async function textOf(...pages) {
+  return (await narrated(...pages)).join(' ');
 }
 
 /** Three lines that differ from page to page. */
