@@ -9,6 +9,9 @@ const MAX_FILE_BYTES = 200 * MEBIBYTE;
 /** A PDF's header may come anywhere in its first kilobyte. */
 export const SIGNATURE_BYTES = 1024;
 
+// A careless web server sends a blank line or a byte order mark first. That is a damaged EPUB.
+const ZIP = /^(\xEF\xBB\xBF)?\s*PK\x03\x04/;
+
 const OTHER_KINDS: [signature: RegExp, kind: string][] = [
   [/^[^]{60}BOOKMOBI|^CONT\x02|^\xEADRMION/, 'a Kindle book'],
   [/^(\xFF\xD8\xFF|\x89PNG|GIF8)/, 'a picture'],
@@ -26,7 +29,7 @@ export function checkFileSize(bytes: number): void {
 /** Judged by the first bytes, because names and media types are often wrong. */
 export function formatOf(firstBytes: Uint8Array): BookFormat {
   const start = String.fromCharCode(...firstBytes);
-  if (start.startsWith('PK\x03\x04')) return 'epub';
+  if (ZIP.test(start)) return 'epub';
   if (start.includes('%PDF-')) return 'pdf';
   if (start === '') throw new ImportError('unreadable', 'This file is empty');
 

@@ -1,9 +1,9 @@
 /**
  * One stretch of printed text, with its white space collapsed. In `verse`, a newline ends each
- * line. A `sceneBreak` has no text.
+ * line, and in a table's `row` each cell. A `sceneBreak` has no text.
  */
 export interface Block {
-  kind: 'heading' | 'paragraph' | 'verse' | 'sceneBreak';
+  kind: 'heading' | 'paragraph' | 'verse' | 'row' | 'sceneBreak';
   text: string;
   /** Notes and boilerplate: kept, but not narrated. */
   skipped: boolean;

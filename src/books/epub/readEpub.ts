@@ -11,7 +11,7 @@ import { hasLicenceFile } from './container/protection';
 import { chooseNarration } from './narration/chooseNarration';
 import { narratedLength, type Page } from './page/markedBlock';
 import { isTextItem, readPages } from './page/readPages';
-import { locked, missingChapters, onlyPictures } from './refusals';
+import { garbledNames, locked, missingChapters, onlyPictures } from './refusals';
 import { isContentsName, isCoverName } from './sectionNames';
 
 /** A comic's credits come to less than this for each of its pictures. */
@@ -34,7 +34,11 @@ async function readArchive(archive: Archive, job: ImportJob): Promise<Manuscript
   const packageFile = await readPackageFile(archive, job);
   const pages = await readPages(archive, packageFile, job);
   const contents = await readContents(archive, packageFile.manifest, job);
-  if (lacksChapters(archive, packageFile, contents)) throw missingChapters();
+  if (lacksChapters(archive, packageFile, contents)) {
+    throw archive.paths.some((path) => path.includes('\uFFFD'))
+      ? garbledNames()
+      : missingChapters();
+  }
 
   await job.breathe();
   const labels = placeLabels(pages, contents);

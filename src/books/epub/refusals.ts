@@ -6,6 +6,8 @@ export const LIMITS = {
   entries: 20_000,
   entryBytes: 32 * MEBIBYTE,
   unpackedBytes: 128 * MEBIBYTE,
+  tagsInEntry: 500_000,
+  paragraphs: 500_000,
   nesting: 500,
 };
 
@@ -34,7 +36,21 @@ export function notAnEpub(kind: string): ImportError {
 export function notUtf8(): ImportError {
   return new ImportError(
     'unreadable',
-    "This EPUB's text is not saved as UTF-8. Convert it to EPUB again and import the new file.",
+    "This EPUB's text is damaged, or not saved as UTF-8. Convert it to EPUB again and import the new file.",
+  );
+}
+
+export function garbledNames(): ImportError {
+  return new ImportError(
+    'unreadable',
+    "The names of this EPUB's files lost their accents when it was zipped. Try getting a new copy.",
+  );
+}
+
+export function unusualCompression(): ImportError {
+  return new ImportError(
+    'unreadable',
+    'This EPUB was zipped with a compression that EPUBs do not use. Zip it again with Deflate.',
   );
 }
 
@@ -55,6 +71,10 @@ export function tooManyEntries(): ImportError {
 
 export function unpacksTooLarge(): ImportError {
   return new ImportError('too-large', 'This EPUB is too large to import once it is unpacked');
+}
+
+export function tooMuchMarkup(): ImportError {
+  return new ImportError('too-large', 'This EPUB has too many tags or paragraphs to import');
 }
 
 export function nestedTooDeeply(): ImportError {

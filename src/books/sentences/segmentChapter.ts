@@ -39,7 +39,7 @@ export async function segmentChapter(
 
     const kind = block.kind === 'heading' ? 'heading' : 'body';
     const blockEnding = kind === 'heading' ? 'heading' : 'paragraph';
-    let sentenceEnd = kind === 'heading' ? text.length : 0;
+    let sentenceEnd = openingLength(block.kind, text);
     let start = 0;
     while (start < text.length) {
       if (start >= sentenceEnd) sentenceEnd = findSentenceEnd(text, start, language);
@@ -67,6 +67,14 @@ export async function segmentChapter(
     blockStart += text.length + BLOCK_SEPARATOR.length;
   }
   return { text: texts.join(BLOCK_SEPARATOR), segments };
+}
+
+/** What is read as one sentence, whatever its stops: a heading, or the speaker who opens a row. */
+function openingLength(kind: Block['kind'], text: string): number {
+  if (kind === 'heading') return text.length;
+  if (kind !== 'row') return 0;
+  const [firstCell, ...otherCells] = text.split('\n');
+  return hasWords(firstCell) && otherCells.some(hasWords) ? firstCell.trimEnd().length : 0;
 }
 
 function gapAt(text: string, position: number): string {

@@ -3,6 +3,8 @@ import { isFullStop } from './fullStop';
 import { SENTENCE_OPENERS, SPEECH_VERBS } from './telltaleWords';
 
 const LOOK_AHEAD_CHARACTERS = 48;
+/** Every dot looks back, so a sentence that never ends would be read over and over. */
+const LOOK_BEHIND_CHARACTERS = 500;
 
 // A run of stops or a dash that breaks speech off, then the quotes, brackets and note marks that
 // close with it. German closes with quotes that open elsewhere, and French puts a space first.
@@ -40,7 +42,7 @@ function endsSentence(
   const marks = stop[1];
   const end = stop.index + stop[0].length;
   const isClosed = stop[0] !== marks;
-  const before = text.slice(start, stop.index);
+  const before = text.slice(Math.max(start, stop.index - LOOK_BEHIND_CHARACTERS), stop.index);
   const after = text.slice(end, end + LOOK_AHEAD_CHARACTERS);
   if (!hasWords(after) || !hasWords(before)) return false;
 

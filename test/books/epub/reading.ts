@@ -1,14 +1,13 @@
 import { readEpub } from '../../../src/books/epub/readEpub';
 import { narratedChapters } from '../../../src/books/narratedChapters';
 import { buildEpub } from '../../support/epubs';
-
-const IDLE_JOB = { report() {}, async breathe() {} };
+import { idleJob } from '../idleJob';
 
 const textsOf = (blocks, skipped) =>
   blocks.filter((block) => block.text && block.skipped === skipped).map((block) => block.text);
 
-export async function readBook(book) {
-  const manuscript = await readEpub(await buildEpub(book), IDLE_JOB);
+export async function readZip(zip) {
+  const manuscript = await readEpub(await zip, idleJob);
   const chapters = narratedChapters(manuscript.chapters);
   const blocks = chapters.flatMap((chapter) => chapter.blocks);
   return {
@@ -19,6 +18,10 @@ export async function readBook(book) {
     said: textsOf(blocks, false),
     skipped: textsOf(blocks, true),
   };
+}
+
+export function readBook(book) {
+  return readZip(buildEpub(book));
 }
 
 /** A book of these files, with no contents. */

@@ -55,6 +55,11 @@ test.each([
   ],
   ['a wrapped Chinese line gains no space', '<p>今天天\n气很好。</p>', '今天天气很好。'],
   ['styles and scripts are not text', '<style>p{}</style><script/><p>Snow fell.</p>', 'Snow fell.'],
+  [
+    "Word's settings are not text",
+    '<xml><w:View>Normal</w:View></xml><p>Snow fell.</p>',
+    'Snow fell.',
+  ],
   ['typed italics lose their underscores', '<p>It was _not_ my_file.</p>', 'It was not my_file.'],
   [
     'an index in a program is not a note mark',
@@ -94,13 +99,26 @@ test.each([
 });
 
 test('a speaker in a table is a line before the speech', async () => {
-  const { said } = await readHtml('<table><tr><td>Nora</td><td>Who is there?</td></tr></table>');
+  const { blocks } = await readHtml('<table><tr><td>Nora</td><td>Who is there?</td></tr></table>');
 
-  expect(said).toEqual(['Nora\nWho is there?']);
+  expect(blocks).toMatchObject([{ kind: 'row', text: 'Nora\nWho is there?' }]);
 });
 
 test('a sentence that runs on into the next file is one paragraph', async () => {
   expect((await readHtml('<p>He lifted the</p>', '<p>latch.</p>')).said).toEqual([
     'He lifted the latch.',
   ]);
+});
+
+test.each([
+  ['a line below', 'It froze.', 'x="0" y="24"', 'Snow fell.', 'It froze. Snow fell.'],
+  ['a step below', 'Snow', 'x="0" dy="1.2em"', 'fell.', 'Snow fell.'],
+  ['on the same line', 'Sn', 'x="14" y="10"', 'ow fell.', 'Snow fell.'],
+  ['lowered within its word', 'H', 'dy="3"', '2O', 'H2O'],
+  ['below half a word', 'Win-', 'x="0" y="24"', 'ter came.', 'Winter came.'],
+  ['below half a double name', 'Anne-', 'x="0" y="24"', 'Marie', 'Anne-Marie'],
+])('SVG text set %s is joined as it reads', async (_, first, position, second, text) => {
+  const svg = `<svg><text y="10">${first}<tspan ${position}>${second}</tspan></text></svg>`;
+
+  expect((await readHtml(svg)).said).toEqual([text]);
 });

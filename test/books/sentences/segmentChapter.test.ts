@@ -44,6 +44,13 @@ test('a sentence of verse runs on over its line ends', async () => {
   ]);
 });
 
+test('there is a pause after the speaker who opens a row', async () => {
+  expect(await endings(block('Nora\nWho is there?', 'row'))).toEqual([
+    ['Nora', 'line'],
+    ['Who is there?', 'paragraph'],
+  ]);
+});
+
 test('a long sentence is cut at its semicolon rather than at a comma', async () => {
   const first = `We rowed${', and rowed on'.repeat(8)};`;
   const second = `we bailed${', and bailed on'.repeat(12)}.`;
@@ -72,7 +79,7 @@ test('a cancel stops the work inside one huge paragraph', async () => {
 describe('whatever the blocks hold', () => {
   const blocks = fc.array(
     fc.record({
-      kind: fc.constantFrom('heading', 'paragraph', 'verse'),
+      kind: fc.constantFrom('heading', 'paragraph', 'verse', 'row'),
       text: unrulyText,
       skipped: fc.boolean(),
     }),

@@ -8,20 +8,28 @@ import { isChapterLine, isChapterNumber, isPartNumber } from '../sectionNames';
 const PAGE_MARK = /\{(\d+|[ivxlc]+)\}|\[Pg \w+\]/g;
 const CAPTIONS_IN_HEADING = 4;
 
+interface Place {
+  page: Page;
+  /** Among the page's blocks. */
+  index: number;
+}
+
 /** Finds the block that each entry of the contents leads to. */
 export function placeLabels(pages: Page[], contents: ContentsEntry[]): Labels {
   const places = placesByAddress(pages);
+  const placeSaying = createTextFinder();
   const placed = new Map<MarkedBlock, ContentsEntry>();
 
   for (const entry of contents) {
     const exact = places.get(entry.address);
-    const place = exact ?? places.get(pathOf(entry.address));
+    const fileStart = places.get(pathOf(entry.address));
+    const place = exact ?? (fileStart && placeSaying(fileStart.page, entry.label)) ?? fileStart;
     if (!place) continue;
-    const block = exact ? place.block : (blockSaying(place.page, entry.label) ?? place.block);
+    const block = place.page.blocks[place.index];
     const earlier = placed.get(block);
     if (earlier && !exact) continue;
 
-    const label = withoutStrayText(entry.label, place.page, block);
+    const label = withoutStrayText(entry.label, place);
     // A part can start where its first chapter does. Any other earlier entry has no text to name.
     const isInPart = earlier && earlier.depth < entry.depth && !label.includes(earlier.label);
     placed.set(block, { ...entry, label: isInPart ? `${earlier.label} · ${label}` : label });
@@ -39,7 +47,8 @@ function joinNumbersToNames(blocks: MarkedBlock[], labels: Labels): void {
   for (let index = 1; index < blocks.length; index++) {
     const number = blocks[index - 1];
     const name = labels.get(blocks[index]);
-    if (name === undefined || number.kind !== 'heading' || !isChapterNumber(number.text)) continue;
+    if (name === undefined || !isChapterNumber(number.text)) continue;
+    if (number.kind !== 'heading' && !labels.has(number)) continue;
     if (
       isPartNumber(number.text) ||
       isChapterNumber(name) ||
@@ -53,34 +62,46 @@ function joinNumbersToNames(blocks: MarkedBlock[], labels: Labels): void {
   }
 }
 
-function placesByAddress(pages: Page[]): Map<string, { page: Page; block: MarkedBlock }> {
-  const places = new Map<string, { page: Page; block: MarkedBlock }>();
-  let nextPlace: { page: Page; block: MarkedBlock } | undefined;
+function placesByAddress(pages: Page[]): Map<string, Place> {
+  const places = new Map<string, Place>();
+  let nextPlace: Place | undefined;
 
   // Backwards, so that a page without text leads on to the next, and the first of two equal ids wins.
   for (const page of [...pages].reverse()) {
     if (nextPlace) for (const anchor of page.trailingAnchors) places.set(anchor, nextPlace);
-    for (const block of page.blocks.filter((each) => each.anchors.length > 0).reverse()) {
-      nextPlace = { page, block };
-      for (const anchor of block.anchors) places.set(anchor, nextPlace);
+    for (let index = page.blocks.length - 1; index >= 0; index--) {
+      for (const anchor of page.blocks[index].anchors) {
+        nextPlace = { page, index };
+        places.set(anchor, nextPlace);
+      }
     }
   }
   return places;
 }
 
-/** For a link whose id is not in the file. */
-function blockSaying(page: Page, label: string): MarkedBlock | undefined {
-  return page.blocks.find(
-    ({ text, isLink }) =>
-      !isLink && text.length === label.length && text.toLowerCase() === label.toLowerCase(),
-  );
+/** For a link whose id is not in the file. Thousands of them can lead into one file. */
+function createTextFinder(): (page: Page, text: string) => Place | undefined {
+  const placesByPage = new Map<Page, Map<string, Place>>();
+  return (page, text) => {
+    if (!placesByPage.has(page)) placesByPage.set(page, placesByText(page));
+    return placesByPage.get(page)?.get(text.toLowerCase());
+  };
+}
+
+function placesByText(page: Page): Map<string, Place> {
+  const places = new Map<string, Place>();
+  page.blocks.forEach((block, index) => {
+    const text = block.text.toLowerCase();
+    if (!block.isLink && !places.has(text)) places.set(text, { page, index });
+  });
+  return places;
 }
 
 /** Contents made by a program take in the page numbers and captions that stand in a heading. */
-function withoutStrayText(label: string, page: Page, heading: MarkedBlock): string {
-  const start = page.blocks.indexOf(heading) + 1;
+function withoutStrayText(label: string, { page, index }: Place): string {
+  const [heading, ...following] = page.blocks.slice(index, index + 1 + CAPTIONS_IN_HEADING);
   let title = label.replace(PAGE_MARK, '');
-  for (const block of page.blocks.slice(start, start + CAPTIONS_IN_HEADING)) {
+  for (const block of following) {
     if (block.matter !== 'caption') continue;
     const shorter = title.replace(cleanText(block.text), '');
     if (shorter.includes(heading.text)) title = shorter;

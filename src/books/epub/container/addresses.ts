@@ -18,6 +18,10 @@ export function pathOf(address: string): string {
   return address.split('#')[0];
 }
 
+export function fileNameOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
 function resolvePath(from: string, relativePath: string): string {
   const steps = relativePath.startsWith('/') ? [] : from.split('/').slice(0, -1);
   for (const step of relativePath.split('/')) {
@@ -27,7 +31,7 @@ function resolvePath(from: string, relativePath: string): string {
   return steps.join('/');
 }
 
-function unescaped(text: string): string {
+export function unescaped(text: string): string {
   try {
     return decodeURIComponent(text);
   } catch {

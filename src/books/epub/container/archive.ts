@@ -1,8 +1,8 @@
 import JSZip from 'jszip';
 import { ImportError } from '../../importError';
 import type { ImportJob } from '../../manuscript';
-import { damaged, LIMITS, notUtf8, unpacksTooLarge } from '../refusals';
-import { pathKey } from './addresses';
+import { damaged, LIMITS, notUtf8, tooMuchMarkup, unpacksTooLarge } from '../refusals';
+import { pathKey, unescaped } from './addresses';
 import { listEntries, type ZipEntry } from './zipDirectory';
 
 declare module 'jszip' {
@@ -13,7 +13,6 @@ declare module 'jszip' {
 }
 
 const BYTES_PER_BREATH = 16_384;
-const OTHER_ENCODING = /^\s*<\?xml[^>]+encoding=["'](?!utf-?8)|^\uFFFD\uFFFD\0?</i;
 
 /** The files of a zip, by `pathKey`. Reading one that is not there refuses the book as damaged. */
 export interface Archive {
@@ -27,7 +26,10 @@ export interface Archive {
 
 export async function openArchive(bytes: Uint8Array, job: ImportJob): Promise<Archive> {
   const listed = await unlessDamaged(async () => listEntries(bytes));
-  const entries = new Map(listed.map((entry) => [pathKey(entry.name), entry]));
+  const entries = new Map<string, ZipEntry>();
+  // Some programs name a file `a%20b`, just as its links are written. A file truly named `a b` wins.
+  for (const entry of listed) entries.set(pathKey(unescaped(entry.name)), entry);
+  for (const entry of listed) entries.set(pathKey(entry.name), entry);
   let bytesLeft = LIMITS.unpackedBytes;
 
   /** Claims can lie, so the bytes are counted as they come. */
@@ -62,14 +64,30 @@ export async function openArchive(bytes: Uint8Array, job: ImportJob): Promise<Ar
       return whole;
     },
     async readText(path) {
-      const decoder = new TextDecoder();
+      const decoder = new TextDecoder('utf-8', { fatal: true });
       const parts: string[] = [];
-      await unpack(path, (chunk) => parts.push(decoder.decode(chunk, { stream: true })));
+      await unpack(path, (chunk) => {
+        try {
+          parts.push(decoder.decode(chunk, { stream: true }));
+        } catch {
+          throw notUtf8();
+        }
+      });
       const text = parts.join('');
-      if (OTHER_ENCODING.test(parts[0] ?? '') && text.includes('\uFFFD')) throw notUtf8();
+      if (hasTooManyTags(text)) throw tooMuchMarkup();
       return text;
     },
   };
+}
+
+/** Once parsed, a tag of four bytes takes hundreds, so the limits on size do not protect memory. */
+function hasTooManyTags(markup: string): boolean {
+  let tagCount = 0;
+  for (let at = markup.indexOf('<'); at !== -1; at = markup.indexOf('<', at + 1)) {
+    tagCount += 1;
+    if (tagCount > LIMITS.tagsInEntry) return true;
+  }
+  return false;
 }
 
 /** A binary string is the one form that JSZip loads without walking it, and it can be built in steps. */

@@ -1,5 +1,5 @@
 import type { ImportJob } from '../../manuscript';
-import { resolveLink } from './addresses';
+import { fileNameOf, pathOf, resolveLink } from './addresses';
 import type { Archive } from './archive';
 import type { ManifestItem } from './packageFile';
 import { findAll, hasWord, parseXml, textOf, type XmlElement } from './xml';
@@ -16,12 +16,21 @@ export async function readContents(
   manifest: ManifestItem[],
   job: ImportJob,
 ): Promise<ContentsEntry[]> {
+  const pathsByName = new Map(manifest.map(({ path }) => [fileNameOf(path), path]));
+
+  /** Links are often written from the wrong folder. */
+  function redirected(entry: ContentsEntry): ContentsEntry {
+    const path = pathOf(entry.address);
+    const truePath = archive.has(path) ? path : (pathsByName.get(fileNameOf(path)) ?? path);
+    return { ...entry, address: truePath + entry.address.slice(path.length) };
+  }
+
   async function entriesIn(item: ManifestItem | undefined): Promise<ContentsEntry[]> {
     if (!item || !archive.has(item.path)) return [];
     const root = parseXml(await archive.readText(item.path));
     await job.breathe();
     const list = root && findList(root);
-    return list ? collectEntries(list, item.path, 0, []) : [];
+    return list ? collectEntries(list, item.path, 0, []).map(redirected) : [];
   }
 
   const fromNav = await entriesIn(manifest.find((item) => hasWord(item.properties, 'nav')));

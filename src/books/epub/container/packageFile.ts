@@ -1,11 +1,18 @@
 import type { ImportJob } from '../../manuscript';
 import { damaged, notAnEpub } from '../refusals';
-import { resolveLink } from './addresses';
+import { fileNameOf, resolveLink } from './addresses';
 import type { Archive } from './archive';
 import { type Metadata, readMetadata } from './metadata';
 import { findAll, hasWord, parseXml, textOf, type XmlElement } from './xml';
 
 const CONTAINER_PATH = 'meta-inf/container.xml';
+
+const OTHER_ZIPS: [telltalePath: RegExp, kind: string][] = [
+  [/^word\/document\.xml$/, 'a Word document'],
+  [/^content\.xml$/, 'a LibreOffice document'],
+  [/^index\/document\.iwa$/, 'a Pages document'],
+  [/\.(epub|pdf)$/, 'a zip archive with a book inside'],
+];
 
 export interface ManifestItem {
   id: string;
@@ -62,18 +69,26 @@ export async function readPackageFile(archive: Archive, job: ImportJob): Promise
 }
 
 async function findPackagePath(archive: Archive): Promise<string> {
-  const container = archive.has(CONTAINER_PATH) && parseXml(await archive.readText(CONTAINER_PATH));
-  const named = (container ? findAll(container, 'rootfile') : []).map(({ attributes }) =>
-    resolveLink('', attributes['full-path'] ?? ''),
-  );
-  // People also zip the folder that holds the book, and macOS then adds shadow copies.
-  const path =
-    named.find(archive.has) ??
-    archive.paths.find((each) => each.endsWith('.opf') && !each.startsWith('__macosx/'));
+  // People also zip the folder that holds the book, and macOS then adds a shadow of each file.
+  const paths = archive.paths.filter((path) => !fileNameOf(path).startsWith('._'));
+  const containerPath = archive.has(CONTAINER_PATH)
+    ? CONTAINER_PATH
+    : paths.find((path) => path.endsWith(`/${CONTAINER_PATH}`));
+  const named = containerPath ? await packagesNamedIn(archive, containerPath) : [];
+  const packagePath = named.find(archive.has) ?? paths.find((path) => path.endsWith('.opf'));
 
-  if (path) return path;
-  if (archive.has(CONTAINER_PATH)) throw damaged();
-  throw notAnEpub(archive.has('word/document.xml') ? 'a Word document' : 'a zip archive');
+  if (packagePath) return packagePath;
+  if (containerPath) throw damaged();
+  const kind = OTHER_ZIPS.find(([sign]) => paths.some((path) => sign.test(path)))?.[1];
+  throw notAnEpub(kind ?? 'a zip archive');
+}
+
+async function packagesNamedIn(archive: Archive, containerPath: string): Promise<string[]> {
+  const container = parseXml(await archive.readText(containerPath));
+  const bookRoot = containerPath.slice(0, -CONTAINER_PATH.length);
+  return (container ? findAll(container, 'rootfile') : []).map(({ attributes }) =>
+    resolveLink(bookRoot, attributes['full-path'] ?? ''),
+  );
 }
 
 function readSpine(root: XmlElement, manifest: ManifestItem[]): SpineItem[] {

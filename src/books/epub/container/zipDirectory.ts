@@ -1,4 +1,4 @@
-import { cutOff, LIMITS, locked, tooManyEntries } from '../refusals';
+import { cutOff, LIMITS, locked, tooManyEntries, unusualCompression } from '../refusals';
 
 // Signatures and field offsets are those of PKWARE's APPNOTE, sections 4.3 and 4.5.
 const END = {
@@ -16,6 +16,7 @@ const EXTRA = { dataBytes: 2, data: 4 };
 const RECORD = {
   signature: 0x02014b50,
   flags: 8,
+  method: 10,
   packedBytes: 20,
   unpackedBytes: 24,
   nameBytes: 28,
@@ -26,6 +27,7 @@ const RECORD = {
 };
 const BODY = { nameBytes: 26, extraBytes: 28, name: 30 };
 const NEEDS_PASSWORD_FLAG = 1;
+const METHOD = { stored: 0, deflated: 8 };
 
 export interface ZipEntry {
   name: string;
@@ -60,6 +62,8 @@ export function listEntries(zip: Uint8Array): ZipEntry[] {
       name: decoder.decode(zip.subarray(at + RECORD.name, nameEnd)),
       claimedBytes,
       asOwnZip() {
+        const method = view.getUint16(at + RECORD.method, true);
+        if (method !== METHOD.stored && method !== METHOD.deflated) throw unusualCompression();
         const headerBytes =
           BODY.name +
           view.getUint16(bodyStart + BODY.nameBytes, true) +

@@ -9,6 +9,8 @@ const DIALOGUE = /^[“"‘«—–-][^]*[.!?…”"’»]$/;
 const COLUMN_TITLES = /^(chap(ter|\.)?\s)?(facing )?pages?\.?$/i;
 /** Converters of plain text can run a whole list together, as one heading. */
 const RUN_OF_NUMERALS = /\bI\b.*\bII\b.*\bIII\b/;
+const INDEX_LETTER = /^\p{Lu}$/u;
+const INDEX_ENTRY = /, \d+([-–]\d+)?\.?$/;
 const NUMBERED_ENTRY = /^(\d+|[IVXLC]+\b[.:\n])|\b(\d+|[ivx]+)\.?$/;
 
 /** A contents list, a list of pictures or an index, as printed among the pages. */
@@ -28,6 +30,8 @@ export function skipPrintedContents(blocks: MarkedBlock[], labels: Labels): void
       skipBlocks(list, 'contents');
       listEnd = index + list.length;
     }
+    // A way back to the contents, as some books have after each chapter.
+    if (block.isLink && isContentsName(block.text)) skipBlocks([block], 'contents');
     if (isLinkedEntry(block) && !(isHeading(block) && labels.has(block))) linkRun.push(block);
     else if (linkRun.length > 0) endLinkRun();
   });
@@ -68,6 +72,7 @@ function namedListAt(blocks: MarkedBlock[], labels: Labels, start: number): Mark
 
   const list = sectionAt(blocks, labels, start, (block, index) => {
     if (isHeading(block) && RUN_OF_NUMERALS.test(block.text)) return false;
+    if (INDEX_LETTER.test(block.text) && continuesIndex(blocks[index + 1])) return false;
     const isTrueHeading =
       isHeading(block) && block.headingRank < STYLED_RANK.large && !block.isLink;
     const repeatsFirstEntry = block.links.length === 0 && block.text.toLowerCase() === firstEntry;
@@ -93,6 +98,13 @@ function namedListAt(blocks: MarkedBlock[], labels: Labels, start: number): Mark
 /** A part's name can stand between the entries, as a heading. */
 function headsMoreEntries(next: MarkedBlock | undefined): boolean {
   return next !== undefined && (isLinkedEntry(next) || next.matter === 'contents');
+}
+
+/** An index has a heading for each letter, even for one that no word starts with. */
+function continuesIndex(next: MarkedBlock | undefined): boolean {
+  if (!next) return false;
+  const isLinkedItem = next.isListed && next.links.length > 0;
+  return isLinkedItem || INDEX_ENTRY.test(next.text) || INDEX_LETTER.test(next.text);
 }
 
 function dropOpeningOfProse(list: MarkedBlock[]): void {

@@ -14,12 +14,16 @@ export class Draft {
   dropCap = '';
   /** Set when the text itself shows what it is, whatever its element says. */
   matter: Matter | null = null;
+  hasCells = false;
   /** Notes and captions that stood inside it. */
   readonly lifted: MarkedBlock[] = [];
 
   private readonly texts: string[] = [];
   /** The element that each text came from; null for white space. */
   private readonly sources: (OpenElement | null)[] = [];
+  /** Whether each text is a line break, or white space after one. */
+  private readonly opensLine: boolean[] = [];
+  private firstPrintedIndex = Infinity;
   private endsInLooseSpace = false;
 
   get pieceCount(): number {
@@ -31,24 +35,20 @@ export class Draft {
     if (this.endsInLooseSpace && CLINGING_PUNCTUATION.includes(text[0])) this.trimEnd();
     // Indented markup leaves white space between a word's element and the comma after it.
     this.endsInLooseSpace = isSpace && text.includes('\n');
-    this.texts.push(text);
-    this.sources.push(isSpace ? null : source);
+    this.push(text, isSpace ? null : source);
   }
 
   isAtLineStart(): boolean {
-    let last = this.texts.length - 1;
-    while (last >= 0 && !this.sources[last] && this.texts[last] !== LINE_BREAK) last -= 1;
-    return this.texts[last] === LINE_BREAK;
+    return this.opensLine.at(-1) ?? false;
   }
 
   /** Removes the pieces from `start` on, but not the gap between the words around them. */
   dropFrom(start: number): void {
     const dropped = this.texts.splice(start).join('');
     this.sources.length = this.texts.length;
-    if (dropped !== dropped.trim()) {
-      this.texts.push(' ');
-      this.sources.push(null);
-    }
+    this.opensLine.length = this.texts.length;
+    if (this.isBlankBefore(start)) this.firstPrintedIndex = Infinity;
+    if (dropped !== dropped.trim()) this.push(' ', null);
     this.endsInLooseSpace = true;
   }
 
@@ -61,8 +61,7 @@ export class Draft {
   }
 
   isBlankBefore(end: number): boolean {
-    const first = this.sources.findIndex((source) => source !== null);
-    return first === -1 || first >= end;
+    return this.firstPrintedIndex >= end;
   }
 
   toBlocks(path: string): MarkedBlock[] {
@@ -81,7 +80,7 @@ export class Draft {
 
     return texts.map((text) => {
       const headingRank = hasWords(text) ? headingRankOf(text, sources) : 0;
-      const kind = kindOf(text, headingRank);
+      const kind = kindOf(text, headingRank, this.hasCells);
       return {
         kind,
         text: kind === 'sceneBreak' ? '' : text,
@@ -96,6 +95,13 @@ export class Draft {
         dropCap: '',
       };
     });
+  }
+
+  private push(text: string, source: OpenElement | null): void {
+    if (source) this.firstPrintedIndex = Math.min(this.firstPrintedIndex, this.pieceCount);
+    this.opensLine.push(text === LINE_BREAK || (!source && this.isAtLineStart()));
+    this.texts.push(text);
+    this.sources.push(source);
   }
 
   private linkShare(): number {
@@ -129,8 +135,9 @@ function headingRankOf(text: string, sources: OpenElement[]): number {
   return isLarge ? STYLED_RANK.large : STYLED_RANK.bold;
 }
 
-function kindOf(text: string, headingRank: number): MarkedBlock['kind'] {
+function kindOf(text: string, headingRank: number, hasCells: boolean): MarkedBlock['kind'] {
   if (headingRank > 0) return 'heading';
   if (!hasWords(text)) return 'sceneBreak';
-  return text.includes('\n') ? 'verse' : 'paragraph';
+  if (!text.includes('\n')) return 'paragraph';
+  return hasCells ? 'row' : 'verse';
 }

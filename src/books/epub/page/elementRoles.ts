@@ -14,7 +14,7 @@ const tagsOf = (names: string): Set<string> => new Set(names.split(' '));
 /** Their content is not printed text: code, ruby readings, and fallbacks for other software. */
 export const UNPRINTED_TAGS = tagsOf(
   'title style script template rt rp rtc desc metadata audio video canvas select button ' +
-    'annotation annotation-xml m:annotation m:annotation-xml epub:case',
+    'annotation annotation-xml m:annotation m:annotation-xml epub:case xml',
 );
 
 export const BLOCK_TAGS = tagsOf(

@@ -6,7 +6,8 @@ import type { Attributes } from './elementRoles';
 import { isMark, letterOfPicture, raiseDigits } from './marks';
 import { type BookMarkup, type OpenElement, openElement, OUTSIDE } from './openElement';
 import type { Page, MarkedBlock } from './markedBlock';
-import { LINE_BREAK } from './printedText';
+import { LINE_BREAK, LINE_WRAP } from './printedText';
+import { SvgLines } from './svgLines';
 
 const CONTEXT_PIECES = 3;
 const CONTEXT_CHARS = 12;
@@ -17,6 +18,7 @@ export class PageReader implements Partial<Handler> {
   private readonly page: Page;
   /** Each open element's parent, and where in which draft the element began. */
   private readonly stack: { parent: OpenElement; draft: Draft; start: number }[] = [];
+  private readonly svgLines = new SvgLines();
   private element = OUTSIDE;
   private draft = new Draft();
 
@@ -40,7 +42,9 @@ export class PageReader implements Partial<Handler> {
     if (element.flow === 'lifted') this.draft = new Draft();
     if (tag === 'br') this.lineBreak(element);
     else if (tag === 'hr') this.draft.add('* * *', element);
+    else if (tag === 'td') this.draft.hasCells = !this.draft.isBlankBefore(this.draft.pieceCount);
     else if (tag === 'img' || tag === 'image') this.picture(attributes);
+    else if (this.svgLines.startsLine(tag, attributes)) this.draft.add(LINE_WRAP, element);
   }
 
   ontext(text: string): void {

@@ -3,6 +3,10 @@ import { cleanText } from '../../cleanText';
 /** Stands for a line break that is meant, among the newlines that only wrap the markup. */
 export const LINE_BREAK = '\u2028';
 
+/** Stands where the margin of a fixed page ended a line, perhaps inside a word. */
+export const LINE_WRAP = '\u2029';
+const HYPHEN_AT_WRAP = /(\S)-\s*\u2029\s*(\S?)/g;
+
 /** A line this long that stops in mid-sentence was ended by the margin, not by the poet. */
 const SHORTEST_WRAPPED_LINE_CHARS = 55;
 
@@ -14,18 +18,30 @@ function isUnspacedScript(code: number): boolean {
   );
 }
 
+function withoutWraps(markupText: string): string {
+  if (!markupText.includes(LINE_WRAP)) return markupText;
+  return markupText
+    .replace(HYPHEN_AT_WRAP, (_, last, next) =>
+      startsInLowerCase(next) ? last + next : `${last}-${next}`,
+    )
+    .split(LINE_WRAP)
+    .join('\n');
+}
+
 /** Newlines in markup are spaces, except inside Chinese and Japanese, which have none. */
 function unwrap(markupText: string): string {
-  const rows = markupText.split('\n');
-  let text = rows[0].trim();
-  for (let index = 1; index < rows.length; index++) {
-    const row = rows[index].trim();
-    if (row === '') continue;
-    const isUnspaced =
-      isUnspacedScript(row.charCodeAt(0)) || isUnspacedScript(text.charCodeAt(text.length - 1));
-    text += isUnspaced ? row : ` ${row}`;
-  }
-  return cleanText(text);
+  const rows = withoutWraps(markupText)
+    .split('\n')
+    .map((row) => row.trim())
+    .filter((row) => row !== '');
+  const spaced = rows.map((row, index) =>
+    areUnspaced(row, rows[index + 1] ?? '') ? row : `${row} `,
+  );
+  return cleanText(spaced.join(''));
+}
+
+function areUnspaced(row: string, next: string): boolean {
+  return isUnspacedScript(row.charCodeAt(row.length - 1)) || isUnspacedScript(next.charCodeAt(0));
 }
 
 export function startsInLowerCase(text: string): boolean {

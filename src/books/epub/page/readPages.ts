@@ -3,7 +3,7 @@ import type { ImportJob } from '../../manuscript';
 import type { Archive } from '../container/archive';
 import type { ManifestItem, PackageFile } from '../container/packageFile';
 import { readEncryptedPaths } from '../container/protection';
-import { damaged, LIMITS, locked, unpacksTooLarge } from '../refusals';
+import { LIMITS, locked, tooMuchMarkup, unpacksTooLarge } from '../refusals';
 import { createRoleFinder } from './elementRoles';
 import { Looks } from './looks';
 import type { BookMarkup } from './openElement';
@@ -13,7 +13,6 @@ import { PageReader } from './pageReader';
 const CHARS_PER_BREATH = 16_000;
 /** Larger stylesheets hold embedded fonts rather than rules. */
 const MAX_STYLESHEET_BYTES = 100_000;
-const SNIFFED_CHARS = 200;
 
 export function isTextItem({ mediaType, path }: ManifestItem): boolean {
   return /html|xml|oeb1-document/.test(mediaType) || /\.x?html?$/.test(path);
@@ -40,20 +39,26 @@ export async function readPages(
     looks: new Looks(),
     noteAddresses: new Set(),
   };
-  for (const { path } of manifest.filter((item) => item.mediaType === 'text/css')) {
+  const stylesheets = manifest.filter((item) => item.mediaType === 'text/css');
+  for (const path of new Set(stylesheets.map((item) => item.path))) {
     if (
       archive.has(path) &&
       !encryptedPaths.has(path) &&
       archive.claimedBytes(path) <= MAX_STYLESHEET_BYTES
     ) {
-      book.looks.addStylesheet(await archive.readText(path));
+      // Not `readText`: a comment or a font's name in an old encoding does no harm.
+      book.looks.addStylesheet(new TextDecoder().decode(await archive.readBytes(path)));
     }
   }
 
   const pages: Page[] = [];
   let readBytes = 0;
+  let paragraphCount = 0;
   for (const path of paths) {
-    pages.push(await parsePage(book, path, await archive.readText(path), job));
+    const page = await parsePage(book, path, await archive.readText(path), job);
+    paragraphCount += page.blocks.length;
+    if (paragraphCount > LIMITS.paragraphs) throw tooMuchMarkup();
+    pages.push(page);
     readBytes += archive.claimedBytes(path);
     job.report(readBytes / Math.max(1, totalBytes));
   }
@@ -66,8 +71,6 @@ async function parsePage(
   markup: string,
   job: ImportJob,
 ): Promise<Page> {
-  if (isGibberish(markup)) throw damaged();
-
   const page: Page = { path, title: '', blocks: [], trailingAnchors: [], firstPicturePath: null };
   const parser = new Parser(new PageReader(book, page), {
     recognizeSelfClosing: true,
@@ -79,10 +82,4 @@ async function parsePage(
   }
   parser.end();
   return page;
-}
-
-/** Of random bytes, such as encrypted ones, about four in ten are not UTF-8. */
-function isGibberish(markup: string): boolean {
-  const start = markup.slice(0, SNIFFED_CHARS);
-  return start.split('\uFFFD').length - 1 > start.length / 5;
 }
