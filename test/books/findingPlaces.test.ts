@@ -74,15 +74,23 @@ test('a search stays inside its book', async () => {
 const EARLY = { chapterIndex: 0, segmentIndex: 3 };
 const LATE = { chapterIndex: 1, segmentIndex: 3 };
 
-test('bookmarks are listed once each, in reading order, with their sentences', async () => {
+test('bookmarks are listed in reading order, with their sentences', async () => {
   const { library, book } = await openBook();
 
-  for (const place of [LATE, EARLY, LATE]) await library.bookmarks.add(book.id, place);
+  for (const place of [LATE, EARLY]) await library.bookmarks.add(book.id, place);
 
   expect(await library.bookmarks.list(book.id)).toMatchObject([
     { ...EARLY, chapterTitle: 'The Harbor', sentence: 'Nobody had come to meet her.' },
     { ...LATE, chapterTitle: 'The Storm', sentence: 'At midnight the lamp went out.' },
   ]);
+});
+
+test('a place that is marked twice is listed once', async () => {
+  const { library, book } = await openBook();
+
+  for (const place of [LATE, LATE]) await library.bookmarks.add(book.id, place);
+
+  expect(await library.bookmarks.list(book.id)).toMatchObject([LATE]);
 });
 
 test('removing a bookmark keeps the others', async () => {

@@ -5,30 +5,43 @@ import { openLibrary } from '../support/library';
 const roomForOne = { hasRoom: (bookCount) => bookCount < 1 };
 const booksOf = (library) => library.store.getState().books;
 
-test('an imported book is there after a restart', async () => {
-  const { add, restart } = await openLibrary();
+test('an imported book has the details of its file', async () => {
+  const { add } = await openLibrary();
 
-  const { book } = await add(shortNovel());
-
-  expect(book).toMatchObject({
+  expect((await add(shortNovel())).book).toMatchObject({
     title: 'The Lantern Keeper',
     author: 'Mara Quill',
     language: 'en',
     chapterCount: 3,
   });
+});
+
+test('an imported book is there after a restart', async () => {
+  const { add, restart } = await openLibrary();
+
+  const { book } = await add(shortNovel());
+
   expect(booksOf(await restart())).toEqual([book]);
 });
 
-test('an EPUB named .pdf is read as what it is, and stored by id', async () => {
-  const { book } = await (await openLibrary()).add(shortNovel(), 'Diary.pdf');
+test('an EPUB named .pdf is read as what it is', async () => {
+  const { add } = await openLibrary();
+
+  expect((await add(shortNovel(), 'Diary.pdf')).book.format).toBe('epub');
+});
+
+test("a file is stored under its book's id, not its own name", async () => {
+  const { add } = await openLibrary();
+
+  const { book } = await add(shortNovel(), 'Diary.epub');
 
   expect(book.filePath).toBe(`documents/books/${book.id}/book.epub`);
 });
 
 test('a book without a title takes its file name', async () => {
-  const { book } = await (
-    await openLibrary()
-  ).add(shortNovel({ title: 'Unknown' }), 'Island_Tales.epub');
+  const { add } = await openLibrary();
+
+  const { book } = await add(shortNovel({ title: 'Unknown' }), 'Island_Tales.epub');
 
   expect(book.title).toBe('Island Tales');
 });
@@ -51,9 +64,9 @@ test.each([
   ],
   ['fr', 'fr-CA', 'Oui.'],
 ])('the language is %s when the file claims %s', async (language, claim, text) => {
-  const { book } = await (
-    await openLibrary()
-  ).add(buildEpub({ language: claim, chapters: [{ paragraphs: [text] }] }));
+  const { add } = await openLibrary();
+
+  const { book } = await add(buildEpub({ language: claim, chapters: [{ paragraphs: [text] }] }));
 
   expect(book.language).toBe(language);
 });
@@ -88,15 +101,23 @@ test('two imports at once cannot both take the last place', async () => {
   expect(results.map((result) => result.kind)).toEqual(['added', 'libraryFull']);
 });
 
-test('progress rises from 0 to 1 and then clears', async () => {
+test('progress rises from 0 to 1', async () => {
   const { add, library } = await openLibrary();
   const fractions = [];
-  library.store.subscribe(({ importing }) => fractions.push(importing?.fraction));
+  library.store.subscribe(({ importing }) => importing && fractions.push(importing.fraction));
 
   await add(shortNovel());
 
-  expect([fractions.shift(), fractions.pop(), fractions.pop()]).toEqual([0, undefined, 1]);
-  expect(fractions).toEqual([...fractions].sort());
+  const between = fractions.slice(1, -1).sort((one, other) => one - other);
+  expect(fractions).toEqual([0, ...between, 1]);
+});
+
+test('progress clears when the import ends', async () => {
+  const { add, library } = await openLibrary();
+
+  await add(shortNovel());
+
+  expect(library.store.getState().importing).toBeNull();
 });
 
 test.each([0, 0.3, 1])(
@@ -108,7 +129,8 @@ test.each([0, 0.3, 1])(
     );
 
     expect(await add(shortNovel())).toEqual({ kind: 'cancelled' });
-    expect([await folders(), booksOf(await restart())]).toEqual([[], []]);
+    expect(await folders()).toEqual([]);
+    expect(booksOf(await restart())).toEqual([]);
   },
 );
 
@@ -127,7 +149,8 @@ test('a database that fills halfway keeps none of the book', async () => {
     buildEpub({ chapters: [{ paragraphs: ['The river rose again. '.repeat(400)] }] }),
   );
 
-  expect([result.reason, await db.all('SELECT * FROM books')]).toEqual(['disk-full', []]);
+  expect(result.reason).toBe('disk-full');
+  expect(await db.all('SELECT * FROM books')).toEqual([]);
 });
 
 test('an unexpected failure is reported as well as refused', async () => {
@@ -149,18 +172,24 @@ test('a restart sweeps what a killed import left, and nothing else', async () =>
   expect(await folders()).toEqual([book.id]);
 });
 
-test('a new title, the voice and the time of opening survive a restart', async () => {
+test.each([
+  [
+    'a new title',
+    (library, id) => library.rename(id, " Nora's '; Light "),
+    { title: "Nora's '; Light" },
+  ],
+  ['the voice', (library, id) => library.setVoice(id, 'john'), { voiceId: 'john' }],
+  ['the time of opening', (library, id) => library.markOpened(id), { lastOpenedAt: 77 }],
+])('%s is in the library, before and after a restart', async (_, edit, change) => {
   const { add, library, restart } = await openLibrary({
     clock: { now: () => 77, monotonicMs: () => 0 },
   });
   const { book } = await add(shortNovel());
 
-  await library.rename(book.id, "  Nora's '; Light ");
-  await library.setVoice(book.id, 'john');
-  await library.markOpened(book.id);
+  await edit(library, book.id);
 
-  const changed = [{ ...book, title: "Nora's '; Light", voiceId: 'john', lastOpenedAt: 77 }];
-  expect([booksOf(library), booksOf(await restart())]).toEqual([changed, changed]);
+  expect(booksOf(library)).toEqual([{ ...book, ...change }]);
+  expect(booksOf(await restart())).toEqual(booksOf(library));
 });
 
 test('a blank title changes nothing', async () => {
@@ -189,5 +218,7 @@ test('a removed book leaves no rows and no files', async () => {
   await library.remove((await add(shortNovel())).book.id);
 
   const rows = await db.all('SELECT text FROM segments UNION SELECT text FROM searchTexts');
-  expect([booksOf(library), rows, await folders()]).toEqual([[], [], []]);
+  expect(booksOf(library)).toEqual([]);
+  expect(rows).toEqual([]);
+  expect(await folders()).toEqual([]);
 });

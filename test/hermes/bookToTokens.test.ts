@@ -27,6 +27,7 @@ testOnHermes('a book becomes the same Piper tokens on Hermes as on Node', async 
 
   const onHermes = await runOnHermes(require.resolve('./bookToTokens'), input);
 
+  // Two empty results would be equal too.
   expect(onNode.tokens.flat().length).toBeGreaterThan(1000);
   expect(onHermes).toEqual(onNode);
 });

@@ -6,8 +6,8 @@ import { ENGINES } from '../../src/speech/engines';
 import { openPack } from '../../src/speech/pronunciation/openPack';
 import { runModel } from '../../src/speech/runModel';
 import { writeScript } from '../../src/speech/script';
+import { idleJob } from '../books/idleJob';
 
-const IDLE_JOB = { report() {}, async breathe() {} };
 const NO_SOUND = { type: 'float32', data: new Float32Array(0) };
 
 /** Everything from an EPUB's bytes to the token ids that Piper is fed. */
@@ -23,10 +23,10 @@ export async function main({ epub, pack, config }) {
     },
   };
 
-  const manuscript = await readEpub(epub, IDLE_JOB);
-  const language = await detectLanguage(manuscript, IDLE_JOB);
+  const manuscript = await readEpub(epub, idleJob);
+  const language = await detectLanguage(manuscript, idleJob);
   const blocks = manuscript.chapters.flatMap((chapter) => chapter.blocks);
-  const { segments } = await segmentChapter(blocks, language, IDLE_JOB.breathe);
+  const { segments } = await segmentChapter(blocks, language, idleJob.breathe);
 
   const voice = { language, config, session, engine: ENGINES.piper, pronouncer: openPack(pack) };
   for (const segment of segments.filter(({ skipped }) => !skipped)) {
