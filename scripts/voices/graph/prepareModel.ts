@@ -9,6 +9,7 @@ import { foldDequantising } from './steps/foldDequantising';
 import { fuseNorms } from './steps/fuseNorms';
 import { mixSourceEarly } from './steps/mixSourceEarly';
 import { narrowKokoroWeights, narrowPiperWeights } from './steps/narrowWeights';
+import { skipSilence } from './steps/skipSilence';
 import { tabulateSnake } from './steps/tabulateSnake';
 import {
   tileKittenConvolutions,
@@ -45,6 +46,7 @@ const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
     mixSourceEarly,
     fuseNorms,
     tabulateSnake,
+    skipSilence,
     upsampleByProduct,
     tileKittenConvolutions,
   ],

@@ -1,9 +1,12 @@
 import type { Graph, GraphNode, Value } from './graph';
 
+/** The models hold a signal as [1, channels, time]. */
+export const TIME_AXIS = 2;
+
 /** As the end of a Slice. */
 export const TO_THE_END = Number.MAX_SAFE_INTEGER;
 
-/** Turns [1, channels, time], as the models hold a signal, into [1, time, channels], and back. */
+/** Turns [1, channels, time] into [1, time, channels], and back. */
 export function swapTimeAndChannels(graph: Graph, signal: Value): Value {
   return graph.add('Transpose', [signal], { perm: [0, 2, 1] });
 }

@@ -1,9 +1,7 @@
 import type { Convolution } from './convolution';
 import { dependents, type Graph, type GraphNode, redirect, type Value } from './graph';
 import { BOOL, declareFloatSequence, declareTensor, INT64 } from './protos';
-import { lengthAlong } from './signal';
-
-const TIME_AXIS = 2;
+import { lengthAlong, TIME_AXIS } from './signal';
 
 /** How a signal relates to the window that it is made from. */
 export interface Stretch {

@@ -1,14 +1,6 @@
+import { findDecoderInputs } from '../decoderInputs';
 import type { Graph, Value } from '../graph';
-import { matchAll, type Pattern } from '../match';
 import { BOOL, declareTensor, FLOAT } from '../protos';
-
-/** Where Kokoro's and Kitten's decoders begin. Pitch and energy have two values a frame. */
-const DECODER_INPUTS: Pattern = [
-  'Concat',
-  'sounds',
-  ['Conv', ['Unsqueeze', 'pitch']],
-  ['Conv', ['Unsqueeze', 'energy']],
-];
 
 /** Piper rounds its durations up. Kokoro and Kitten round them and clip them to at least 1. */
 function predictedFrames(graph: Graph): Value {
@@ -46,7 +38,7 @@ export function exposeTiming(graph: Graph): void {
   const predicted = predictedFrames(graph);
   const durations = graph.add('Min', [predicted, 'frame_limits']);
 
-  const [decoder] = matchAll(graph, DECODER_INPUTS);
+  const decoder = findDecoderInputs(graph);
   if (decoder) {
     // Frames are dropped only once pitch is known, or each part would have a whole sentence's tune.
     const frames = keptFrames(graph, predicted, durations, 1);
