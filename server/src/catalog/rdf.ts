@@ -2,6 +2,8 @@ import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import type { CatalogRecord } from './source';
 
+const YEAR = /^-?\d{1,4}$/;
+
 const parser = new XMLParser({
   removeNSPrefix: true,
   ignoreAttributes: (name) => name !== 'about',
@@ -32,10 +34,10 @@ const people = listOf(
 );
 
 const ebookSchema = z.object({
-  about: z.string().regex(/^ebooks\/\d+$/),
+  about: z.string().regex(/^ebooks\/\d{1,9}$/),
   title: texts,
   rights: z.string(),
-  downloads: z.coerce.number().int().catch(0),
+  downloads: z.coerce.number().pipe(z.int32()).catch(0),
   creator: people,
   trl: people,
   language: values,
@@ -60,8 +62,9 @@ export function readRecord(xml: string): CatalogRecord | null {
   if (!isOffered) return null;
 
   const deathYears = [...ebook.creator, ...ebook.trl]
-    .flatMap((person) => person.deathdate.map(Number))
-    .filter(Number.isInteger);
+    .flatMap((person) => person.deathdate)
+    .filter((date) => YEAR.test(date))
+    .map(Number);
   return {
     id: Number(ebook.about.slice('ebooks/'.length)),
     title,

@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import fc from 'fast-check';
 import { loadCatalog } from '../../../server/src/catalog/load';
 import { createMirrorSource } from '../../../server/src/catalog/mirror';
+import { readRecord } from '../../../server/src/catalog/rdf';
 import { record } from '../support/books';
+import { person, rdf } from '../support/rdf';
 import { serveOnLoopback, startTestServer } from '../support/testServer';
 
 // Node cannot write bzip2. This holds Tides, Orchards, a copyrighted book and one under `test/`.
@@ -75,6 +78,24 @@ test('a number that the feed repeats is one book', async () => {
 
 test('a title that is one endless word does not stop the load', async () => {
   expect(await loadCatalog(server.db, [record(1, 'tide'.repeat(600))])).toBe(1);
+});
+
+test('no value in a field of a record stops the load', async () => {
+  const value = fc.oneof(
+    fc.maxSafeInteger(),
+    fc.double(),
+    fc.stringMatching(/^[^<]*$/),
+    fc.constantFrom('', '&#0;', '&#xD800;', '&#x110000;', '&unknown;', '<i>Tides</i>'),
+  );
+  const fields = fc.oneof(
+    fc.record({ id: fc.maxSafeNat() }),
+    fc.record({ title: value }),
+    fc.record({ downloads: value }),
+    fc.tuple(value, value).map((author) => ({ more: person('dcterms:creator', ...author) })),
+  );
+  const records = fc.sample(fields, { seed: 8, numRuns: 300 }).map(rdf).map(readRecord);
+
+  expect(await loadCatalog(server.db, records.filter(Boolean))).toBeGreaterThan(0);
 });
 
 test('the weekly job reloads the catalog', async () => {

@@ -1,25 +1,5 @@
 import { readRecord } from '../../../server/src/catalog/rdf';
-
-const valued = (tag, value) =>
-  `<${tag}><rdf:Description rdf:nodeID="N1"><rdf:value rdf:datatype="x">${value}</rdf:value></rdf:Description></${tag}>`;
-const person = (tag, name, deathYear) => `<${tag}><pgterms:agent rdf:about="agents/1">
-  <pgterms:name>${name}</pgterms:name><pgterms:deathdate rdf:datatype="x">${deathYear}</pgterms:deathdate>
-</pgterms:agent></${tag}>`;
-
-function rdf({
-  title = 'Tides',
-  rights = 'Public domain in the USA.',
-  type = 'Text',
-  format = 'application/epub+zip',
-  more = '',
-}) {
-  return `<?xml version="1.0" encoding="utf-8"?><rdf:RDF><pgterms:ebook rdf:about="ebooks/42">
-    <dcterms:title>${title}</dcterms:title><dcterms:rights>${rights}</dcterms:rights>
-    <pgterms:downloads rdf:datatype="x">17</pgterms:downloads>
-    ${valued('dcterms:language', 'en')}${valued('dcterms:type', type)}${more}
-    <dcterms:hasFormat><pgterms:file>${valued('dcterms:format', format)}</pgterms:file></dcterms:hasFormat>
-  </pgterms:ebook></rdf:RDF>`;
-}
+import { person, rdf, valued } from '../support/rdf';
 
 test('a book without an author is still a book', () => {
   expect(readRecord(rdf({}))).toEqual({
