@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 export async function runNamedCommand<Result>(folder: string, argv: string[]): Promise<Result> {
   const [name, ...args] = argv;
   const names = readdirSync(folder).map((file) => basename(file, '.ts'));
-  if (!names.includes(name)) throw new Error(`Name one of: ${names.join(', ')}`);
+  if (!names.includes(name)) throw new Error(`The command must be one of: ${names.join(', ')}`);
 
   const command: { run(args: string[]): Promise<Result> } = await import(
     pathToFileURL(join(folder, `${name}.ts`)).href

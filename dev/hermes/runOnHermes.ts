@@ -1,8 +1,8 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { promisify, types } from 'node:util';
+import { withScratchFolder } from '../../scripts/node/withScratchFolder';
 import { bundleForHermes } from './bundle';
 import { type PackedBytes, RESULT_PREFIX } from './exchange';
 
@@ -38,21 +38,16 @@ export async function runOnHermes<Result>(entryPath: string, input: unknown): Pr
   if (!bundles.has(entryPath)) bundles.set(entryPath, bundleForHermes(entryPath));
   const bundle = await bundles.get(entryPath);
 
-  const folder = await mkdtemp(join(tmpdir(), 'inkhum-hermes-'));
-  try {
+  const { stdout } = await withScratchFolder(async (folder) => {
     const script = join(folder, 'script.js');
     const inputJson = JSON.stringify(input ?? null, packBytes);
     await writeFile(script, `globalThis.inputJson = ${JSON.stringify(inputJson)};\n${bundle}`);
-    const { stdout } = await promisify(execFile)(vmPath, [...VM_FLAGS, script], {
-      maxBuffer: MAX_OUTPUT_BYTES,
-    });
+    return promisify(execFile)(vmPath, [...VM_FLAGS, script], { maxBuffer: MAX_OUTPUT_BYTES });
+  });
 
-    const lines = stdout.trimEnd().split('\n');
-    const result = lines.find((line) => line.startsWith(RESULT_PREFIX));
-    if (!result) throw new Error(`Hermes ended without a result:\n${stdout}`);
-    for (const line of lines) if (line !== result) console.error(line);
-    return JSON.parse(result.slice(RESULT_PREFIX.length));
-  } finally {
-    await rm(folder, { recursive: true, force: true });
-  }
+  const lines = stdout.trimEnd().split('\n');
+  const result = lines.find((line) => line.startsWith(RESULT_PREFIX));
+  if (!result) throw new Error(`Hermes ended without a result:\n${stdout}`);
+  for (const line of lines) if (line !== result) console.error(line);
+  return JSON.parse(result.slice(RESULT_PREFIX.length));
 }

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { spokenForm } from '../../../src/speech/spoken/spokenForm';
 import { splitWords } from '../../../src/utils/words';
+import { readInputFile } from '../readInputFile';
 
 const segmentsSchema = z.array(
   z.object({
@@ -14,7 +14,7 @@ const segmentsSchema = z.array(
 /** Prints what the voice will say for each segment in a JSON file. */
 export async function run([path]: string[]): Promise<void> {
   if (!path) throw new Error('Usage: inspect spoken FILE (a JSON array of {language, kind, text})');
-  const segments = segmentsSchema.parse(JSON.parse(await readFile(path, 'utf8')));
+  const segments = await readInputFile(path, (json) => segmentsSchema.parse(JSON.parse(json)));
 
   const said = segments.map(({ language, kind, text }) =>
     spokenForm(splitWords(text), { language, kind, respellings: new Map() })

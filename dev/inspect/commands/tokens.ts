@@ -1,8 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { findVoice } from '../../../scripts/voices/sources';
 import { unsaidSymbols } from '../../../scripts/voices/sources/unsaidSymbols';
 import { VOICE_PROFILES } from '../../../src/voices/catalog';
+import { readInputFile } from '../readInputFile';
 
 function pathsUnder(folder: string): string[] {
   const names = readdirSync(folder, { recursive: true, encoding: 'utf8' });
@@ -12,13 +13,13 @@ function pathsUnder(folder: string): string[] {
 /** For each voice whose config is in one of the folders, prints the symbols that it cannot say. */
 export async function run(folders: string[]): Promise<void> {
   const paths = folders.flatMap(pathsUnder);
-  const voices = VOICE_PROFILES.flatMap(({ id }) => {
+  const voices = [];
+  for (const { id } of VOICE_PROFILES) {
     const { config, pack, parseConfig } = findVoice(id).source;
     const path = paths.find((candidate) => basename(candidate) === basename(config.path));
-    return path
-      ? { id, pack, ...unsaidSymbols(pack, parseConfig(readFileSync(path, 'utf8'))) }
-      : [];
-  });
+    if (!path) continue;
+    voices.push({ id, pack, ...unsaidSymbols(pack, await readInputFile(path, parseConfig)) });
+  }
   if (voices.length === 0) {
     throw new Error(
       'Usage: inspect tokens FOLDER... (with *.onnx.json, vocab.json or tokenizer.json)',
