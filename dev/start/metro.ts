@@ -1,6 +1,6 @@
 import { type ChildProcess, spawn, type StdioOptions } from 'node:child_process';
-import { join } from 'node:path';
 import { setTimeout as wait } from 'node:timers/promises';
+import { PROJECT_ROOT } from '../../scripts/voices/folders';
 
 const POLL_MS = 250;
 
@@ -9,7 +9,7 @@ export function startMetro(
   { stdio, env }: { stdio: StdioOptions; env: Record<string, string> },
 ): ChildProcess {
   const metro = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...args], {
-    cwd: join(__dirname, '../..'),
+    cwd: PROJECT_ROOT,
     stdio,
     env: {
       ...process.env,
@@ -25,7 +25,7 @@ export function startMetro(
 }
 
 export async function untilMetroAnswers(metro: ChildProcess, url: string): Promise<void> {
-  while (metro.exitCode === null) {
+  while (metro.exitCode === null && metro.signalCode === null) {
     const status = await fetch(`${url}/status`).catch(() => null);
     if (status?.ok) return;
     await wait(POLL_MS);

@@ -1,5 +1,4 @@
 import { type ChildProcess, fork } from 'node:child_process';
-import { once } from 'node:events';
 import { join } from 'node:path';
 import getPort from 'get-port';
 import { type DevBackend, startDevBackend } from '../backend/startDevBackend';
@@ -30,13 +29,15 @@ export async function startPreview(options: PreviewOptions): Promise<Preview> {
   const allowedOrigins = [url, `http://127.0.0.1:${port}`];
   const children: ChildProcess[] = [];
 
-  async function forkDeviceHost(): Promise<string> {
+  function forkDeviceHost(): Promise<string> {
     const host = fork(join(__dirname, '../deviceHost/main.ts'), [phonesDir, ...allowedOrigins], {
       execArgv: ['--import', 'tsx'],
     });
     children.push(host);
-    const [hostUrl] = await once(host, 'message');
-    return hostUrl;
+    return new Promise((resolve, reject) => {
+      host.once('message', resolve);
+      host.once('exit', () => reject(new Error('The device host stopped before it was ready.')));
+    });
   }
 
   // A model holds its process while it runs, so files are served by another.
