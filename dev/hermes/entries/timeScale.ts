@@ -40,7 +40,13 @@ export async function prepareCases(
     'voice list: read at launch': () =>
       publishedVoiceSchema.array().parse(JSON.parse(publishedVoices)),
     'voice list: describe': () =>
-      describeShelf({ published, held: [], fractions: new Map(), failures: new Map() }),
+      describeShelf({
+        published,
+        held: [],
+        fractions: new Map(),
+        failures: new Map(),
+        arrivedBytes: new Map(),
+      }),
   };
 }
 
