@@ -1,4 +1,5 @@
-import { Client, escapeIdentifier } from 'pg';
+import { Client, type DatabaseError, escapeIdentifier } from 'pg';
+import { adviceFor } from './databaseAdvice';
 
 const DEFAULT_DATABASE_URL = 'postgres://inkhum:inkhum@127.0.0.1:5432/inkhum';
 const CONNECT_TIMEOUT_MS = 5_000;
@@ -6,8 +7,6 @@ const CONNECT_TIMEOUT_MS = 5_000;
 // PostgreSQL's SQLSTATE codes.
 const NO_SUCH_DATABASE = '3D000';
 const ALREADY_CREATED = ['42P04', '23505'];
-const ROLE_REFUSED = ['28000', '28P01'];
-const NOT_PERMITTED = '42501';
 
 export function devDatabaseUrl(): string {
   return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
@@ -18,15 +17,10 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
   if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
     throw new Error(`DATABASE_URL must look like ${DEFAULT_DATABASE_URL}`);
   }
-  try {
-    await runStatement(databaseUrl, 'SELECT 1').catch((error: unknown) => {
-      if (codeOf(error) !== NO_SUCH_DATABASE) throw error;
-      return runOnServer(databaseUrl, `CREATE DATABASE ${quotedName(databaseUrl)}`);
-    });
-  } catch (error) {
-    if (ALREADY_CREATED.includes(codeOf(error))) return;
-    throw new Error(adviceFor(error as Error, databaseUrl).join('\n'), { cause: error });
-  }
+  await createIfMissing(databaseUrl).catch((error: DatabaseError) => {
+    if (ALREADY_CREATED.includes(error.code ?? '')) return;
+    throw new Error(adviceFor(error, databaseUrl).join('\n'), { cause: error });
+  });
 }
 
 /** Creates a database of its own beside the dev one, for a test or a benchmark. */
@@ -36,7 +30,12 @@ export async function createScratchDatabase(): Promise<{ url: string; drop(): Pr
   return { url, drop: () => runOnServer(url, `DROP DATABASE ${quotedName(url)} WITH (FORCE)`) };
 }
 
-const codeOf = (error: unknown): string => (error as { code?: string }).code ?? '';
+function createIfMissing(databaseUrl: string): Promise<void> {
+  return runStatement(databaseUrl, 'SELECT 1').catch((error: DatabaseError) => {
+    if (error.code !== NO_SUCH_DATABASE) throw error;
+    return runOnServer(databaseUrl, `CREATE DATABASE ${quotedName(databaseUrl)}`);
+  });
+}
 
 function quotedName(databaseUrl: string): string {
   return escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
@@ -60,36 +59,4 @@ async function runStatement(connectionString: string, statement: string): Promis
   } finally {
     await client.end();
   }
-}
-
-function adviceFor(error: Error, databaseUrl: string): string[] {
-  const { host, username, pathname } = new URL(databaseUrl);
-  const role = decodeURIComponent(username);
-  const password = databaseUrl.includes('//inkhum:inkhum@') ? 'inkhum' : '<its password>';
-  const asAdministrator = (statement: string): string[] => [
-    `  Linux:  sudo -u postgres psql -c "${statement}"`,
-    `  macOS:  psql postgres -c "${statement}"`,
-    'Or set DATABASE_URL to a server and role of your own.',
-  ];
-
-  if (ROLE_REFUSED.includes(codeOf(error))) {
-    return [
-      `PostgreSQL at ${host} refused the role "${role}": ${error.message}.`,
-      'Create the role (if it exists, write ALTER in place of CREATE), then try again:',
-      ...asAdministrator(`CREATE ROLE ${role} LOGIN CREATEDB PASSWORD '${password}'`),
-    ];
-  }
-  if (codeOf(error) === NOT_PERMITTED) {
-    return [
-      `The role "${role}" may not create the database "${pathname.slice(1)}". Allow it, then try again:`,
-      ...asAdministrator(`ALTER ROLE ${role} CREATEDB`),
-    ];
-  }
-  return [
-    `PostgreSQL cannot be reached at ${host} (${error.message || codeOf(error)}).`,
-    'Install PostgreSQL 15 or later and start it, then try again:',
-    '  Linux:  sudo service postgresql start',
-    '  macOS:  brew services start postgresql@15',
-    'If it runs elsewhere, set DATABASE_URL to its address.',
-  ];
 }

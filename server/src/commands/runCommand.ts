@@ -1,11 +1,6 @@
 import { createPool, databaseOn, migrate, type Database } from '../db/database';
-import { messageWithCauses } from '../messageWithCauses';
+import { exitWithReason } from '../exitWithReason';
 import { databaseSettings, readSettings } from '../settings';
-
-export function exitWithReason(error: unknown): void {
-  console.error(messageWithCauses(error));
-  process.exit(1);
-}
 
 /** Runs an operator's command on the migrated database, and prints its result or its failure. */
 export async function runCommand(command: (db: Database) => Promise<string>): Promise<void> {

@@ -30,16 +30,23 @@ test('voices published at the same moment are all listed', async () => {
   expect((await readManifest(voicesDir)).map(({ id }) => id).sort()).toEqual(ids);
 });
 
-test('a replaced file goes with the last voice that used it', async () => {
+test('a replaced file is deleted', async () => {
+  const voicesDir = scratchFolder();
+  await publishVoice(voicesDir, 'piper-john', 'old');
+
+  const newName = await publishVoice(voicesDir, 'piper-john', 'new');
+
+  expect(await fs.readdir(join(voicesDir, 'files'))).toEqual([newName]);
+});
+
+test('a replaced file stays while another voice uses it', async () => {
   const voicesDir = scratchFolder();
   const oldName = await publishVoice(voicesDir, 'piper-john', 'old');
   await publishVoice(voicesDir, 'piper-cori', 'old');
 
-  const newName = await publishVoice(voicesDir, 'piper-john', 'new');
-  expect(await fs.readdir(join(voicesDir, 'files'))).toContain(oldName);
+  await publishVoice(voicesDir, 'piper-john', 'new');
 
-  await publishVoice(voicesDir, 'piper-cori', 'new');
-  expect(await fs.readdir(join(voicesDir, 'files'))).toEqual([newName]);
+  expect(await fs.readdir(join(voicesDir, 'files'))).toContain(oldName);
 });
 
 test('a voice that is up to date is not built again', async () => {
@@ -67,21 +74,35 @@ test('a voice that has lost a file is built again', async () => {
   );
 });
 
-test('a voice that fails leaves nothing behind, and the next is still tried', async () => {
-  const voicesDir = scratchFolder();
+test('after a voice that fails, the next is still tried', async () => {
   const onFailure = jest.fn();
 
-  await buildWithoutModels(voicesDir, ['piper-john', 'piper-cori'], { onFailure });
+  await buildWithoutModels(scratchFolder(), ['piper-john', 'piper-cori'], { onFailure });
 
   expect(onFailure.mock.calls.map(([id]) => id)).toEqual(['piper-john', 'piper-cori']);
+});
+
+test('a voice that fails leaves nothing behind', async () => {
+  const voicesDir = scratchFolder();
+
+  await buildWithoutModels(voicesDir, ['piper-john'], { onFailure() {} });
+
   expect(await fs.readdir(voicesDir)).toEqual([]);
 });
 
-test("an interrupted build's draft is cleared, and a running one's is not", async () => {
+test("an interrupted build's draft is cleared", async () => {
   const voicesDir = scratchFolder();
-  await fs.mkdir(join(voicesDir, 'voice-draft-running'));
   await fs.mkdir(join(voicesDir, 'voice-draft-interrupted'));
   await fs.utimes(join(voicesDir, 'voice-draft-interrupted'), 1, 1);
+
+  await buildWithoutModels(voicesDir, []);
+
+  expect(await fs.readdir(voicesDir)).toEqual([]);
+});
+
+test("a running build's draft is left alone", async () => {
+  const voicesDir = scratchFolder();
+  await fs.mkdir(join(voicesDir, 'voice-draft-running'));
 
   await buildWithoutModels(voicesDir, []);
 
