@@ -33,12 +33,20 @@ async function workshopWithHub({ status = 200, stored = WEIGHTS } = {}) {
   };
 }
 
-test('a file is downloaded once, by name', async () => {
+test('a file is asked for by its repository and path', async () => {
+  const workshop = await workshopWithHub();
+
+  await readHubFile(FILE, workshop);
+
+  expect(workshop.asked).toEqual(['/maker/voice/resolve/main/onnx/model.onnx']);
+});
+
+test('a file is downloaded only once', async () => {
   const workshop = await workshopWithHub();
   await readHubFile(FILE, workshop);
 
   expect(String(await readHubFile(FILE, workshop))).toBe(WEIGHTS);
-  expect(workshop.asked).toEqual(['/maker/voice/resolve/main/onnx/model.onnx']);
+  expect(workshop.asked).toHaveLength(1);
 });
 
 test('a download reports its progress', async () => {

@@ -18,11 +18,12 @@ import {
 const layer = tinyModel((graph, input) => conv(graph, input, { channels: 128, taps: 3 }));
 const signal = randomTensor([1, 128, 9]);
 
-test("Piper's weights take half the room and change the result by under a ten-thousandth", async () => {
-  const narrowed = rewritten(layer, narrowPiperWeights);
+test("Piper's weights take half the room", () => {
+  expect(rewritten(layer, narrowPiperWeights).length / layer.length).toBeCloseTo(0.5, 1);
+});
 
-  expect(narrowed.length / layer.length).toBeCloseTo(0.5, 1);
-  expect(await difference(layer, narrowed, signal)).toBeLessThan(1e-4);
+test("Piper's weights change the result by under a ten-thousandth", async () => {
+  expect(await difference(layer, rewritten(layer, narrowPiperWeights), signal)).toBeLessThan(1e-4);
 });
 
 test("the later of Piper's gates take a quarter of the room", () => {
@@ -47,10 +48,15 @@ test('weights that are all zero stay zero', async () => {
 const largeLayer = tinyModel((graph, input) => conv(graph, input, { channels: 160, taps: 3 }));
 const wideSignal = randomTensor([1, 160, 9]);
 
-test("Kokoro's large plain layers take a quarter of the room", async () => {
+test("Kokoro's large plain layers take a quarter of the room", () => {
   const narrowed = rewritten(largeLayer, narrowKokoroWeights);
 
   expect(narrowed.length / largeLayer.length).toBeCloseTo(0.25, 1);
+});
+
+test("Kokoro's large plain layers change the result by under a hundredth", async () => {
+  const narrowed = rewritten(largeLayer, narrowKokoroWeights);
+
   expect(await difference(largeLayer, narrowed, wideSignal)).toBeLessThan(0.01);
 });
 
