@@ -38,14 +38,12 @@ type Parts = Pick<PlayerParts, 'db' | 'settings' | 'rememberVoice'> & {
 
 export function createControls(parts: Parts): Controls {
   const { db, settings, store, deck, session, preparer, transport, turns, wayBack } = parts;
-  // Pausing does not wait for its turn, so it must also call off any Play that is still waiting.
-  let pauseCount = 0;
 
   function playAfter(getReady?: () => Promise<void>): Promise<void> {
-    const pausesBefore = pauseCount;
+    const isStillWished = transport.wishToPlay();
     return turns.takeOrPause(async () => {
       await getReady?.();
-      await session.play(() => pauseCount === pausesBefore);
+      await session.play(isStillWished);
     });
   }
 
@@ -82,8 +80,8 @@ export function createControls(parts: Parts): Controls {
   return {
     play: () => playAfter(),
     pause() {
-      pauseCount++;
       transport.pause();
+      transport.hush();
     },
     playChapter: (bookId, index) => playAt(bookId, (narration) => chapterStart(narration, index)),
     playFrom: (bookId, place) =>

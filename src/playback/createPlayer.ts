@@ -99,7 +99,7 @@ export function createPlayer(given: PlayerParts): Player {
   followTicks(parts);
   mirrorToOutput(parts);
   releaseVoiceWhenIdle(parts);
-  obeyRemoteControl(output, player);
+  obeyRemoteControl(output, player, transport);
   if (encoder) compressClips(parts, encoder);
   return player;
 }

@@ -30,7 +30,7 @@ export function createSamples(parts: Parts): Samples {
 
   function makeQuiet(): void {
     stop();
-    if (transport.isPlaying()) transport.pause();
+    transport.hush();
   }
 
   async function play(sample: Sample): Promise<void> {

@@ -8,8 +8,12 @@ export interface Transport {
   isPlaying(): boolean;
   /** Why this voice may not be heard now, even from the cache. */
   problemWith(voiceId: string | null): Promise<PlaybackProblem | null>;
+  /** A Play waits for its turn. What this returns says whether it has outlasted every `hush`. */
+  wishToPlay(): () => boolean;
   start(): void;
   pause(problem?: PlaybackProblem | null): void;
+  /** Pauses, and calls off a Play that is waiting. It leaves a problem for the listener to see. */
+  hush(): void;
   finish(): void;
 }
 
@@ -22,6 +26,7 @@ type Parts = Pick<PlayerParts, 'output' | 'sampleOutput' | 'rules' | 'locateVoic
 export function createTransport(parts: Parts): Transport {
   const { output, sampleOutput, rules, store, deck, progress } = parts;
   const isPlaying = (): boolean => store.getState().status.kind === 'playing';
+  let hushCount = 0;
 
   function stop(status: PlayerStatus): void {
     const wasPlaying = isPlaying();
@@ -51,6 +56,10 @@ export function createTransport(parts: Parts): Transport {
       const isInstalled = (await parts.locateVoice(voiceId)) !== null;
       return rules.refusalFor(voiceId) ?? (isInstalled ? null : 'voiceUnavailable');
     },
+    wishToPlay() {
+      const hushesBefore = hushCount;
+      return () => hushCount === hushesBefore;
+    },
     start() {
       if (isPlaying()) return;
       sampleOutput.stop();
@@ -60,6 +69,10 @@ export function createTransport(parts: Parts): Transport {
       output.play();
     },
     pause,
+    hush() {
+      hushCount++;
+      if (isPlaying()) pause();
+    },
     finish() {
       stop({ kind: 'finished' });
       store.setState({ sleep: { kind: 'off' } });

@@ -58,3 +58,18 @@ test('a finished book starts over even after a Play that was refused', async () 
 
   expect(await play(5 * SECOND)).toEqual(['the', 'end']);
 });
+
+test.each([
+  ['Pause on the lock screen', ({ phone }) => phone.press('pause')],
+  ['losing the headphones', ({ phone }) => phone.unplugHeadphones()],
+  ["a voice's preview", ({ player }) => void player.previewVoice('birch')],
+])('%s calls off a Play that is waiting for its turn', async (_, interrupt) => {
+  const listener = await setUp();
+  await listener.play(SECOND);
+  listener.player.pause();
+
+  void listener.player.play();
+  interrupt(listener);
+
+  expect(await listener.listen(2 * SECOND)).toEqual([]);
+});
