@@ -104,11 +104,21 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
     show();
   }
 
+  async function locate(voiceId: string): Promise<InstalledVoice | null> {
+    const profile = findProfile(voiceId);
+    const held = contents.held.find(({ id, state }) => id === voiceId && state === 'ready');
+    if (!profile || !held) return null;
+    const paths = await locateFiles(files, held);
+    return paths && { id: voiceId, engine: profile.engine, language: profile.language, paths };
+  }
+
   async function transfer(id: string, signal: AbortSignal): Promise<void> {
     const offer = (await askWhatIsOffered()).find((voice) => voice.id === id);
     if (!offer) throw new RefusedError(NOT_FOUND);
+    // A voice that is only being checked stays ready, in case the check is cut off.
+    const state = (await locate(id)) ? 'ready' : 'downloading';
     stopIfCancelled(signal);
-    await saveHeldVoice(db, { id, state: 'downloading', files: offer.files });
+    await saveHeldVoice(db, { id, state, files: offer.files });
     await rereadHeld();
     await transfers.runExclusive(async () => {
       stopIfCancelled(signal);
@@ -199,12 +209,6 @@ export async function openVoiceShelf(parts: ShelfParts): Promise<VoiceShelf> {
       ]);
     },
     remove,
-    async locate(voiceId) {
-      const profile = findProfile(voiceId);
-      const held = contents.held.find(({ id, state }) => id === voiceId && state === 'ready');
-      if (!profile || !held) return null;
-      const paths = await locateFiles(files, held);
-      return paths && { id: voiceId, engine: profile.engine, language: profile.language, paths };
-    },
+    locate,
   };
 }

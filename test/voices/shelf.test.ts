@@ -156,6 +156,16 @@ test('downloading again mends a corrupt file of the right size', async () => {
   expect(await files.md5(paths.pack)).toBe(backend.pack.md5);
 });
 
+test('a voice stays ready when downloading it again fails', async () => {
+  const { shelf, files } = await setUpShelf();
+  await shelf.download(LINDA);
+  files.freeBytes = async () => 1000;
+
+  await shelf.download(LINDA);
+
+  expect(await shelf.locate(LINDA)).not.toBeNull();
+});
+
 test('a voice on its way already counts toward the limit', async () => {
   const refusalToAdd = (_voice, others) => (others.length >= 1 ? 'voiceLimit' : null);
   const { shelf } = await setUpShelf({ refusalToAdd });
