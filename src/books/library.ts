@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import {
   deleteBook,
   type EditableField,
+  findBook,
   findBookByChecksum,
   listBooks,
   updateBook,
@@ -36,7 +37,7 @@ const newBookId = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz', 10);
 interface LibraryTools extends ImportTools {
   reportError: ReportError;
   hasRoom(bookCount: number): boolean;
-  /** Stops playing the book and removes its audio. */
+  /** Resolves once nothing else holds the book: it is not playing, and its audio has gone. */
   releaseBook(bookId: string): Promise<void>;
 }
 
@@ -55,6 +56,7 @@ export interface Library {
   cancelImport(): void;
   /** A blank title changes nothing. */
   rename(bookId: string, title: string): Promise<void>;
+  /** The book leaves the store at once, so nobody opens it meanwhile. A failure puts it back. */
   remove(bookId: string): Promise<void>;
   markOpened(bookId: string): Promise<void>;
   setVoice(bookId: string, voiceId: string): Promise<void>;
@@ -69,6 +71,7 @@ export function createLibrary(tools: LibraryTools): Library {
   const store = createStore<LibraryState>(() => ({ books: [], importing: null }));
   // The count, the import and the sweep must not overlap with another import.
   const turns = new Mutex();
+  const removals = new Mutex();
   const waitingImports: AbortController[] = [];
 
   function changeBooks(change: (books: Book[]) => Book[]): void {
@@ -94,7 +97,18 @@ export function createLibrary(tools: LibraryTools): Library {
   async function forget(bookId: string): Promise<void> {
     await releaseBook(bookId);
     await deleteBook(db, bookId);
+  }
+
+  async function remove(bookId: string): Promise<void> {
     changeBooks((books) => books.filter((book) => book.id !== bookId));
+    const deletion = { rows: () => forget(bookId), files: () => removeFolder(bookId) };
+    try {
+      await removals.runExclusive(() => deleteWithFiles(deletion));
+    } catch (error) {
+      const kept = await findBook(db, bookId);
+      if (kept) changeBooks((books) => [...books, kept].sort((a, b) => a.addedAt - b.addedAt));
+      throw error;
+    }
   }
 
   async function load(): Promise<void> {
@@ -118,6 +132,7 @@ export function createLibrary(tools: LibraryTools): Library {
     details: CatalogDetails,
     job: ImportJob,
   ): Promise<AddResult> {
+    await removals.waitForUnlock();
     const books = await listBooks(db);
     const sameTitle = books.find((book) => book.catalogId === details.catalogId);
     if (sameTitle) return { kind: 'alreadyThere', book: sameTitle };
@@ -169,8 +184,7 @@ export function createLibrary(tools: LibraryTools): Library {
       const cleanTitle = cleanText(title);
       if (cleanTitle !== '') await edit(bookId, 'title', cleanTitle);
     },
-    remove: (bookId) =>
-      deleteWithFiles({ rows: () => forget(bookId), files: () => removeFolder(bookId) }),
+    remove,
     markOpened: (bookId) => edit(bookId, 'lastOpenedAt', clock.now()),
     setVoice: (bookId, voiceId) => edit(bookId, 'voiceId', voiceId),
     chapters: (bookId) => listChapters(db, bookId),

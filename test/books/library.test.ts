@@ -222,3 +222,31 @@ test('a removed book leaves no rows and no files', async () => {
   expect(rows).toEqual([]);
   expect(await folders()).toEqual([]);
 });
+
+test('a book leaves the shelf before the slow part of deleting it', async () => {
+  const { add, library } = await openLibrary({ releaseBook: () => new Promise(() => {}) });
+
+  void library.remove((await add(shortNovel())).book.id);
+
+  expect(booksOf(library)).toEqual([]);
+});
+
+test('a book that could not be deleted returns to the shelf', async () => {
+  const releaseBook = jest.fn().mockRejectedValue(new Error('Busy'));
+  const { add, library } = await openLibrary({ releaseBook });
+  const { book } = await add(shortNovel());
+
+  await expect(library.remove(book.id)).rejects.toThrow('Busy');
+
+  expect(booksOf(library)).toEqual([book]);
+});
+
+test('a book that is being deleted does not count against an import', async () => {
+  const { add, library } = await openLibrary(roomForOne);
+  const { book } = await add(shortNovel());
+  const sequel = await incomingFile(shortNovel({ title: 'A Much Longer Sequel' }));
+
+  const [, result] = await Promise.all([library.remove(book.id), library.add(sequel)]);
+
+  expect(result.kind).toBe('added');
+});
