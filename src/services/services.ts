@@ -40,8 +40,13 @@ export async function startServices(
   inbox = createBookInbox(),
   repair = createRepairStore(),
 ): Promise<Services> {
-  const { files, storage, clock, online, foreground, reportError } = device;
+  const { files, storage, clock, online, foreground } = device;
   const toasts = createToasts();
+
+  /** A full disk is no fault of the app's, and the listener is told wherever it stops them. */
+  function reportError(error: unknown): void {
+    if (!(error instanceof DiskFullError)) device.reportError(error);
+  }
 
   function showFailure(error: unknown): void {
     if (error instanceof DiskFullError) {
@@ -75,7 +80,11 @@ export async function startServices(
     reportError,
     pdfHost: device.pdfHost,
     hasRoom: (bookCount) => hasRoomForBook(plan.store.getState(), bookCount),
-    releaseBook: (bookId) => player.release(bookId),
+    async releaseBook(bookId) {
+      await player.release(bookId);
+      // After a kill, a book that is still in the spare copy would be taken for a lost one.
+      await spareCopy.whenRenewed();
+    },
   });
 
   const voices = await openVoiceShelf({
@@ -111,7 +120,15 @@ export async function startServices(
 
   await library.load();
   await player.restore();
-  keepSpareCopy(device, { db, library: library.store, player: player.store });
+  const spareCopy = keepSpareCopy({
+    db,
+    storage,
+    clock,
+    foreground,
+    reportError,
+    library: library.store,
+    player: player.store,
+  });
   // The offer of a repair covers the controls.
   repair.subscribe(({ step }, before) => {
     if (step && !before.step) player.pause();

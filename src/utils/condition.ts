@@ -6,3 +6,13 @@ export function createCondition(holds: boolean): Condition & { set(holds: boolea
   const store = createStore(() => holds);
   return { holds: store.getState, subscribe: store.subscribe, set: store.setState };
 }
+
+export async function whenHolds(condition: Condition): Promise<void> {
+  if (condition.holds()) return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = condition.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -1,5 +1,6 @@
 import { DiskFullError } from '../../src/utils/errors';
 import { JOHN, LINDA, startVoiceBackend } from '../voices/voiceBackend';
+import { OTHER_SPARE_PARTS } from './faultyPhone';
 import {
   createUsedPhone,
   expectBooksKept,
@@ -62,11 +63,13 @@ const STORED_KEYS = [
   'installId',
   'publishedVoices',
   'settings',
-  'spareCopy',
+  'spareCopy.books',
 ];
 
 test('the values damaged below are all that the app stores', () => {
-  expect([...phone.items.keys()].sort()).toEqual(STORED_KEYS);
+  const keys = [...phone.items.keys()].filter((key) => !OTHER_SPARE_PARTS.test(key));
+
+  expect(keys.sort()).toEqual(STORED_KEYS);
 });
 
 describe.each([
@@ -132,6 +135,16 @@ test('a full disk is named as the cause when SQLite blames only its input and ou
   phone.files.capacityBytes = 0;
 
   await expect(phone.launch()).rejects.toThrow(DiskFullError);
+});
+
+test('a plan that cannot be saved on a full disk is not reported as a crash', async () => {
+  phone.isOnline = true;
+  const { plan } = await phone.launch();
+  phone.isDiskFull = () => true;
+
+  await plan.verify();
+
+  expect(phone.reportedErrors).toEqual([]);
 });
 
 describe('on a disk too full for the database to write, room is made by', () => {

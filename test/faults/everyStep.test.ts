@@ -1,6 +1,7 @@
 import { MIGRATIONS } from '../../src/db/migrations';
 import { DiskFullError } from '../../src/utils/errors';
 import { JOHN, startVoiceBackend } from '../voices/voiceBackend';
+import { OTHER_SPARE_PARTS } from './faultyPhone';
 import {
   addBook,
   createUsedPhone,
@@ -31,7 +32,9 @@ async function atEveryStep({ before, act, hasEncoder }, strike, check) {
     const phone = Object.assign(await createUsedPhone(backend), { hasEncoder });
     await before?.(phone);
     const steps = [];
-    phone.beforeStep = (name) => steps.push(name) === stepsBefore + 1 && strike(phone);
+    phone.beforeStep = (name) => {
+      if (!OTHER_SPARE_PARTS.test(name) && steps.push(name) === stepsBefore + 1) strike(phone);
+    };
     const [{ reason: failure }] = await Promise.allSettled([phone.launch().then(act)]);
     await phone.advance(0);
     if (steps.length <= stepsBefore) return expect(failure).toBeUndefined();

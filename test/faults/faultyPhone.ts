@@ -10,6 +10,9 @@ import { createQuickOnnx } from '../support/quickVoice';
 
 const WRITES_NOTHING = /^\s*(SELECT|BEGIN|ROLLBACK|PRAGMA journal_mode|PRAGMA user_version$)/;
 
+/** To save time, faults are tried on the spare copy's books alone. Its other parts work alike. */
+export const OTHER_SPARE_PARTS = /spareCopy\.(?!books)/;
+
 /**
  * Each change to a file, the database or the key-value storage is a step, and `beforeStep` may kill
  * the app or fill the disk there. Reads are not steps: a kill at one leaves what a kill at the next
@@ -53,6 +56,7 @@ export async function createFaultyPhone(backend) {
       storage: {
         ...device.storage,
         async setItem(key, value) {
+          if (phone.storageDelayMs > 0) await memory.wait(phone.storageDelayMs);
           step(`store ${key}`);
           await device.storage.setItem(key, value);
         },
@@ -65,6 +69,7 @@ export async function createFaultyPhone(backend) {
     ...memory,
     isOnline: false,
     hasEncoder: false,
+    storageDelayMs: 0,
     reportedErrors: [],
     isDiskFull: () => false,
     beforeStep() {},

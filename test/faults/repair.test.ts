@@ -1,3 +1,4 @@
+import { ImportError } from '../../src/books/importError';
 import { DamagedDatabaseError, DiskFullError } from '../../src/utils/errors';
 import { blankTable, garbleHeader } from '../support/databaseDamage';
 import { buildEpub, ONE_PIXEL_PNG } from '../support/epubs';
@@ -39,6 +40,7 @@ async function repairAfterLeaving() {
   phone.lock();
   await phone.advance(0);
   garbleHeader(phone.sqlite);
+  phone.unlock();
   return phone.repair();
 }
 
@@ -85,6 +87,49 @@ test('a disk that fills while a book is read again only puts the repair off', as
   Object.assign(phone, { beforeStep() {}, isDiskFull: () => false });
 
   await expectAllWell(await phone.launch());
+});
+
+test('a kill just before a deleted book loses its files does not bring it back', async () => {
+  const app = await phone.launch();
+  phone.storageDelayMs = 100;
+  phone.beforeStep = (name) => name.startsWith('remove documents/books') && phone.killApp();
+  await Promise.all([app.library.remove(idOf(app, 'Spare')), phone.advance(1000)]);
+  Object.assign(phone, { beforeStep() {}, storageDelayMs: 0 });
+
+  expect(idOf(await phone.launch(), 'Spare')).toBeUndefined();
+});
+
+test('a move renews only the parts of the spare copy that listening changes', async () => {
+  const { player } = await phone.launch();
+  const store = jest.spyOn(phone.items, 'set');
+
+  await player.previousSentence();
+  await phone.advance(0);
+
+  expect(store.mock.calls.map(([key]) => key)).toEqual(['spareCopy.progress', 'spareCopy.usage']);
+});
+
+describe('a book is not lost when reading it again is stopped', () => {
+  const stopped = new ImportError('unreadable', 'Reading stopped partway');
+
+  test('once, for lack of memory', async () => {
+    jest.spyOn(phone.files, 'readBytes').mockRejectedValueOnce(stopped);
+
+    await expectBooksKept(await phone.repair());
+  });
+
+  test('for as long as the app is in the background', async () => {
+    const { readBytes } = phone.files;
+    phone.files.readBytes = (path) =>
+      phone.foreground.holds() ? readBytes(path) : Promise.reject(stopped);
+    phone.lock();
+    const repaired = phone.repair();
+    await phone.advance(0);
+
+    phone.unlock();
+
+    await expectBooksKept(await repaired);
+  });
 });
 
 test('a first launch says nothing of a repair', async () => {
@@ -179,7 +224,9 @@ describe('a repair keeps', () => {
 });
 
 describe('with no spare copy, as at the first launch after version 1.0.0,', () => {
-  beforeEach(() => void phone.items.delete('spareCopy'));
+  beforeEach(() => {
+    for (const key of phone.items.keys()) if (key.startsWith('spareCopy')) phone.items.delete(key);
+  });
 
   test('a repair keeps the places that can still be read', async () => {
     await blankTable(phone.sqlite, 'chunks');

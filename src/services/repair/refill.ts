@@ -13,8 +13,11 @@ import { saveHeldVoice } from '../../db/voices';
 import type { Losses, RepairStore } from '../../stores/repair';
 import type { Device } from '../../types/device';
 import type { Sql } from '../../types/sqlite';
+import { whenHolds } from '../../utils/condition';
 import { DamagedDatabaseError, DiskFullError } from '../../utils/errors';
 import { readSpareCopy, type SpareCopy } from './spareCopy';
+
+const TRIES_FOR_A_BOOK = 3;
 
 /** SQLite drops a damaged log without a word, and with it the newest books. */
 export async function hasForgottenBooks(sql: Sql, device: Device): Promise<boolean> {
@@ -23,6 +26,32 @@ export async function hasForgottenBooks(sql: Sql, device: Device): Promise<boole
   if (strayIds.length === 0) return false;
   const { books } = await readSpareCopy(device);
   return books !== null && books.some(({ id }) => strayIds.includes(id));
+}
+
+/**
+ * False if the book cannot be read, which costs the listener its file. So it gets several tries,
+ * each begun with the app in front: the system may stop a PDF's page, above all in the background.
+ */
+async function tryToReread(
+  db: Database,
+  device: Device,
+  bookId: string,
+  onProgress: (fraction: number) => void,
+): Promise<boolean> {
+  let failures = 0;
+  while (failures < TRIES_FOR_A_BOOK) {
+    await whenHolds(device.foreground);
+    try {
+      await rereadBook({ ...device, db }, bookId, onProgress);
+      return true;
+    } catch (error) {
+      // Neither is the book's fault, so it waits for the next launch.
+      if (error instanceof DiskFullError || error instanceof DamagedDatabaseError) throw error;
+      if (!(error instanceof ImportError)) device.reportError(error);
+      if (device.foreground.holds()) failures++;
+    }
+  }
+  return false;
 }
 
 /** Gives the ids of the books that could not be read. Skips those that an earlier launch read. */
@@ -39,14 +68,7 @@ async function rereadBooks(
     const showProgress = (ofBook: number): void =>
       repair.setState({ step: { kind: 'reading', fraction: (index + ofBook) / bookIds.length } });
     showProgress(0);
-    try {
-      await rereadBook({ ...device, db }, bookId, showProgress);
-    } catch (error) {
-      // Neither is the book's fault, so it waits for the next try.
-      if (error instanceof DiskFullError || error instanceof DamagedDatabaseError) throw error;
-      if (!(error instanceof ImportError)) device.reportError(error);
-      lostIds.push(bookId);
-    }
+    if (!(await tryToReread(db, device, bookId, showProgress))) lostIds.push(bookId);
   }
   return lostIds;
 }

@@ -10,8 +10,6 @@ import { readStored } from '../../stores/readStored';
 import type { Sql } from '../../types/sqlite';
 import type { KeyValueStore, ReportError } from '../../types/system';
 
-const STORAGE_KEY = 'spareCopy';
-
 const quotedPlace = z.object({
   bookId: z.string(),
   chapterIndex: z.number(),
@@ -60,32 +58,54 @@ const spareCopySchema = z.object({
 
 /** What reading the books again would not give back, kept outside the database. */
 export type SpareCopy = z.infer<typeof spareCopySchema>;
+export type SparePart = keyof SpareCopy;
 
-interface Parts {
+const LIST_ROWS: Record<SparePart, (sql: Sql) => Promise<unknown[]>> = {
+  books: listBooks,
+  progress: (sql) => listQuotedPlaces(sql, 'progress'),
+  bookmarks: (sql) => listQuotedPlaces(sql, 'bookmarks'),
+  respellings: listRespellings,
+  voices: listHeldVoices,
+  usage: listUsage,
+};
+const ALL_PARTS = spareCopySchema.keyof().options;
+
+export interface SpareStorage {
   storage: KeyValueStore;
   reportError: ReportError;
 }
 
-export async function readSpareCopy({ storage, reportError }: Parts): Promise<SpareCopy> {
-  const stored = await readStored(storage, STORAGE_KEY, spareCopySchema).catch(reportError);
-  return stored ?? spareCopySchema.parse({});
+/** A key for each, because Android cannot read back a value of over 2 MB. */
+const keyOf = (part: SparePart): string => `spareCopy.${part}`;
+
+export async function readSpareCopy({ storage, reportError }: SpareStorage): Promise<SpareCopy> {
+  const stored: Partial<Record<SparePart, unknown>> = {};
+  for (const part of ALL_PARTS) {
+    stored[part] = await readStored(storage, keyOf(part), z.unknown()).catch(reportError);
+  }
+  return spareCopySchema.parse(stored);
 }
 
-/** A part that the database can no longer give stays as it was last copied. */
-export async function saveSpareCopy(sql: Sql, parts: Parts): Promise<void> {
-  if (await isAwaitingRefill(sql)) return;
+export function saveSparePart(
+  storage: KeyValueStore,
+  part: SparePart,
+  rows: unknown[],
+): Promise<void> {
+  return storage.setItem(keyOf(part), JSON.stringify(rows));
+}
 
-  const lastCopied = (part: keyof SpareCopy) => async (error: unknown) => {
-    parts.reportError(error);
-    return (await readSpareCopy(parts))[part];
-  };
-  const copy: Record<keyof SpareCopy, unknown> = {
-    books: await listBooks(sql).catch(lastCopied('books')),
-    progress: await listQuotedPlaces(sql, 'progress').catch(lastCopied('progress')),
-    bookmarks: await listQuotedPlaces(sql, 'bookmarks').catch(lastCopied('bookmarks')),
-    respellings: await listRespellings(sql).catch(lastCopied('respellings')),
-    voices: await listHeldVoices(sql).catch(lastCopied('voices')),
-    usage: await listUsage(sql).catch(lastCopied('usage')),
-  };
-  await parts.storage.setItem(STORAGE_KEY, JSON.stringify(copy));
+/** A part that cannot be read or written stays as it was last copied. */
+export async function saveSpareCopy(
+  sql: Sql,
+  { storage, reportError }: SpareStorage,
+  parts = ALL_PARTS,
+): Promise<void> {
+  if (await isAwaitingRefill(sql)) return;
+  for (const part of parts) {
+    try {
+      await saveSparePart(storage, part, await LIST_ROWS[part](sql));
+    } catch (error) {
+      reportError(error);
+    }
+  }
 }
