@@ -3,9 +3,13 @@ import JSZip from 'jszip';
 import { readEpub } from '../../../src/books/epub/readEpub';
 import { searchTextOf } from '../../../src/books/search/searchBook';
 import { segmentChapter } from '../../../src/books/sentences/segmentChapter';
+import { spokenForm } from '../../../src/speech/spoken/spokenForm';
+import { splitWords } from '../../../src/utils/words';
 import { idleJob } from '../idleJob';
 import { chaptersOf } from '../pdf/typeset';
 import * as inputs from './inputs';
+
+const SPOKEN_LANGUAGES = 'en es fr de it pt nl pl ru hi zh ja'.split(' ');
 
 /** The smallest EPUB, with more text at the end of any of its files. */
 function epubWith({ packageFile = '', contents = '', css = '', page = '' }) {
@@ -29,10 +33,18 @@ async function readChangedZip(changes) {
   return readEpub(zip, idleJob);
 }
 
-async function storeParagraph({ text, language }) {
+async function segmentsOf({ text, language }) {
   const block = { kind: 'paragraph', text, skipped: false };
   const { segments } = await segmentChapter([block], language, idleJob.breathe);
-  return searchTextOf(segments);
+  return segments;
+}
+
+const storeParagraph = async (paragraph) => searchTextOf(await segmentsOf(paragraph));
+
+async function sayParagraph({ text, language }) {
+  for (const segment of await segmentsOf({ text, language })) {
+    spokenForm(splitWords(segment.text), { ...segment, language, respellings: new Map() });
+  }
 }
 
 /** What to feed each parser, and how. Its worst cases pass the cap on time if work grows as a square. */
@@ -57,5 +69,9 @@ export const PARSERS = {
     input: fc.record({ text: inputs.prose, language: fc.constantFrom('en', 'de', 'el', 'ja') }),
     parse: storeParagraph,
     worstCases: [{ text: '7 St. '.repeat(100_000), language: 'en' }],
+  },
+  'spoken paragraph': {
+    input: fc.record({ text: inputs.prose, language: fc.constantFrom(...SPOKEN_LANGUAGES) }),
+    parse: sayParagraph,
   },
 };
