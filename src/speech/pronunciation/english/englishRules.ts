@@ -16,6 +16,8 @@ const NOISES: [spelling: RegExp, phonemes: string][] = [
   [/^brr+$/, 'bˈɜː'],
   [/^grr+$/, 'ɡˈɜː'],
 ];
+/** "Mrs." is written out as "missus", which eSpeak alone would end in an s. */
+const MISSUS = 'mˈɪsɪz';
 // Shorter stems are mostly contractions such as "there's", whose weak forms the pack has learned.
 const POSSESSIVE = /^(?!there|where)[a-z]{5,}'s$/;
 
@@ -27,6 +29,7 @@ export function createEnglishRules(readings: Readings, reader: WordReader): Engl
 
   return (clause, position, sentence) => {
     const word = clause[position];
+    if (word === 'missus') return MISSUS;
     if (POSSESSIVE.test(word)) return withEndingS(reader.read(word.slice(0, -2)));
 
     const hasSecondReading = HETERONYMS.get(word);

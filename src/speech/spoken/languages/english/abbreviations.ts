@@ -1,7 +1,7 @@
 import { wordTable } from '../../../../utils/wordLists';
 
 export const ABBREVIATIONS = wordTable(`
-  mr=mister, mrs=missiz, messrs=messers, mme=madame, mlle=mademoiselle, jr=junior, sr.=senior,
+  mr=mister, mrs=missus, messrs=messers, mme=madame, mlle=mademoiselle, jr=junior, sr.=senior,
   esq=esquire, prof.=professor, capt=captain, sgt=sergeant, lieut=lieutenant, etc=et cetera,
   &c=et cetera, e.g.=for example, e.g=for example, i.e.=that is, i.e=that is, viz.=namely,
   cf.=compare, vs=versus, approx=approximately, esp.=especially, incl.=including, dept=department,
