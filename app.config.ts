@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const APP_ID = 'app.inkhum';
 /** Both stores want a higher one with each upload. */
@@ -67,6 +68,8 @@ const ios: ExpoConfig['ios'] = {
     ],
     // iOS then hands over a copy. An original's address loses its access rights on the way to JS.
     LSSupportsOpeningDocumentsInPlace: false,
+    // Settings are left out of backups by default, so a restored phone would forget its opt-outs.
+    RCTAsyncStorageExcludeFromBackup: false,
   },
   privacyManifests: {
     NSPrivacyTracking: false,
@@ -156,7 +159,7 @@ export default function appConfig(): ExpoConfig {
     slug: 'inkhum',
     // Without one, Android cannot open a development build from Metro's link.
     scheme: 'inkhum',
-    version: '1.0.0',
+    version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
