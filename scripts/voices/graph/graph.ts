@@ -99,6 +99,7 @@ export class Graph {
     return this.nodes().filter((node) => node.inputs.includes(value));
   }
 
+  /** `replacement` may be made from `old`: its nodes are not in use yet, so they keep reading it. */
   replace(old: Value, replacement: Value): void {
     redirect(this.readers(old), old, replacement);
     for (const [name, value] of Object.entries(this.outputs)) {

@@ -44,7 +44,10 @@ export function countSkippedFrames(graph: Graph, norms: GraphNode[], plan: Frame
   for (const norm of norms) {
     const [signal] = norm.inputs;
     const mean = meanOf(signal);
-    const variance = graph.add('Sub', [meanOf(squared(signal)), squared(mean)]);
+    // Rounding can leave a nearly constant channel's below zero.
+    const variance = graph.add('Relu', [
+      graph.add('Sub', [meanOf(squared(signal)), squared(mean)]),
+    ]);
     // The same operation as InstanceNormalization, but given its mean and variance.
     norm.op = 'BatchNormalization';
     norm.inputs.push(mean, variance);

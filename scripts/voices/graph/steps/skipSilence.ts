@@ -4,6 +4,9 @@ import { dependents, type Graph, type GraphNode, type Value } from '../graph';
 import { countSkippedFrames } from '../silence/countSkippedFrames';
 import { type FramePlan, planFrames } from '../silence/framePlan';
 
+/** In a Reshape, keeps a dimension as it is. */
+const UNCHANGED = 0;
+
 /** Splits the last dimension into `count` frames. `leading` is the shape before them. */
 function inFrames(graph: Graph, signal: Value, leading: number[], count: Value): Value {
   const shape = graph.add('Concat', [leading, graph.add('Reshape', [count, [1]]), [-1]], {
@@ -13,8 +16,11 @@ function inFrames(graph: Graph, signal: Value, leading: number[], count: Value):
 }
 
 function keptFeatures(graph: Graph, features: Value, plan: FramePlan): Value {
-  const frames = inFrames(graph, features, [0, 0], plan.frameCount);
-  return graph.add('Reshape', [graph.add('Gather', [frames, plan.kept], { axis: 2 }), [0, 0, -1]]);
+  const frames = inFrames(graph, features, [UNCHANGED, UNCHANGED], plan.frameCount);
+  return graph.add('Reshape', [
+    graph.add('Gather', [frames, plan.kept], { axis: 2 }),
+    [UNCHANGED, UNCHANGED, -1],
+  ]);
 }
 
 function withZerosBetween(graph: Graph, waveform: Value, plan: FramePlan, shape: Value): Value {
@@ -47,7 +53,8 @@ export function skipSilence(graph: Graph): void {
   const decoder = findDecoderInputs(graph);
   if (!decoder) return;
 
-  // The generator has two inputs: the features that it upsamples, and a tone that follows the pitch.
+  // The generator has two inputs: the features that it upsamples, and a tone, which is the Tanh of
+  // the pitch's harmonics.
   const later = dependents(graph.nodes(), [decoder.pitch]);
   const features = later.find((node) => node.op === 'ConvTranspose' && readConvolution(graph, node))
     ?.inputs[0];
