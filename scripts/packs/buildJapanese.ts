@@ -17,6 +17,11 @@ const LONE_KANJI_COST = 15_000;
 const LONGEST_RARE_NAME = 2;
 const RARE_NAME_COST = 7_500;
 const ENDING = /^(?:助動詞|[^,]+,接尾|助詞,接続助詞,.*,[てでば]$)/;
+/** Such as "kyo" and "sha", which are written as "ki" or "shi" and a small kana. */
+const GLIDED_MORA = /(?:(sh|ch|j)y?|([kgnhbpmr])y)([auo])/g;
+const PLAIN_MORA = /(?:sh|ch|ts|[^aeiouャュョ])?[aeiou]|n/g;
+/** Once the moras are kana, only the first half of a doubled consonant is left in letters. */
+const DOUBLED_CONSONANT = /[a-z]/g;
 const PLAIN_KATAKANA = [
   ...'ンアイウエオカキクケコガギグゲゴサシスセソザジズゼゾタチツテトダデドナニヌネノハヒフヘホバビブベボパピプペポマミムメモヤユヨラリルレロワ',
 ];
@@ -46,18 +51,24 @@ function withLongVowels(katakana: string): string {
   );
 }
 
+/** A row has a word, its class as seen from each side, its cost, its grammar and two readings. */
+function toEntry([text, wordClass, , cost, ...rest]: string[]): Entry {
+  const [pronunciation] = rest.slice(-1);
+  return {
+    text,
+    wordClass: Number(wordClass),
+    cost: Number(cost),
+    grammar: rest.slice(0, -2).join(','),
+    katakana: /^\p{Script=Han}+$/u.test(text) ? withLongVowels(pronunciation) : pronunciation,
+  };
+}
+
 function readEntries(folder: string): Entry[] {
   return readdirSync(folder)
     .filter((name) => name.endsWith('.csv'))
     .sort()
     .flatMap((name) => readRows(join(folder, name), ','))
-    .map((row) => ({
-      text: row[0],
-      wordClass: Number(row[1]),
-      cost: Number(row[3]),
-      grammar: row.slice(4, 11).join(','),
-      katakana: /^\p{Script=Han}+$/u.test(row[0]) ? withLongVowels(row[12]) : row[12],
-    }));
+    .map(toEntry);
 }
 
 /** Long names of villages and firms are a quarter of the dictionary, and read well in parts. */
@@ -73,15 +84,9 @@ function fromRomaji(romaji: string): string {
   const small: Record<string, string> = { a: 'ャ', u: 'ュ', o: 'ョ' };
   return romaji
     .toLowerCase()
-    .replace(
-      /(?:(sh|ch|j)y?|([kgnhbpmr])y)([auo])/g,
-      (_, soft, hard, vowel) => `${soft ?? hard}i${small[vowel]}`,
-    )
-    .replace(
-      /(?:sh|ch|ts|[^aeiouャュョ])?[aeiou]|n/g,
-      (mora) => PLAIN_KATAKANA.find((kana) => anyAscii(kana) === mora) ?? '',
-    )
-    .replace(/[a-z]/g, 'ッ');
+    .replace(GLIDED_MORA, (_, soft, hard, vowel) => `${soft ?? hard}i${small[vowel]}`)
+    .replace(PLAIN_MORA, (mora) => PLAIN_KATAKANA.find((kana) => anyAscii(kana) === mora) ?? '')
+    .replace(DOUBLED_CONSONANT, 'ッ');
 }
 
 /** A reading of last resort for each kanji that is no word by itself. */

@@ -5,6 +5,7 @@ import type { AlphabeticDescription } from '../../src/speech/pronunciation/alpha
 import { openPack } from '../../src/speech/pronunciation/openPack';
 import type { PackId } from '../../src/speech/pronunciation/pronouncer';
 import { openWordReader } from '../../src/speech/pronunciation/wordReader';
+import { PROJECT_ROOT } from '../voices/folders';
 import { buildChinese } from './buildChinese';
 import { buildJapanese } from './buildJapanese';
 import { buildWordReader, type WordReaderSize } from './buildWordReader';
@@ -16,7 +17,7 @@ import { RECIPES, type Recipe } from './recipes';
 import { trainContextModel } from './trainContextModel';
 import { writePackFile, type PackContents } from './writePackFile';
 
-const CACHE_FOLDER = '.data/packs';
+const CACHE_FOLDER = join(PROJECT_ROOT, '.data/packs');
 const IRREGULAR_SIZE: WordReaderSize = {
   tableBits: 20,
   learnedWords: Infinity,

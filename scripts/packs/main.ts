@@ -5,6 +5,7 @@ import which from 'which';
 
 import type { PackId } from '../../src/speech/pronunciation/pronouncer';
 import { MEGABYTE } from '../../src/utils/format';
+import { packPath } from '../voices/voiceFiles';
 import { buildPack } from './buildPack';
 import { RECIPES } from './recipes';
 
@@ -16,26 +17,31 @@ function isPackId(name: string): name is PackId {
   return PACK_IDS.includes(name);
 }
 
-function refuse(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
-const { values, positionals } = parseArgs({
-  options: { text: { type: 'string' } },
-  allowPositionals: true,
-});
-const ids = positionals.length > 0 ? positionals : PACK_IDS;
-if (!values.text || !ids.every(isPackId)) refuse(USAGE);
-if (!which.sync('espeak-ng', { nothrow: true })) refuse('Building packs needs espeak-ng.');
-
-for (const id of ids) {
-  const { bytes, heldOutError } = buildPack(id, values.text);
+function writePack(id: PackId, textFolder: string): void {
+  const { bytes, heldOutError } = buildPack(id, textFolder);
   const zipped = gzipSync(bytes, { level: 9 });
-  writeFileSync(`scripts/packs/built/${id}.pack.gz`, zipped);
+  writeFileSync(packPath(id), zipped);
 
   const [size, zippedSize] = [bytes, zipped].map(({ length }) => (length / MEGABYTE).toFixed(1));
   const error =
     heldOutError === undefined ? '' : `, ${(100 * heldOutError).toFixed(2)}% phoneme error`;
   console.log(`${id}: ${size} MB, ${zippedSize} MB gzipped${error}`);
 }
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { text: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const ids = positionals.length > 0 ? positionals : PACK_IDS;
+  if (!values.text || !ids.every(isPackId)) throw new Error(USAGE);
+  const espeak = await which('espeak-ng', { nothrow: true });
+  if (!espeak) throw new Error('Building packs needs espeak-ng.');
+
+  for (const id of ids) writePack(id, values.text);
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

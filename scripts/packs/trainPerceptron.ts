@@ -14,6 +14,24 @@ export interface Example {
   answer: number;
 }
 
+/** In place, and alike in every build. */
+function shuffle(order: Int32Array, seed: number): void {
+  for (let index = order.length - 1; index > 0; index--) {
+    const other = (mixHash(mixHash(seed, index), index) >>> 0) % (index + 1);
+    [order[index], order[other]] = [order[other], order[index]];
+  }
+}
+
+/** A score is a sum of weights, so lowering any one of the answer's for a moment handicaps it. */
+function guessAgainstMargin(weights: Int32Array, example: Example): number {
+  const { features, choiceCount, answer } = example;
+  const handicapped = (features[0] & rowMask(weights)) + answer;
+  weights[handicapped] -= MARGIN;
+  const guess = choose(weights, features, choiceCount);
+  weights[handicapped] += MARGIN;
+  return guess;
+}
+
 /** An averaged perceptron over a table of 2^`tableBits` hashed weights. */
 export function trainPerceptron(examples: Example[], tableBits: number): Int8Array {
   const weights = new Int32Array(2 ** tableBits + MOST_CHOICES);
@@ -24,16 +42,10 @@ export function trainPerceptron(examples: Example[], tableBits: number): Int8Arr
   let step = 1;
 
   for (let pass = 0; pass < PASSES; pass++) {
-    for (let index = order.length - 1; index > 0; index--) {
-      const other = (mixHash(mixHash(pass, index), index) >>> 0) % (index + 1);
-      [order[index], order[other]] = [order[other], order[index]];
-    }
+    shuffle(order, pass);
     for (const index of order) {
-      const { features, choiceCount, answer } = examples[index];
-      const handicapped = (features[0] & mask) + answer;
-      weights[handicapped] -= MARGIN;
-      const guess = choose(weights, features, choiceCount);
-      weights[handicapped] += MARGIN;
+      const { features, answer } = examples[index];
+      const guess = guessAgainstMargin(weights, examples[index]);
       step++;
       if (guess === answer) continue;
       for (const feature of features) {

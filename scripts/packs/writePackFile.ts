@@ -3,6 +3,7 @@ import {
   checksumOf,
   PACK_SIGNATURE,
   paddedLength,
+  PREFIX,
   PREFIX_BYTES,
   type PackHeader,
 } from '../../src/speech/pronunciation/packFile';
@@ -31,9 +32,10 @@ export function writePackFile<Description>({
     start += paddedLength(part.byteLength);
   }
   const numbers = new Int32Array(bytes.buffer);
-  numbers[0] = PACK_SIGNATURE;
-  numbers[2] = json.length;
-  numbers[1] = checksumOf(numbers);
+  numbers[PREFIX.signature] = PACK_SIGNATURE;
+  numbers[PREFIX.headerLength] = json.length;
+  // Last, since it covers the header's length too.
+  numbers[PREFIX.checksum] = checksumOf(numbers);
   return bytes;
 }
 

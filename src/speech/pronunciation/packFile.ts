@@ -1,6 +1,7 @@
-// A pack is three 32-bit numbers (signature, checksum, header length), a JSON header in UTF-16,
-// then binary sections. Each part starts at a multiple of four bytes, so views need no copy.
+// A pack is a prefix of three 32-bit numbers, a JSON header in UTF-16, then binary sections.
+// Each part starts at a multiple of four bytes, so views need no copy.
 export const PACK_SIGNATURE = 0x314b4e49;
+export const PREFIX = { signature: 0, checksum: 1, headerLength: 2 };
 export const PREFIX_BYTES = 12;
 
 const CHARACTERS_PER_CALL = 4_096;
@@ -25,7 +26,7 @@ export function paddedLength(bytes: number): number {
 export function checksumOf(numbers: Int32Array): number {
   const { length } = numbers;
   let sum = length;
-  for (let index = 2; index < length; index++) sum = (sum + numbers[index]) | 0;
+  for (let index = PREFIX.checksum + 1; index < length; index++) sum = (sum + numbers[index]) | 0;
   return sum;
 }
 
@@ -41,11 +42,18 @@ function readUtf16(codes: Uint16Array): string {
 export function readPackFile<Description>(given: Uint8Array): PackFile<Description> {
   const bytes = given.byteOffset % 4 === 0 ? given : new Uint8Array(given);
   const numbers = new Int32Array(bytes.buffer, bytes.byteOffset, Math.floor(bytes.length / 4));
-  if (numbers[0] !== PACK_SIGNATURE || numbers[1] !== checksumOf(numbers)) {
+  if (
+    numbers[PREFIX.signature] !== PACK_SIGNATURE ||
+    numbers[PREFIX.checksum] !== checksumOf(numbers)
+  ) {
     throw new Error('The pronunciation pack is damaged');
   }
 
-  const codes = new Uint16Array(bytes.buffer, bytes.byteOffset + PREFIX_BYTES, numbers[2]);
+  const codes = new Uint16Array(
+    bytes.buffer,
+    bytes.byteOffset + PREFIX_BYTES,
+    numbers[PREFIX.headerLength],
+  );
   const header: PackHeader<Description> = JSON.parse(readUtf16(codes));
   const sections: Sections = {};
   let start = PREFIX_BYTES + paddedLength(codes.byteLength);
