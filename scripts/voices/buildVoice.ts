@@ -11,6 +11,7 @@ import { publish, readManifest, type ManifestEntry } from './manifest';
 import { recipeOf } from './recipe';
 import { SAMPLE_SENTENCES, sentenceRequest } from './sampleSentences';
 import { findVoice } from './sources';
+import { readConfig } from './sources/readConfig';
 import { speakWhole } from './speak';
 import { describeBuilt, installedIn, packPath, writeVoiceFile } from './voiceFiles';
 
@@ -71,7 +72,7 @@ export async function buildVoice(id: string, build: Build): Promise<BuiltVoice> 
   const built = entries.find((entry) => entry.id === id && entry.recipe?.voice === recipe.voice);
   if (built) return built;
 
-  const config = await source.readConfig(build);
+  const config = await readConfig(source, build);
   const styles = await source.readStyles?.(build);
   const pack = gunzipSync(await fs.readFile(packPath(source.pack)));
   const sibling = entries.find((entry) => entry.recipe?.model === recipe.model);
@@ -86,7 +87,8 @@ export async function buildVoice(id: string, build: Build): Promise<BuiltVoice> 
     return describeBuilt(profile, [...files, await writeVoiceFile(draftDir, 'config', id, json)]);
   }
 
-  const voice = await draftWithGain(await audition(await draftWithGain(1), build));
+  const gain = await audition(await draftWithGain(1), build);
+  const voice = await draftWithGain(gain);
   await publish({ ...voice, recipe }, draftDir, voicesDir);
   return voice;
 }

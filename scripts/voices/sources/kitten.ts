@@ -3,7 +3,7 @@ import { load as loadNpy } from 'npyjs';
 import type { PackId } from '../../../src/speech/pronunciation/pronouncer';
 import type { VoiceProfile } from '../../../src/types/voice';
 import { readHubFile, type HubFile } from '../hub';
-import { misakiConfig, type VoiceSource } from './source';
+import { misakiConfig, tokenIdsSchema, type VoiceSource } from './source';
 
 const KNOWN_MD5: Record<string, string | undefined> = {
   'vocab.json': '50e45d9c7629677574fa4c657251f37e',
@@ -23,7 +23,7 @@ export function kittenSource({ name, language }: VoiceProfile): VoiceSource {
     model: hubFile(`kitten_tts_2_pico_${language}_int4.onnx`),
     config: hubFile('vocab.json'),
     pack,
-    parseConfig: (json) => misakiConfig(pack, JSON.parse(json)),
+    parseConfig: (json) => misakiConfig(pack, tokenIdsSchema.parse(JSON.parse(json))),
     async readStyles(workshop) {
       const archive = await readHubFile(hubFile(`voices_${language}.npz`), workshop);
       const entry = (await JSZip.loadAsync(archive)).file(`${name.toLowerCase()}.npy`);

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { PackId } from '../../../src/speech/pronunciation/pronouncer';
 import type { VoiceConfig } from '../../../src/speech/voiceConfig';
 import type { HubFile, Workshop } from '../hub';
@@ -13,6 +14,8 @@ export interface VoiceSource {
   parseConfig(json: string): ModelConfig;
   readStyles?(workshop: Workshop): Promise<Uint8Array>;
 }
+
+export const tokenIdsSchema = z.record(z.string(), z.number());
 
 const MISAKI_ALPHABETS: Partial<Record<PackId, VoiceConfig['alphabet']>> = {
   'en-us': 'misaki-american',
