@@ -1,4 +1,4 @@
-import { networkInterfaces } from 'node:os';
+import { lanNetwork } from 'lan-network';
 import { startDevBackend } from '../backend/startDevBackend';
 import { startMetro, untilMetroAnswers } from './metro';
 import type { Preview } from './preview';
@@ -9,15 +9,11 @@ interface PhoneOptions {
   ports: { preview: number; backend: number };
 }
 
-function addressOnLocalNetwork(): string {
-  const addresses = Object.values(networkInterfaces()).flat();
-  return addresses.find((one) => one?.family === 'IPv4' && !one.internal)?.address ?? '127.0.0.1';
-}
-
 /** Starts the backend and Metro where a development build on the same network can reach them. */
 export async function startForPhone(options: PhoneOptions): Promise<Preview> {
   const { databaseUrl, voicesDir, ports } = options;
-  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? addressOnLocalNetwork();
+  // As Expo chooses the address in its QR code.
+  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork()).address;
   const backend = await startDevBackend({
     databaseUrl,
     voicesDir,
