@@ -19,6 +19,9 @@ export function followClips({ db, output, reportError, store, deck, transport }:
 
   function ranDry(reading: Reading, cue: Cue): void {
     reading.finishCue(cue.id);
+    // The listener may have renewed, or fetched the voice, since rendering ahead met these.
+    const problem = reading.feeder.problem();
+    if (problem === 'readOnly' || problem === 'voiceUnavailable') reading.feeder.forgetProblem();
     if (reading.isOutOfAudio() && reading.feeder.frontier() === null) return transport.finish();
 
     const stop = deck.plannedStop(cue, reading.spot());

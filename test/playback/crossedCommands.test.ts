@@ -73,3 +73,16 @@ test.each([
 
   expect(await listener.listen(2 * SECOND)).toEqual([]);
 });
+
+test('a book that stops being read-only while it plays does not pause for it', async () => {
+  const { player, play, listen, plan, state } = await setUp();
+  await player.open('novel');
+  await listen(10 * SECOND);
+  plan.readOnly = true;
+  await play(2 * SECOND);
+
+  plan.readOnly = false;
+  await listen(MINUTE);
+
+  expect(state().status.kind).toBe('playing');
+});
