@@ -5,7 +5,7 @@ import { useServices } from './useServices';
 import { useStored, useStoredRevision } from './useStored';
 
 export interface CachePart {
-  name: string;
+  name?: string;
   only?: { bookId: string } | { voiceId: string };
 }
 
@@ -30,11 +30,12 @@ export function useAudioCache(): AudioCache {
 
   return {
     usage,
-    askToClear: (chosen = { name: 'every book' }) => setPart(chosen),
+    askToClear: (chosen = {}) => setPart(chosen),
     question: part && (
       <Prompt
-        title="Clear saved audio?"
-        text={`The audio of ${part.name} will be made again when you play it. Your books and your place in them stay.`}
+        title={part.only ? 'Clear this audio?' : 'Clear all saved audio?'}
+        subject={part.name}
+        text="It is made again when you play. Your books and your place in them stay."
         actions={[
           { label: 'Clear audio', look: 'destructive', onPress: clear },
           { label: 'Keep it', onPress: dismiss },

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { CATALOG_PAGE_SIZE } from '../../src/api/contract';
+import { CATALOG_PAGE_SIZE, MAX_QUERY_LENGTH } from '../../src/api/contract';
 import { launchApp, press } from '../support/launchApp';
 import { startScriptedBackend } from './scriptedBackend';
 
@@ -35,6 +35,17 @@ test('the language filter leaves only that language', async () => {
 
   await waitFor(() => expect(screen.getAllByRole('button', { name: /^Download/ })).toHaveLength(1));
   expect(await screen.findByText('Le Café des étoiles')).toBeVisible();
+});
+
+test('the search field takes no more than the backend accepts', async () => {
+  await launchApp();
+
+  await press('Discover', 'tab');
+
+  expect(await screen.findByLabelText('Find a free book')).toHaveProp(
+    'maxLength',
+    MAX_QUERY_LENGTH,
+  );
 });
 
 test('a refused download shows a notice and creates no book', async () => {

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Image, Text, View } from 'react-native';
 import { clothFor } from '../../theme';
+import { hasWords } from '../../utils/words';
 import { styles } from './BookCover.styles';
 
 const HEIGHT_PER_WIDTH = 3 / 2;
@@ -36,7 +37,7 @@ export function BookCover({ title, uri, width }: BookCoverProps): ReactElement {
             numberOfLines={6}
             style={[styles.lettering, { fontSize, lineHeight: fontSize * 1.25 }]}
           >
-            {fitsTitle ? title : Array.from(title)[0]}
+            {fitsTitle ? title : Array.from(title).find(hasWords)}
           </Text>
         </View>
       )}

@@ -17,6 +17,8 @@ interface BookTileProps {
   fraction: number;
   readOnly: boolean;
   coverWidth: number;
+  /** Sets the words beside the cover instead of under it. */
+  asRow: boolean;
   onOpen(): void;
   onManage(): void;
 }
@@ -27,7 +29,8 @@ function describeProgress(fraction: number): string {
 }
 
 export function BookTile(props: BookTileProps): ReactElement {
-  const { title, author, coverUri, fraction, readOnly, coverWidth, onOpen, onManage } = props;
+  const { title, author, coverUri, fraction, readOnly, coverWidth, asRow, onOpen, onManage } =
+    props;
   const progress = describeProgress(fraction);
   return (
     <Tappable
@@ -36,24 +39,26 @@ export function BookTile(props: BookTileProps): ReactElement {
       onAccessibilityAction={onManage}
       onPress={onOpen}
       onLongPress={onManage}
-      style={styles.tile}
+      style={[styles.tile, asRow && styles.row]}
     >
       <BookCover title={title} uri={coverUri} width={coverWidth} />
-      <ProgressBar fraction={fraction} />
-      <View>
-        <AppText variant="bookTitle" numberOfLines={3}>
-          {title}
-        </AppText>
-        {author !== '' && (
-          <AppText variant="supporting" color="inkSoft" numberOfLines={2}>
-            {author}
+      <View style={[styles.caption, asRow && styles.captionBeside]}>
+        <ProgressBar fraction={fraction} />
+        <View>
+          <AppText variant="bookTitle" numberOfLines={3}>
+            {title}
           </AppText>
-        )}
-        <View style={styles.status}>
-          {readOnly && <Icon name="lock" size={14} color="inkSoft" />}
-          <AppText variant="caption" color={fraction === 1 ? 'positive' : 'inkSoft'}>
-            {readOnly ? 'Read-only' : progress}
-          </AppText>
+          {author !== '' && (
+            <AppText variant="supporting" color="inkSoft" numberOfLines={2}>
+              {author}
+            </AppText>
+          )}
+          <View style={styles.status}>
+            {readOnly && <Icon name="lock" size={14} color="inkSoft" besideText />}
+            <AppText variant="caption" color={fraction === 1 && !readOnly ? 'positive' : 'inkSoft'}>
+              {readOnly ? 'Read-only' : progress}
+            </AppText>
+          </View>
         </View>
       </View>
     </Tappable>

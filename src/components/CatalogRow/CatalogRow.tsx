@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { BookCover } from '../BookCover';
 import { Button, type ButtonProps } from '../Button';
@@ -7,7 +8,7 @@ import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { COVER_WIDTH, useStyles } from './CatalogRow.styles';
 
-const NARROWEST_WORDS = 150;
+const NARROWEST_WORDS = 110;
 
 interface CatalogRowProps {
   title: string;
@@ -23,26 +24,28 @@ interface CatalogRowProps {
 export function CatalogRow(props: CatalogRowProps): ReactElement {
   const { title, author, language, coverUrl, fraction, failure, action } = props;
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, hasLargeText } = useTheme();
   return (
     <View style={styles.row}>
-      <BookCover title={title} uri={coverUrl} width={COVER_WIDTH} />
+      {!hasLargeText && <BookCover title={title} uri={coverUrl} width={COVER_WIDTH} />}
       <View style={styles.body}>
-        <View style={styles.summary}>
-          <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
-            <AppText variant="bookTitle" numberOfLines={4}>
-              {title}
-            </AppText>
-            {author !== '' && (
-              <AppText variant="supporting" color="inkSoft" numberOfLines={2}>
-                {author}
+        <View>
+          <AppText variant="bookTitle" numberOfLines={3}>
+            {title}
+          </AppText>
+          <View style={styles.summary}>
+            <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
+              {author !== '' && (
+                <AppText variant="supporting" color="inkSoft" numberOfLines={2}>
+                  {author}
+                </AppText>
+              )}
+              <AppText variant="caption" color="inkSoft">
+                {language}
               </AppText>
-            )}
-            <AppText variant="caption" color="inkSoft">
-              {language}
-            </AppText>
+            </View>
+            <Button size="compact" spokenLabel={`${action.label} ${title}`} {...action} />
           </View>
-          <Button size="compact" spokenLabel={`${action.label} ${title}`} {...action} />
         </View>
         {fraction !== null && <ProgressBar fraction={fraction} label={`Downloading ${title}`} />}
         {failure !== null && <Notice icon="alert" text={failure} />}

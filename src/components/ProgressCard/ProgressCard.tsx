@@ -10,18 +10,21 @@ import { useStyles } from './ProgressCard.styles';
 interface ProgressCardProps {
   title: string;
   detail: string;
+  /** For a detail of any length, such as a file's name. */
+  detailLines?: number;
   fraction: number;
   action: ButtonProps;
 }
 
 /** Long work that is under way, with a way to stop it. */
-export function ProgressCard({ title, detail, fraction, action }: ProgressCardProps): ReactElement {
+export function ProgressCard(props: ProgressCardProps): ReactElement {
+  const { title, detail, detailLines, fraction, action } = props;
   const styles = useStyles();
   return (
     <View style={styles.card}>
       <Announcement text={`${title}. ${detail}`} />
       <AppText variant="strong">{title}</AppText>
-      <AppText variant="supporting" color="inkSoft">
+      <AppText variant="supporting" color="inkSoft" numberOfLines={detailLines}>
         {detail}
       </AppText>
       <View style={styles.footer}>

@@ -8,6 +8,8 @@ import { useStyles } from './Row.styles';
 
 export interface RowProps extends AccessibilityProps {
   title: string;
+  /** For a title of any length, such as a book's. */
+  titleLines?: number;
   detail?: string;
   /** The current choice, shown after the title. */
   value?: string;
@@ -19,7 +21,17 @@ export interface RowProps extends AccessibilityProps {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { title, detail, value, icon, destructive, trailing, onPress, ...accessibility } = props;
+  const {
+    title,
+    titleLines,
+    detail,
+    value,
+    icon,
+    destructive,
+    trailing,
+    onPress,
+    ...accessibility
+  } = props;
   const styles = useStyles();
   const { hasLargeText } = useTheme();
   const chevron = onPress && <Icon name="forward" size={18} color="inkSoft" />;
@@ -32,7 +44,11 @@ export function Row(props: RowProps): ReactElement {
       )}
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <AppText color={destructive ? 'alert' : 'ink'} style={styles.wrapping}>
+          <AppText
+            color={destructive ? 'alert' : 'ink'}
+            numberOfLines={titleLines}
+            style={styles.wrapping}
+          >
             {title}
           </AppText>
           {value !== undefined && (

@@ -5,16 +5,16 @@ import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useStyles } from './SearchField.styles';
 
-const MAX_QUERY_LENGTH = 200;
-
 interface SearchFieldProps {
   label: string;
   value: string;
   onChange(value: string): void;
   autoFocus?: boolean;
+  maxLength?: number;
 }
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField(props: SearchFieldProps): ReactElement {
+  const { label, value, onChange, autoFocus, maxLength } = props;
   const styles = useStyles();
   const inputColors = useInputColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -32,7 +32,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={maxLength}
         {...inputColors}
         style={styles.input}
       />

@@ -63,7 +63,7 @@ export function CatalogResults({ query, language, downloads }: CatalogResultsPro
       <EmptyState
         picture="search"
         headline="No books found"
-        text="Try fewer words, or another language."
+        text={language === null ? 'Try fewer or other words.' : 'Try another language.'}
       />
     );
   }
@@ -72,10 +72,10 @@ export function CatalogResults({ query, language, downloads }: CatalogResultsPro
     if (results.isFetchingNextPage) return <CatalogRowSkeleton />;
     if (results.isFetchNextPageError) {
       const retry = { label: 'Retry', onPress: results.fetchNextPage };
-      return <Notice icon="alert" text={failure} actions={[retry]} />;
+      return <Notice icon="alert" text="More books didn't load." actions={[retry]} />;
     }
     return (
-      <AppText variant="supporting" color="inkSoft" centered style={styles.credit}>
+      <AppText variant="supporting" color="inkSoft" centered>
         Public-domain books from Project Gutenberg
       </AppText>
     );
@@ -97,6 +97,7 @@ export function CatalogResults({ query, language, downloads }: CatalogResultsPro
         </AppText>
       }
       ListFooterComponent={footer()}
+      ListFooterComponentStyle={!results.isFetchingNextPage && styles.footer}
     />
   );
 }

@@ -4,5 +4,5 @@ import { space } from '../../theme';
 export const styles = StyleSheet.create({
   loading: { flex: 1, overflow: 'hidden' },
   heading: { paddingTop: space.md },
-  credit: { paddingTop: space.lg },
+  footer: { paddingTop: space.lg },
 });

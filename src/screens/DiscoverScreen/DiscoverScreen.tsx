@@ -1,25 +1,21 @@
 import { type ReactElement, useState } from 'react';
-import { ChipStrip } from '../../components/ChipStrip';
+import { MAX_QUERY_LENGTH } from '../../api/contract';
 import { EmptyState } from '../../components/EmptyState';
 import { Inset } from '../../components/Inset';
+import { LanguageStrip } from '../../components/LanguageStrip';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { TopBar } from '../../components/TopBar';
 import { useAddBook } from '../../hooks/useAddBook';
 import { useSettled } from '../../hooks/useSettled';
 import { useCondition } from '../../hooks/useStores';
-import { languageName } from '../../utils/languageName';
 import { VOICE_PROFILES } from '../../voices/catalog';
 import { CatalogResults } from './CatalogResults';
 import { useCatalogDownloads } from './useCatalogDownloads';
 
 const TYPING_PAUSE_MS = 300;
 
-const SPOKEN_LANGUAGES = new Set(VOICE_PROFILES.map((voice) => voice.language));
-const LANGUAGE_FILTERS = [
-  { value: null, label: 'All languages' },
-  ...Array.from(SPOKEN_LANGUAGES, (code) => ({ value: code, label: languageName(code) })),
-];
+const SPOKEN_LANGUAGES = [...new Set(VOICE_PROFILES.map((voice) => voice.language))];
 
 export function DiscoverScreen(): ReactElement {
   const isOnline = useCondition('online');
@@ -35,9 +31,14 @@ export function DiscoverScreen(): ReactElement {
       {isOnline ? (
         <>
           <Inset>
-            <SearchField label="Find a free book" value={typed} onChange={setTyped} />
+            <SearchField
+              label="Find a free book"
+              value={typed}
+              onChange={setTyped}
+              maxLength={MAX_QUERY_LENGTH}
+            />
           </Inset>
-          <ChipStrip options={LANGUAGE_FILTERS} selected={language} onSelect={setLanguage} />
+          <LanguageStrip languages={SPOKEN_LANGUAGES} selected={language} onSelect={setLanguage} />
           <CatalogResults query={query} language={language} downloads={downloads} />
         </>
       ) : (

@@ -14,6 +14,7 @@ import { ManageBookSheet } from './ManageBookSheet';
 
 const GUTTER = space.lg;
 const NARROWEST_TILE = 110;
+const ROW_COVER_WIDTH = 60;
 
 const NOTHING_HERE: Record<LibraryShelf, string> = {
   all: 'No book matches',
@@ -25,6 +26,7 @@ interface GridTileProps {
   book: Book;
   fraction: number;
   coverWidth: number;
+  asRow: boolean;
   onManage(): void;
 }
 
@@ -53,9 +55,9 @@ export function BookGrid({ query, shelf }: { query: string; shelf: LibraryShelf 
   const { data: progress = {} } = useStored(['progress', revision], player.progressByBook);
 
   const books = arrangeBooks(allBooks, { query, shelf, order, progress });
-  const coverWidth = (width - 3 * GUTTER) / 2;
-  // With large text, a title needs the whole width.
-  const columnCount = coverWidth >= NARROWEST_TILE * fontScale ? 2 : 1;
+  const tileWidth = (width - 3 * GUTTER) / 2;
+  // With large text, half the width is too little for a title.
+  const asRows = tileWidth < NARROWEST_TILE * fontScale;
 
   return (
     <>
@@ -63,19 +65,24 @@ export function BookGrid({ query, shelf }: { query: string; shelf: LibraryShelf 
         <EmptyState
           picture={query === '' ? 'book' : 'search'}
           headline={NOTHING_HERE[query === '' ? shelf : 'all']}
-          text={query === '' ? 'Choose All to see your books.' : 'Try fewer or other words.'}
+          text={
+            shelf === 'all' ? 'Try fewer or other words.' : 'Choose All to see your other books.'
+          }
         />
       ) : (
         <LongList
+          // FlashList would keep the grid's heights when the text size changes.
+          key={asRows ? 'rows' : 'grid'}
           data={books}
-          numColumns={columnCount}
+          numColumns={asRows ? 1 : 2}
           keyExtractor={(book) => book.id}
           contentContainerStyle={{ paddingHorizontal: GUTTER / 2 }}
           renderItem={({ item: book }) => (
             <GridTile
               book={book}
               fraction={progress[book.id] ?? 0}
-              coverWidth={coverWidth}
+              coverWidth={asRows ? ROW_COVER_WIDTH : tileWidth}
+              asRow={asRows}
               onManage={() => setManagedBook(book)}
             />
           )}

@@ -1,9 +1,7 @@
 import { type ReactElement, useContext, useRef, useState } from 'react';
 import type { LibraryShelf } from '../../books/arrangeBooks';
 import { ChipStrip } from '../../components/ChipStrip';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Illustration } from '../../components/Illustration';
 import { Inset } from '../../components/Inset';
 import { ProgressCard } from '../../components/ProgressCard';
 import { Screen } from '../../components/Screen';
@@ -16,6 +14,7 @@ import { useServices } from '../../hooks/useServices';
 import { useLibrary } from '../../hooks/useStores';
 import type { TabProps } from '../../types/routes';
 import { BookGrid } from './BookGrid';
+import { NoBooksYet } from './NoBooksYet';
 import { SortSheet } from './SortSheet';
 
 const SHELVES: { value: LibraryShelf; label: string }[] = [
@@ -33,6 +32,7 @@ function ImportProgress(): ReactElement | null {
       <ProgressCard
         title="Importing"
         detail={importing.name}
+        detailLines={2}
         fraction={importing.fraction}
         action={{ label: 'Cancel', spokenLabel: 'Cancel import', onPress: library.cancelImport }}
       />
@@ -96,20 +96,7 @@ export function LibraryScreen({ navigation }: TabProps<'Library'>): ReactElement
           <BookGrid query={query ?? ''} shelf={shelf} />
         </>
       ) : (
-        <EmptyState
-          picture={<Illustration name="shelf" />}
-          headline="Import a book or browse free books"
-          text="Any EPUB or PDF becomes an audiobook, right on your phone."
-          actions={[
-            { label: 'Import a book', icon: 'add', onPress: importBook },
-            {
-              label: 'Browse free books',
-              icon: 'compass',
-              look: 'tinted',
-              onPress: () => navigation.navigate('Discover'),
-            },
-          ]}
-        />
+        <NoBooksYet onImport={importBook} onBrowse={() => navigation.navigate('Discover')} />
       )}
       {isSorting && <SortSheet onClose={() => setIsSorting(false)} />}
       {refusal}

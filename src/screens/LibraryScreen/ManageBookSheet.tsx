@@ -37,7 +37,8 @@ export function ManageBookSheet({ book, onClose }: ManageBookProps): ReactElemen
       return (
         <Prompt
           title="Delete this book?"
-          text={`${book.title} will leave your library, with its audio, your bookmarks and your place in it.`}
+          subject={book.title}
+          text="Its audio, your bookmarks and your place in it will be deleted too."
           actions={[
             { label: 'Delete book', look: 'destructive', onPress: deleteBook },
             { label: 'Keep it', onPress: onClose },

@@ -19,7 +19,7 @@ const STEPS: { picture: IllustrationName; headline: string; text: string }[] = [
   {
     picture: 'shelf',
     headline: 'Import a book',
-    text: 'Add an EPUB or a PDF from your phone, or pick a free classic. Your books stay with you, and you need no account.',
+    text: 'Add an EPUB or a PDF from your phone, or pick a free classic. You need no account.',
   },
   {
     picture: 'voice',
@@ -61,7 +61,12 @@ export function OnboardingScreen({ navigation }: StackProps<'Onboarding'>): Reac
       </TopBar>
       <GestureDetector gesture={swipe}>
         <View style={styles.step}>
-          <EmptyState picture={<Illustration name={picture} />} headline={headline} text={text} />
+          <EmptyState
+            key={stepIndex}
+            picture={<Illustration name={picture} />}
+            headline={headline}
+            text={text}
+          />
         </View>
       </GestureDetector>
       <Announcement text={`${headline}. ${text}`} />

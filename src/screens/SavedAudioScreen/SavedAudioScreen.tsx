@@ -19,11 +19,12 @@ import { styles } from './SavedAudioScreen.styles';
 export function SavedAudioScreen({ navigation }: StackProps<'SavedAudio'>): ReactElement {
   const { usage, askToClear, question } = useAudioCache();
 
-  function renderPart(key: string, part: CachePart, bytes: number): ReactElement {
+  function renderPart(key: string, part: Required<CachePart>, bytes: number): ReactElement {
     return (
       <Row
         key={key}
         title={part.name}
+        titleLines={2}
         detail={formatSize(bytes)}
         aria-label={`Clear the audio of ${part.name}, ${formatSize(bytes)}`}
         trailing={<Icon name="trash" size={20} color="inkSoft" />}
@@ -51,7 +52,8 @@ export function SavedAudioScreen({ navigation }: StackProps<'SavedAudio'>): Reac
               label="Cache used"
             />
             <AppText variant="supporting" color="inkSoft">
-              Past {formatSize(usage.limitBytes)}, the chapters you played longest ago make room.
+              Inkhum keeps up to {formatSize(usage.limitBytes)}. After that, it clears the chapters
+              you played longest ago.
             </AppText>
           </View>
           <RowGroup label="By book">
