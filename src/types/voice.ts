@@ -16,7 +16,7 @@ export interface VoiceProfile {
   /** The bundled preview's path from the project's root, or null if none has been rendered. */
   sampleAsset: string | null;
   /** The works that the voice is made from, as their licences ask us to name them. */
-  credits: { work: string; licence: string }[];
+  credits: { work: string; address: string; licence: string }[];
 }
 
 export interface Voice extends VoiceProfile {

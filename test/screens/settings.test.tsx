@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { PALETTES } from '../../src/theme';
 import { launchApp, press } from '../support/launchApp';
 import { playBook } from '../support/listening';
@@ -49,17 +50,36 @@ test('clearing the cache removes the audio that was heard', async () => {
   await waitFor(async () => expect(await app.phone.files.size(filePath)).toBeNull());
 });
 
-test('Settings lists a respelling until it is removed', async () => {
+describe('a respelling made in Settings', () => {
+  beforeEach(async () => {
+    await launchApp();
+    await press('Settings', 'tab');
+    await press(/^Pronunciations/);
+    await press('Respell a word');
+    fireEvent.changeText(await screen.findByLabelText('Printed word'), 'Niamh');
+    fireEvent.changeText(await screen.findByLabelText('Say it as'), 'neev');
+    await press('Save');
+  });
+
+  test('is listed', async () => {
+    expect(await screen.findByText('Said as “neev”')).toBeVisible();
+  });
+
+  test('can be removed', async () => {
+    await press(/Said as “neev”/);
+    await press('Remove this respelling');
+
+    expect(await screen.findByText('Have names said your way')).toBeVisible();
+  });
+});
+
+test("a licence's row opens its full text", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await launchApp();
   await press('Settings', 'tab');
-  await press(/^Pronunciations/);
-  await press('Respell a word');
-  fireEvent.changeText(await screen.findByLabelText('Printed word'), 'Niamh');
-  fireEvent.changeText(await screen.findByLabelText('Say it as'), 'neev');
-  await press('Save');
+  await press('Licences');
 
-  await press(/Said as “neev”/);
-  await press('Remove this respelling');
+  await press(/^MIT/, 'link');
 
-  expect(await screen.findByText('Have names said your way')).toBeVisible();
+  expect(openUrl).toHaveBeenCalledWith('https://opensource.org/license/mit');
 });

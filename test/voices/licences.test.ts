@@ -3,12 +3,15 @@ import { dependencies } from '../../package.json';
 import { licences } from '../../src/screens/LegalScreen/licences';
 import { VOICE_PROFILES } from '../../src/voices/catalog';
 
-const paragraphs = licences.parts.flatMap((part) => part.paragraphs);
-const isShown = (...texts) => paragraphs.some((line) => texts.every((text) => line.includes(text)));
+const paragraphs = licences.parts.flatMap((part) => part.paragraphs ?? []);
+const links = licences.parts
+  .flatMap((part) => part.links ?? [])
+  .map((link) => Object.values(link).join(': '));
+const isShown = (...texts) => links.some((link) => texts.every((text) => link.includes(text)));
 
 test('every voice is named beside each work that it is made from', () => {
   const uncredited = VOICE_PROFILES.filter(
-    ({ name, credits }) => !credits.every(({ work, licence }) => isShown(work, licence, name)),
+    ({ name, credits }) => !credits.every((credit) => isShown(name, ...Object.values(credit))),
   );
 
   expect(uncredited).toEqual([]);

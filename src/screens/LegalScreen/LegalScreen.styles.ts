@@ -1,4 +1,4 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 
-export const styles = StyleSheet.create({ part: { gap: space.sm } });
+export const styles = StyleSheet.create({ part: { gap: space.md } });

@@ -1,16 +1,18 @@
 import { VOICE_PROFILES } from '../../voices/catalog';
-import type { LegalPage } from './legalPage';
+import type { LegalLink, LegalPage } from './legalPage';
 
-/** A line for each work that voices come from, naming those voices. */
-function voiceCredits(): string[] {
-  const namesByCredit = new Map<string, Set<string>>();
-  for (const voice of VOICE_PROFILES) {
-    for (const { work, licence } of voice.credits) {
-      const credit = `${work} (${licence})`;
-      namesByCredit.set(credit, (namesByCredit.get(credit) ?? new Set<string>()).add(voice.name));
-    }
-  }
-  return Array.from(namesByCredit, ([credit, names]) => `${credit}: ${[...names].join(', ')}.`);
+/** A link to each work that voices come from, naming those voices. */
+function voiceCredits(): LegalLink[] {
+  const credits = new Set(VOICE_PROFILES.flatMap((voice) => voice.credits));
+  return Array.from(credits, (credit) => {
+    const voices = VOICE_PROFILES.filter((voice) => voice.credits.includes(credit));
+    const names = new Set(voices.map((voice) => voice.name));
+    return {
+      title: `${credit.work} (${credit.licence})`,
+      detail: `Heard in ${[...names].join(', ')}`,
+      address: credit.address,
+    };
+  });
 }
 
 export const licences: LegalPage = {
@@ -48,8 +50,8 @@ export const licences: LegalPage = {
       heading: 'Voices',
       paragraphs: [
         'The voices are synthetic, and were made from the works below, whose makers do not endorse Inkhum. We have adapted each voice to run faster on a phone.',
-        ...voiceCredits(),
       ],
+      links: voiceCredits(),
     },
     {
       heading: 'Software',
@@ -59,14 +61,14 @@ export const licences: LegalPage = {
     },
     {
       heading: 'The licences in full',
-      paragraphs: [
-        'Apache 2.0: apache.org/licenses/LICENSE-2.0',
-        'CC BY 4.0: creativecommons.org/licenses/by/4.0',
-        'CC BY 3.0: creativecommons.org/licenses/by/3.0',
-        'CC BY 2.0 FR: creativecommons.org/licenses/by/2.0/fr',
-        'CC0: creativecommons.org/publicdomain/zero/1.0',
-        'MIT: opensource.org/license/mit',
-        'SIL Open Font License 1.1: openfontlicense.org',
+      links: [
+        { title: 'Apache 2.0', address: 'apache.org/licenses/LICENSE-2.0' },
+        { title: 'CC BY 4.0', address: 'creativecommons.org/licenses/by/4.0' },
+        { title: 'CC BY 3.0', address: 'creativecommons.org/licenses/by/3.0' },
+        { title: 'CC BY 2.0 FR', address: 'creativecommons.org/licenses/by/2.0/fr' },
+        { title: 'CC0', address: 'creativecommons.org/publicdomain/zero/1.0' },
+        { title: 'MIT', address: 'opensource.org/license/mit' },
+        { title: 'SIL Open Font License 1.1', address: 'openfontlicense.org' },
       ],
     },
   ],
