@@ -169,7 +169,11 @@ export function createSession(parts: Parts): Session {
       return reopen(bookId);
     },
     reopen,
-    warmUp,
+    warmUp: (bookId) =>
+      warmUp(bookId).catch((error) => {
+        // A book that has been let go of may have been deleted under it.
+        if (warmingBookId === bookId) throw error;
+      }),
     close(bookId) {
       if (warmingBookId === bookId) warmingBookId = null;
       if (!isOpen(bookId)) return;

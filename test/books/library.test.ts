@@ -242,7 +242,8 @@ test('a book that could not be deleted returns to the shelf', async () => {
 });
 
 test('a book that is being deleted does not count against an import', async () => {
-  const { add, library } = await openLibrary(roomForOne);
+  const releaseBook = () => new Promise((resolve) => setImmediate(resolve));
+  const { add, library } = await openLibrary({ ...roomForOne, releaseBook });
   const { book } = await add(shortNovel());
   const sequel = await incomingFile(shortNovel({ title: 'A Much Longer Sequel' }));
 

@@ -38,6 +38,14 @@ test('a book deleted while its warm-up waits for the voice is not rendered', asy
   expect(speaker.renders.flatMap(({ words }) => words)).not.toContain('unwanted');
 });
 
+test('a book deleted while its warm-up reads it is not reported as a fault', async () => {
+  const { player, db, takeReports } = await setUp();
+
+  await Promise.all([player.warmUp('novel'), player.release('novel'), deleteBook(db, 'novel')]);
+
+  expect(takeReports()).toEqual([]);
+});
+
 test('launching the app does not count as opening the last book', async () => {
   const { play, killAndRelaunch, db } = await setUp();
   await play(6 * SECOND);
