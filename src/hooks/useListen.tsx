@@ -12,6 +12,8 @@ type StartingPoint = 'resume' | { chapterIndex: number } | Place;
 interface Listen {
   /** Opens the book, shows the Player and plays. */
   start(book: Book, from: StartingPoint): void;
+  /** Opens the book and shows its text, without playing it. */
+  showText(bookId: string): void;
   /** Plays or pauses the open book, and stays on this screen. */
   toggle(): void;
   /** The screen renders this. It asks before a voice reads a book in another language. */
@@ -36,9 +38,13 @@ export function useListen(): Listen {
     else play().catch(showFailure);
   }
 
-  async function showAndPlay(bookId: string, from: StartingPoint): Promise<void> {
+  async function show(bookId: string): Promise<void> {
     await player.open(bookId);
     navigation.navigate('Player', undefined, { pop: true });
+  }
+
+  async function showAndPlay(bookId: string, from: StartingPoint): Promise<void> {
+    await show(bookId);
     if (from === 'resume') await player.play();
     else if ('segmentIndex' in from) await player.playFrom(bookId, from);
     else await player.playChapter(bookId, from.chapterIndex);
@@ -56,6 +62,10 @@ export function useListen(): Listen {
 
   return {
     start: (book, from) => playOrAsk(book, () => showAndPlay(book.id, from)),
+    showText(bookId) {
+      settings.setState({ playerView: 'text' });
+      show(bookId).catch(showFailure);
+    },
     toggle() {
       const { book, status } = player.store.getState();
       if (status.kind === 'playing') player.pause();

@@ -10,7 +10,9 @@ import { useStyles } from './ChapterRow.styles';
 
 interface ChapterRowProps {
   title: string;
+  /** At 1x. */
   lengthMs: number;
+  speed: number;
   heardFraction: number;
   cachedFraction: number;
   current: boolean;
@@ -18,13 +20,13 @@ interface ChapterRowProps {
 }
 
 export function ChapterRow(props: ChapterRowProps): ReactElement {
-  const { title, lengthMs, heardFraction, cachedFraction, current, onPlay } = props;
+  const { title, lengthMs, speed, heardFraction, cachedFraction, current, onPlay } = props;
   const styles = useStyles();
   const isCached = cachedFraction === 1;
 
-  const facts = [formatLength(lengthMs)];
+  const facts = [formatLength(lengthMs / speed)];
   if (heardFraction === 1) facts.push('Heard');
-  else if (heardFraction > 0) facts.push(`${formatPercent(heardFraction)} heard`);
+  else if (heardFraction >= 0.01) facts.push(`${formatPercent(heardFraction)} heard`);
   if (isCached) facts.push('Audio ready');
   else if (cachedFraction >= 0.01) facts.push(`${formatPercent(cachedFraction)} ready`);
 
@@ -44,7 +46,7 @@ export function ChapterRow(props: ChapterRowProps): ReactElement {
         </AppText>
         {current && <ProgressBar fraction={heardFraction} />}
       </View>
-      {isCached && <Icon name="check" size={20} color="positive" />}
+      {isCached && <Icon name="storage" size={20} color="positive" />}
     </Tappable>
   );
 }

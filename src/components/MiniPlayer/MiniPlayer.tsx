@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { LARGE_TEXT_SCALE, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { BookCover } from '../BookCover';
 import { IconButton } from '../IconButton';
 import { Tappable } from '../Tappable';
 import { COVER_WIDTH, useStyles } from './MiniPlayer.styles';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: LARGE_TEXT_SCALE };
 
 interface MiniPlayerProps {
   title: string;
@@ -19,6 +22,7 @@ interface MiniPlayerProps {
 export function MiniPlayer(props: MiniPlayerProps): ReactElement {
   const { title, detail, coverUri, heardPercent, playing, onOpen, onToggle } = props;
   const styles = useStyles();
+  const { hasLargeText } = useTheme();
   return (
     <View style={styles.card}>
       <Tappable
@@ -26,12 +30,12 @@ export function MiniPlayer(props: MiniPlayerProps): ReactElement {
         onPress={() => onOpen()}
         style={styles.book}
       >
-        <BookCover title={title} uri={coverUri} width={COVER_WIDTH} />
+        {!hasLargeText && <BookCover title={title} uri={coverUri} width={COVER_WIDTH} />}
         <View style={styles.words}>
-          <AppText variant="bookTitle" numberOfLines={1}>
+          <AppText variant="bookTitle" {...ONE_LINE}>
             {title}
           </AppText>
-          <AppText variant="caption" color="inkSoft" numberOfLines={1}>
+          <AppText variant="caption" color="inkSoft" {...ONE_LINE}>
             {detail}
           </AppText>
         </View>

@@ -48,10 +48,6 @@ export function RespellForm(props: RespellFormProps): ReactElement {
 
   return (
     <>
-      <AppText variant="supporting" color="inkSoft">
-        Spell it as it sounds, like “neev” for Niamh. Every book will say it that way, and still
-        show it as printed.
-      </AppText>
       {asksForWord && (
         <TextField
           {...AS_TYPED}
@@ -71,6 +67,11 @@ export function RespellForm(props: RespellFormProps): ReactElement {
         onChangeText={(sayAs) => edit({ sayAs })}
         onSubmitEditing={hear}
       />
+      {/* Below the fields, or with large text it would push them under the keyboard. */}
+      <AppText variant="supporting" color="inkSoft">
+        Spell it as it sounds, like “neev” for Niamh. Every book will say it that way, and still
+        show it as printed.
+      </AppText>
       {problem && <Notice icon="alert" text={problem} />}
       <View style={styles.actions}>
         <View style={styles.action}>

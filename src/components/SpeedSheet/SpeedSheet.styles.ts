@@ -1,13 +1,20 @@
-import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { corner, space, themedStyles } from '../../theme';
 
-export const styles = StyleSheet.create({
+export const useStyles = themedStyles((colors) => ({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   slider: { flex: 1 },
   shortcuts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: space.xs,
+    borderRadius: corner.control,
+    backgroundColor: colors.well,
   },
-});
+  shortcut: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.control,
+  },
+  threeToARow: { flexBasis: '33%' },
+  chosen: { backgroundColor: colors.accent },
+}));

@@ -1,16 +1,17 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useTheme } from '../../theme';
 import { SPEED } from '../../types/settings';
 import { formatSpeed } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Chip } from '../Chip';
 import { IconButton } from '../IconButton';
 import { Sheet } from '../Sheet';
 import { Slider } from '../Slider';
-import { styles } from './SpeedSheet.styles';
+import { Tappable } from '../Tappable';
+import { useStyles } from './SpeedSheet.styles';
 
-const SHORTCUTS = [1, 1.2, 1.5, 2, 3];
+const SHORTCUTS = [0.8, 1, 1.2, 1.5, 2, 3];
 
 interface SpeedSheetProps {
   title: string;
@@ -24,6 +25,8 @@ interface SpeedSheetProps {
 
 export function SpeedSheet(props: SpeedSheetProps): ReactElement {
   const { title, speed, topSpeed, warning, onChange, onClose } = props;
+  const styles = useStyles();
+  const { hasLargeText } = useTheme();
   const [dragged, setDragged] = useState<number | null>(null);
   return (
     <Sheet title={title} onClose={onClose}>
@@ -67,15 +70,23 @@ export function SpeedSheet(props: SpeedSheetProps): ReactElement {
       </View>
       <View style={styles.shortcuts}>
         {SHORTCUTS.map((shortcut) => (
-          <Chip
+          <Tappable
             key={shortcut}
-            label={formatSpeed(shortcut)}
-            selected={shortcut === speed}
+            aria-selected={shortcut === speed}
             onPress={() => onChange(shortcut)}
-          />
+            style={[
+              styles.shortcut,
+              hasLargeText && styles.threeToARow,
+              shortcut === speed && styles.chosen,
+            ]}
+          >
+            <AppText variant="control" color={shortcut === speed ? 'onAccent' : 'ink'}>
+              {formatSpeed(shortcut)}
+            </AppText>
+          </Tappable>
         ))}
       </View>
-      <Button label="Done" onPress={onClose} />
+      <Button label="Done" look="tinted" onPress={onClose} />
     </Sheet>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { LARGE_TEXT_SCALE } from '../../theme';
 import { SYNC_OFFSET_MS } from '../../types/settings';
 import { Adjustable } from '../Adjustable';
 import { AppText } from '../AppText';
@@ -67,7 +68,12 @@ export function SyncDial({ offsetMs, onChange }: SyncDialProps): ReactElement {
               />
             ))}
           </View>
-          <AppText variant="caption" color="inkSoft" centered>
+          <AppText
+            variant="caption"
+            color="inkSoft"
+            centered
+            maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+          >
             Sync {describe(offsetMs)}
           </AppText>
         </View>

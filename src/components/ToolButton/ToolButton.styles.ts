@@ -1,16 +1,12 @@
 import { corner, space, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles((colors) => ({
-  target: { justifyContent: 'center' },
-  pill: {
-    flexDirection: 'row',
+  tool: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    minHeight: 34,
-    paddingHorizontal: space.md,
-    borderRadius: corner.round,
-    backgroundColor: colors.panel,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: corner.control,
   },
   on: { backgroundColor: colors.accentWash },
 }));

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { ChapterRow } from '../../components/ChapterRow';
 import { IconButton } from '../../components/IconButton';
 import { LongList } from '../../components/LongList';
@@ -12,7 +12,7 @@ import { useListen } from '../../hooks/useListen';
 import { useServices } from '../../hooks/useServices';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { useStored, useStoredRevision } from '../../hooks/useStored';
-import { useBook, useIsReadOnly, useSettings } from '../../hooks/useStores';
+import { useBook, useIsReadOnly, usePlayer, useSettings } from '../../hooks/useStores';
 import { FREE_BOOKS } from '../../plan/gates';
 import type { Book } from '../../types/book';
 import type { StackProps } from '../../types/routes';
@@ -21,11 +21,19 @@ import { styles } from './BookDetailScreen.styles';
 import { BookSummary } from './BookSummary';
 import { PrepareAhead } from './PrepareAhead';
 
+function mainAction(isPlaying: boolean, isFinished: boolean): Pick<ButtonProps, 'label' | 'icon'> {
+  if (isPlaying) return { label: 'Open the player', icon: 'voice' };
+  return isFinished ? { label: 'Listen again', icon: 'repeat' } : { label: 'Play', icon: 'play' };
+}
+
 function BookContents({ book }: { book: Book }): ReactElement | null {
   const { library, player, showFailure } = useServices();
   const navigation = useStackNavigation();
   const listen = useListen();
   const isReadOnly = useIsReadOnly(book.id);
+  const isPlaying = usePlayer(
+    (state) => state.book?.id === book.id && state.status.kind === 'playing',
+  );
   const speed = useSettings((settings) => settings.speed);
   const voiceId = useSettings((settings) => book.voiceId ?? settings.activeVoiceId);
   const revision = useStoredRevision();
@@ -39,17 +47,23 @@ function BookContents({ book }: { book: Book }): ReactElement | null {
   }, [player, book.id, voiceId, showFailure]);
 
   if (!chapters || !overview) return null;
-  const currentIndex = overview.fraction < 1 ? overview.place?.chapterIndex : undefined;
+  const isFinished = overview.fraction === 1;
+  const currentIndex = isFinished ? undefined : overview.place?.chapterIndex;
 
   const header = (
     <View style={styles.header}>
       <BookSummary book={book} overview={overview} speed={speed} />
-      <Button label="Play" icon="play" size="large" onPress={() => listen.start(book, 'resume')} />
+      <Button
+        {...mainAction(isPlaying, isFinished)}
+        size="large"
+        onPress={() => listen.start(book, 'resume')}
+      />
       {isReadOnly ? (
         <Notice
           icon="lock"
-          text={`The free plan makes audio for your first ${FREE_BOOKS} books, so this one is read-only. Its text opens, and audio already made still plays.`}
+          text={`The free plan makes audio for your first ${FREE_BOOKS} books, so this one is read-only. Audio already made still plays.`}
           actions={[
+            { label: 'Read the text', onPress: () => listen.showText(book.id) },
             {
               label: 'See Premium',
               onPress: () => navigation.navigate('Paywall', { reason: 'books' }),
@@ -75,7 +89,7 @@ function BookContents({ book }: { book: Book }): ReactElement | null {
           <ChapterRow
             {...overview.chapters[index]}
             title={title}
-            lengthMs={overview.chapters[index].lengthMs / speed}
+            speed={speed}
             current={index === currentIndex}
             onPlay={() =>
               listen.start(book, index === currentIndex ? 'resume' : { chapterIndex: index })

@@ -7,9 +7,8 @@ export const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xl,
     paddingHorizontal: space.xxl,
-    paddingBottom: space.lg,
   },
-  words: { alignSelf: 'stretch', gap: space.xs },
+  words: { alignSelf: 'stretch', gap: space.xs, paddingVertical: space.lg },
+  again: { alignSelf: 'center', marginTop: space.sm },
 });

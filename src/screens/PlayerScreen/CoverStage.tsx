@@ -8,41 +8,55 @@ import { usePlayer } from '../../hooks/useStores';
 import type { Book } from '../../types/book';
 import { styles } from './CoverStage.styles';
 
-const COVER_WIDTH_PER_STAGE_HEIGHT = 0.4;
-const WIDEST_COVER = 280;
-const ROOM_FOR_BUTTON = 96;
+const COVER_WIDTH_PER_FREE_HEIGHT = 0.6;
+const NARROWEST_COVER = 48;
+const WIDEST_COVER = 272;
+const CREDIT_LINE = {
+  variant: 'supporting',
+  color: 'inkSoft',
+  centered: true,
+  numberOfLines: 1,
+} as const;
 
+/** The cover takes the room that the words leave, and with large text that may be none. */
 export function CoverStage({ book }: { book: Book }): ReactElement {
   const { device, player } = useServices();
-  const [height, setHeight] = useState(0);
+  const [stageHeight, setStageHeight] = useState(0);
+  const [wordsHeight, setWordsHeight] = useState(0);
   const chapterTitle = usePlayer(({ chapters, place }) => chapters[place.chapterIndex]?.title);
   const isFinished = usePlayer(({ status }) => status.kind === 'finished');
-  const freeHeight = isFinished ? height - ROOM_FOR_BUTTON : height;
+  const coverWidth = (stageHeight - wordsHeight) * COVER_WIDTH_PER_FREE_HEIGHT;
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      onLayout={(event) => setStageHeight(event.nativeEvent.layout.height)}
       style={styles.stage}
       contentContainerStyle={styles.content}
     >
-      {freeHeight > 0 && (
+      {coverWidth >= NARROWEST_COVER && (
         <BookCover
           title={book.title}
           uri={book.coverPath && device.files.uri(book.coverPath)}
-          width={Math.min(WIDEST_COVER, freeHeight * COVER_WIDTH_PER_STAGE_HEIGHT)}
+          width={Math.min(WIDEST_COVER, coverWidth)}
         />
       )}
-      <View style={styles.words}>
-        <AppText role="heading" variant="headline" centered>
+      <View
+        onLayout={(event) => setWordsHeight(event.nativeEvent.layout.height)}
+        style={styles.words}
+      >
+        <AppText role="heading" variant="headline" centered numberOfLines={3}>
           {isFinished ? 'The end' : chapterTitle}
         </AppText>
-        <AppText variant="supporting" color="inkSoft" centered>
-          {book.author === '' ? book.title : `${book.title} · ${book.author}`}
-        </AppText>
+        <View>
+          <AppText {...CREDIT_LINE}>{book.title}</AppText>
+          {book.author !== '' && <AppText {...CREDIT_LINE}>{book.author}</AppText>}
+        </View>
+        {isFinished && (
+          <View style={styles.again}>
+            <Button label="Listen again" icon="repeat" look="tinted" onPress={player.play} />
+          </View>
+        )}
       </View>
-      {isFinished && (
-        <Button label="Listen again" icon="repeat" look="tinted" onPress={player.play} />
-      )}
     </ScrollView>
   );
 }

@@ -27,8 +27,9 @@ export const useStyles = themedStyles((colors) => ({
   },
   tools: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: space.xs,
+    gap: space.xs,
+    marginTop: space.sm,
   },
 }));

@@ -13,9 +13,11 @@ export function MoreSheet({ book, onClose }: { book: Book; onClose(): void }): R
   const navigation = useStackNavigation();
   const pausesAfterSentence = useSettings((state) => state.pauseAfterSentence);
 
-  function leaveFor(screen: 'Bookmarks' | 'BookSearch' | 'BookDetail' | 'Appearance'): void {
+  function leaveFor(
+    screen: 'Bookmarks' | 'BookSearch' | 'BookDetail' | 'Appearance' | 'Respellings',
+  ): void {
     onClose();
-    if (screen === 'Appearance') navigation.navigate(screen);
+    if (screen === 'Appearance' || screen === 'Respellings') navigation.navigate(screen);
     else navigation.navigate(screen, { bookId: book.id });
   }
 
@@ -26,8 +28,9 @@ export function MoreSheet({ book, onClose }: { book: Book; onClose(): void }): R
         <Row icon="search" title="Search this book" onPress={() => leaveFor('BookSearch')} />
         <Row icon="book" title="Book details" onPress={() => leaveFor('BookDetail')} />
       </RowGroup>
-      <RowGroup footnote="To change how a word is said, press and hold it.">
+      <RowGroup footnote="Hold a word in the text to change how it is said.">
         <Row icon="textSize" title="Theme and text" onPress={() => leaveFor('Appearance')} />
+        <Row icon="pencil" title="Pronunciations" onPress={() => leaveFor('Respellings')} />
         <SwitchRow
           icon="pause"
           title="Pause after each sentence"

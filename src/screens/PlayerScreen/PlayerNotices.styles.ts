@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 
 export const styles = StyleSheet.create({
-  // With large text a notice scrolls, rather than pushing the controls off the screen.
-  shelf: { flexGrow: 0, maxHeight: '35%' },
+  // With large text a notice takes the stage's room and then scrolls, so the controls stay put.
+  shelf: { flexGrow: 0, flexShrink: 1 },
   notice: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

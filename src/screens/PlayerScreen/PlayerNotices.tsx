@@ -29,7 +29,7 @@ export function PlayerNotices({ bookId, isChoosingSpeed }: PlayerNoticesProps): 
         <View style={styles.notice}>
           <Notice
             icon="bolt"
-            text={`You've used today's ${FREE_READ_ALONG_MS / MINUTE_MS} minutes of read-along. It's back at midnight, and you can keep listening.`}
+            text={`You've used today's ${FREE_READ_ALONG_MS / MINUTE_MS} minutes of read-along. It's back at midnight.`}
             actions={[
               {
                 label: 'See Premium',

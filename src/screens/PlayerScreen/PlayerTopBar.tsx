@@ -43,7 +43,9 @@ export function PlayerTopBar({ book }: { book: Book }): ReactElement {
       <BookmarkButton bookId={book.id} />
       <IconButton icon="list" label="Chapters" onPress={() => setSheet('chapters')} />
       <IconButton icon="more" label="More" onPress={() => setSheet('more')} />
-      {sheet === 'chapters' && <ChapterSheet onChoose={playChapter} onClose={closeSheet} />}
+      {sheet === 'chapters' && (
+        <ChapterSheet bookId={book.id} onChoose={playChapter} onClose={closeSheet} />
+      )}
       {sheet === 'more' && <MoreSheet book={book} onClose={closeSheet} />}
       {listen.question}
     </TopBar>

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Slider } from '../../components/Slider';
 import { useServices } from '../../hooks/useServices';
 import { usePlayer, useSettings } from '../../hooks/useStores';
+import { LARGE_TEXT_SCALE } from '../../theme';
 import { formatClock } from '../../utils/time';
 import { useStyles } from './Dock.styles';
 
@@ -36,10 +37,10 @@ export function Scrubber(): ReactElement {
         onDrag={setDraggedMs}
       />
       <View aria-hidden style={styles.times}>
-        <AppText variant="figure" color="inkSoft">
+        <AppText variant="figure" color="inkSoft" maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
           {elapsed}
         </AppText>
-        <AppText variant="figure" color="inkSoft">
+        <AppText variant="figure" color="inkSoft" maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
           −{left}
         </AppText>
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { usePlayer, useSettings } from '../../hooks/useStores';
+import { LARGE_TEXT_SCALE } from '../../theme';
 import { formatLength } from '../../utils/time';
 
 export function StatusLine(): ReactElement {
@@ -13,7 +14,7 @@ export function StatusLine(): ReactElement {
     return `${formatLength(bookLeftMs / speed)} left in the book`;
   });
   return (
-    <AppText variant="caption" color="inkSoft" centered>
+    <AppText variant="caption" color="inkSoft" centered maxFontSizeMultiplier={LARGE_TEXT_SCALE}>
       {text}
     </AppText>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ToolButton } from '../../components/ToolButton';
 import { usePlayer, useSettings } from '../../hooks/useStores';
@@ -8,6 +8,10 @@ import { formatSpeed } from '../../utils/format';
 import { formatLength } from '../../utils/time';
 import { findProfile } from '../../voices/findProfile';
 import { useStyles } from './Dock.styles';
+
+const NAMES = { speed: 'Speed', sleep: 'Sleep', bolt: 'Read along' };
+/** At the usual text size. */
+const NARROWEST_WINDOW_WITH_NAMES = 320;
 
 interface ToolRowProps {
   readingAlong: boolean;
@@ -28,18 +32,32 @@ export function ToolRow(props: ToolRowProps): ReactElement {
   const speed = useSettings((settings) => formatSpeed(settings.speed));
   const sleep = usePlayer(describeSleep);
   const voice = findProfile(usePlayer((state) => state.voiceId));
+  const { width, fontScale } = useWindowDimensions();
+  const names = width >= NARROWEST_WINDOW_WITH_NAMES * fontScale ? NAMES : null;
   return (
     <View style={styles.tools}>
-      <ToolButton label={`Speed, ${speed}`} value={speed} onPress={onSpeed} />
+      <ToolButton
+        label={`Speed, ${speed}`}
+        figure={speed}
+        caption={names?.speed}
+        onPress={onSpeed}
+      />
       <ToolButton
         label={`Sleep timer, ${sleep ?? 'off'}`}
         icon="moon"
-        value={sleep}
+        caption={sleep ?? names?.sleep}
         on={sleep !== undefined}
         onPress={onSleep}
       />
-      <ToolButton label="Read along" icon="bolt" on={readingAlong} onPress={onBolt} />
+      <ToolButton
+        label="Read along"
+        icon="bolt"
+        caption={names?.bolt}
+        on={readingAlong}
+        onPress={onBolt}
+      />
       <Chip
+        inBar
         icon="voice"
         label={voice?.name ?? 'Voice'}
         spokenLabel={`Voice, ${voice?.name ?? 'none chosen'}`}

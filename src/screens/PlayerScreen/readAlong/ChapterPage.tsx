@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
 import { useServices } from '../../../hooks/useServices';
 import type { Segment } from '../../../types/book';
+import { BackToVoice } from './BackToVoice';
 import { groupParagraphs, indexOfParagraph } from './paragraphs';
 import { ParagraphText } from './ParagraphText';
 import { useStyles } from './ReadingStage.styles';
@@ -55,16 +55,7 @@ export function ChapterPage({
           />
         )}
       />
-      {!following.isFollowing && (
-        <View style={styles.wayBack}>
-          <Button
-            label="Back to the voice"
-            icon="voice"
-            size="compact"
-            onPress={following.resume}
-          />
-        </View>
-      )}
+      {!following.isFollowing && <BackToVoice pageHeight={height} onPress={following.resume} />}
     </View>
   );
 }

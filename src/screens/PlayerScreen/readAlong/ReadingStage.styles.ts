@@ -1,19 +1,19 @@
 import { corner, shadow, space, themedStyles } from '../../../theme';
 
 export const useStyles = themedStyles((colors) => ({
-  stage: { flex: 1 },
+  stage: { flex: 1, overflow: 'hidden' },
   spotlight: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg },
   page: { flex: 6 },
   text: { paddingTop: space.md, paddingBottom: space.vast },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.xl,
-    paddingRight: space.sm,
+    justifyContent: 'space-around',
+    paddingHorizontal: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.hairline,
   },
-  chapter: { flex: 1 },
+  chapter: { flex: 1, paddingLeft: space.md },
   wayBack: {
     position: 'absolute',
     bottom: space.md,
@@ -21,4 +21,5 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: corner.control,
     boxShadow: shadow.floating,
   },
+  wayBackInCorner: { position: 'absolute', right: space.sm, bottom: space.sm },
 }));

@@ -43,9 +43,14 @@ export function ReadingStage({
   const isOnScreen = useIsOnScreen();
   const isPlaying = usePlayer(({ status }) => status.kind === 'playing');
   const { reading } = useTheme();
-  const { fontScale } = useWindowDimensions();
-  // Other type moves every line, so the page opens afresh at the voice.
-  const pageKey = [segments[0]?.chapterId, reading.fontFamily, reading.fontSize * fontScale].join();
+  const { width, fontScale } = useWindowDimensions();
+  // Other type or another width moves every line, so the page opens afresh at the voice.
+  const pageKey = [
+    segments[0]?.chapterId,
+    reading.fontFamily,
+    reading.fontSize * fontScale,
+    width,
+  ].join();
   return (
     <View style={styles.stage}>
       {synced && isOnScreen && isPlaying && <ReadingAlong />}

@@ -31,6 +31,7 @@ const WordText = memo(function WordText(props: WordTextProps): ReactElement {
       // Left without a role, each word would be a link to a screen reader.
       role="none"
       onPress={() => page.tapWord(segment, target.offset)}
+      // Phones only: react-native-web's Text has no long press. In the preview, hold the large word.
       onLongPress={() => page.holdWord(segment, target.offset)}
       style={standing === 'heard' && styles.softened}
     >

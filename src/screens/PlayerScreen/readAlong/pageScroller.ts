@@ -22,19 +22,21 @@ export interface PageScroller {
 export function createPageScroller(
   list: FlashListRef<Paragraph>,
   paragraphs: Paragraph[],
-  animated: boolean,
+  { animated, lineHeight }: { animated: boolean; lineHeight: number },
 ): PageScroller {
   let ownScroll: { from: number; to: number } | null = null;
   let isJumping = false;
 
   /** An estimate: nested text cannot be measured, and lines hold about as much as each other. */
-  function depthOf({ segmentIndex, charOffset }: ShownWord): number {
+  function depthOf({ segmentIndex, charOffset, text }: ShownWord): number {
     const index = indexOfParagraph(paragraphs, segmentIndex);
     const { y, height } = list.getLayout(index) ?? { y: 0, height: 0 };
+    // The unfilled end of the last line and the space below it come to about one line.
+    const filledHeight = Math.max(0, height - lineHeight);
     return (
       list.getFirstItemOffset() +
       y +
-      height * fractionInto(paragraphs[index], segmentIndex, charOffset)
+      filledHeight * fractionInto(paragraphs[index], segmentIndex, charOffset + text.length)
     );
   }
 
@@ -43,7 +45,10 @@ export function createPageScroller(
   }
 
   function offsetFor(word: ShownWord): number {
-    return Math.max(0, depthOf(word) - list.getWindowSize().height * AFTER_A_SCROLL);
+    const { height } = list.getWindowSize();
+    // On a page of two or three lines, only the middle shows the word whole.
+    const roomAbove = Math.max(height * AFTER_A_SCROLL, Math.min(lineHeight, height / 2));
+    return Math.max(0, depthOf(word) - roomAbove);
   }
 
   /** A far paragraph's place is only a guess until the list has drawn it. */

@@ -29,7 +29,8 @@ interface FollowedPage {
 /** Keeps the spoken word in view until the reader scrolls. */
 export function useFollowing(page: FollowedPage): Following {
   const { paragraphs, chapterIndex, spoken, synced, height } = page;
-  const { reducedMotion } = useTheme();
+  const { reducedMotion, reading, fontScale } = useTheme();
+  const lineHeight = reading.lineHeight * fontScale;
   const list = useRef<FlashListRef<Paragraph>>(null);
   const activeScroller = useRef<PageScroller>(null);
   const [isLoaded, setLoaded] = useState(false);
@@ -37,7 +38,10 @@ export function useFollowing(page: FollowedPage): Following {
 
   useEffect(() => {
     if (!isFollowing || !isLoaded || !list.current) return;
-    const scroller = createPageScroller(list.current, paragraphs, !reducedMotion);
+    const scroller = createPageScroller(list.current, paragraphs, {
+      animated: !reducedMotion,
+      lineHeight,
+    });
 
     function follow(word: ShownWord, mayScroll: boolean): void {
       if (word.chapterIndex !== chapterIndex || activeScroller.current !== scroller) return;
@@ -55,7 +59,17 @@ export function useFollowing(page: FollowedPage): Following {
       unsubscribe();
       activeScroller.current = null;
     };
-  }, [isFollowing, isLoaded, paragraphs, chapterIndex, spoken, synced, height, reducedMotion]);
+  }, [
+    isFollowing,
+    isLoaded,
+    paragraphs,
+    chapterIndex,
+    spoken,
+    synced,
+    height,
+    lineHeight,
+    reducedMotion,
+  ]);
 
   return {
     isFollowing,

@@ -10,8 +10,12 @@ import type { Services } from '../../../services/services';
 export type SpokenWordStore = StoreApi<ShownWord>;
 
 /** Without the sync there is no word, only the start of the sentence being read. */
-function currentWord({ player, settings }: Services, synced: boolean): ShownWord {
-  const word = synced ? player.shownWord(settings.getState().syncOffsetMs) : null;
+function currentWord(
+  { player, settings }: Services,
+  synced: boolean,
+  offsetMs = settings.getState().syncOffsetMs,
+): ShownWord {
+  const word = synced ? player.shownWord(offsetMs) : null;
   return word ?? { ...player.store.getState().place, text: '', charOffset: 0 };
 }
 
@@ -25,17 +29,24 @@ export function useSpokenWord(synced: boolean): SpokenWordStore {
   useEffect(() => {
     if (!isOnScreen) return;
 
-    function update(): void {
-      const word = currentWord(services, synced);
+    function show(word: ShownWord): void {
       if (!shallow(word, store.getState())) store.setState(word, true);
     }
 
-    update();
-    if (!needsFrames) return services.player.store.subscribe(update);
+    show(currentWord(services, synced));
+    if (!needsFrames) {
+      // After a move in a paused book, the dial would mark a neighbour of the word that was tapped.
+      const pausedAt = currentWord(services, synced, 0);
+      return services.player.store.subscribe(() => {
+        const here = currentWord(services, synced, 0);
+        const hasMoved = !shallow(here, pausedAt);
+        show(hasMoved ? here : currentWord(services, synced));
+      });
+    }
 
     let frame = requestAnimationFrame(function onFrame() {
       frame = requestAnimationFrame(onFrame);
-      update();
+      show(currentWord(services, synced));
     });
     return () => cancelAnimationFrame(frame);
   }, [services, store, synced, isOnScreen, needsFrames]);
