@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { Announcement } from '../components/Announcement';
 import { AppText } from '../components/AppText';
 import { Button, type ButtonProps } from '../components/Button';
@@ -10,6 +11,7 @@ import { useVoices } from '../hooks/useStores';
 import { FREE_VOICES } from '../plan/gates';
 import { formatPercent, formatSize, MEGABYTE } from '../utils/format';
 import { DOWNLOAD_FAILURE_MESSAGES } from '../voices/failureMessages';
+import { styles } from './MissingVoiceSheet.styles';
 
 const TITLE = "This voice isn't available";
 const SETBACKS = {
@@ -44,21 +46,27 @@ export function MissingVoiceSheet({ voiceId, chooseVoice }: MissingVoiceSheetPro
       <Announcement text={`Paused. ${TITLE}`} />
       <AppText color="inkSoft">
         {voice
-          ? `${voice.name} is missing from your phone, or is damaged. The download is up to ${formatSize(voice.sizeMb * MEGABYTE)}, and the book then carries on.`
+          ? `${voice.name} is missing or damaged. The download is up to ${formatSize(voice.sizeMb * MEGABYTE)}, and the book then carries on.`
           : 'It is no longer on offer. Any other voice can carry on from your place.'}
       </AppText>
       {setback !== null && <Notice icon="alert" text={setback} />}
       {isDownloading && (
-        <ProgressBar fraction={voice.fraction} label={`Downloading ${voice.name}`} />
+        <View style={styles.stack}>
+          <AppText aria-hidden variant="strong">
+            Downloading {formatPercent(voice.fraction)}
+          </AppText>
+          <ProgressBar fraction={voice.fraction} label={`Downloading ${voice.name}`} />
+        </View>
       )}
-      {voice && (
-        <Button
-          label={isDownloading ? `Downloading ${formatPercent(voice.fraction)}` : 'Re-download'}
-          busy={isDownloading}
-          onPress={() => downloadAndCarryOn(voice.id).catch(showFailure)}
-        />
-      )}
-      <Button look="outlined" {...chooseVoice} />
+      <View style={styles.stack}>
+        {voice && !isDownloading && (
+          <Button
+            label="Re-download"
+            onPress={() => downloadAndCarryOn(voice.id).catch(showFailure)}
+          />
+        )}
+        <Button look={voice ? 'outlined' : 'solid'} {...chooseVoice} />
+      </View>
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Announcement } from '../components/Announcement';
 import type { ButtonProps } from '../components/Button';
 import { Prompt } from '../components/Prompt';
+import { useListen } from '../hooks/useListen';
 import { useServices } from '../hooks/useServices';
 import { useStackNavigation } from '../hooks/useStackNavigation';
 import { usePlayer } from '../hooks/useStores';
@@ -13,9 +14,11 @@ import { describeProblem, type Remedy } from './problemWording';
 export function PlaybackPrompt(): ReactElement | null {
   const { player } = useServices();
   const { navigate } = useStackNavigation();
+  const { showText } = useListen();
   const problem = usePlayer(({ status }) => (status.kind === 'paused' ? status.problem : null));
   const bookId = usePlayer(({ book }) => book?.id);
   const voiceId = usePlayer((state) => state.voiceId);
+  const sentence = usePlayer(({ segments, place }) => segments[place.segmentIndex]?.text);
   if (problem === null || bookId === undefined) return null;
 
   function action(label: string, takeStep: () => void): ButtonProps {
@@ -33,6 +36,7 @@ export function PlaybackPrompt(): ReactElement | null {
     unlockVoices: action('See Premium', () => navigate('Paywall', { reason: 'voices' })),
     unlockTurbo: action('See Premium', () => navigate('Paywall', { reason: 'turbo' })),
     unlockBooks: action('See Premium', () => navigate('Paywall', { reason: 'books' })),
+    readText: action('Read the text', () => showText(bookId)),
     openLibrary: action('Open Library', () =>
       navigate('Tabs', { screen: 'Library' }, { pop: true }),
     ),
@@ -45,14 +49,15 @@ export function PlaybackPrompt(): ReactElement | null {
   if (problem === 'voiceUnavailable') {
     return <MissingVoiceSheet voiceId={voiceId} chooseVoice={actions.chooseVoice} />;
   }
-  const voiceName = findProfile(voiceId)?.name ?? 'This voice';
-  const { title, text, remedies } = describeProblem(problem, voiceName);
+  const { remedies, ...wording } = describeProblem(problem, {
+    voice: findProfile(voiceId),
+    sentence,
+  });
   return (
     <>
-      <Announcement text={`Paused. ${title}`} />
+      <Announcement text={`Paused. ${wording.title}`} />
       <Prompt
-        title={title}
-        text={text}
+        {...wording}
         actions={remedies.map((remedy) => actions[remedy])}
         onClose={player.pause}
       />

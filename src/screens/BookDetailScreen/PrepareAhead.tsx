@@ -4,21 +4,8 @@ import { Notice } from '../../components/Notice';
 import { ProgressCard } from '../../components/ProgressCard';
 import { useServices } from '../../hooks/useServices';
 import { usePlayer } from '../../hooks/useStores';
-import type { PreparationProblem } from '../../stores/player';
+import { PreparationStopped } from './PreparationStopped';
 import { PrepareSheet } from './PrepareSheet';
-
-const REASONS: Record<PreparationProblem, string> = {
-  noVoice: 'Choose a voice first.',
-  voiceUnavailable: "This voice isn't available.",
-  voiceLocked: 'This voice is locked.',
-  turboLimit: "Today's free Turbo time is used up.",
-  readOnly: 'This book is read-only on the free plan.',
-  diskFull: 'Your phone is out of space.',
-  cacheFull: 'The cache is full.',
-  unspeakable: "This voice can't say one of the sentences.",
-  tooHeavyWhenLocked: 'This voice needs the app to be open.',
-  unexpected: 'Something went wrong.',
-};
 
 export function PrepareAhead({ bookId }: { bookId: string }): ReactElement {
   const { player, showFailure } = useServices();
@@ -27,6 +14,11 @@ export function PrepareAhead({ bookId }: { bookId: string }): ReactElement {
     state.preparation?.bookId === bookId ? state.preparation : null,
   );
   const stop = (): void => void player.prepareAhead.stop().catch(showFailure);
+
+  function chooseAgain(): void {
+    stop();
+    setIsChoosing(true);
+  }
 
   if (!preparation) {
     return (
@@ -43,15 +35,20 @@ export function PrepareAhead({ bookId }: { bookId: string }): ReactElement {
   }
 
   const { status, fraction } = preparation;
-  const dismiss = [{ label: 'Dismiss', onPress: stop }];
   if (status.kind === 'done') {
     return (
-      <Notice icon="check" text="The audio is ready, and plays at any speed." actions={dismiss} />
+      <Notice icon="check" text="The audio is ready, and plays at any speed." onDismiss={stop} />
     );
   }
   if (status.kind === 'stopped') {
-    const text = `Preparing stopped. ${REASONS[status.problem]} The audio made so far is kept.`;
-    return <Notice icon="alert" text={text} actions={dismiss} />;
+    return (
+      <PreparationStopped
+        bookId={bookId}
+        problem={status.problem}
+        onRetry={chooseAgain}
+        onDismiss={stop}
+      />
+    );
   }
   return (
     <ProgressCard

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Row';
 import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
@@ -8,12 +7,6 @@ import { useStored } from '../../hooks/useStored';
 import type { PreparationEstimate, PreparationScope } from '../../playback/player';
 import { formatSize } from '../../utils/format';
 import { formatLength } from '../../utils/time';
-
-const SCOPES: { scope: PreparationScope; title: string }[] = [
-  { scope: 'chapter', title: 'This chapter' },
-  { scope: 'nextHours', title: 'The next few hours' },
-  { scope: 'book', title: 'The whole book' },
-];
 
 interface PrepareSheetProps {
   bookId: string;
@@ -32,38 +25,46 @@ function describeCost({ audioMs, bytes, workMs, shortOf }: PreparationEstimate):
   return lines.join('\n');
 }
 
-function ScopeRow(props: PrepareSheetProps & (typeof SCOPES)[number]): ReactElement {
-  const { bookId, scope, title, onClose } = props;
-  const { player, showFailure } = useServices();
-  const { data: estimate } = useStored(['estimate', bookId, scope], () =>
-    player.prepareAhead.estimate(bookId, scope),
-  );
-
-  function start(): void {
-    onClose();
-    player.prepareAhead.start(bookId, scope).catch(showFailure);
-  }
-
-  return (
-    <Row
-      title={title}
-      detail={estimate ? describeCost(estimate) : 'Working it out…'}
-      onPress={estimate && estimate.audioMs > 0 ? start : undefined}
-    />
-  );
+function useEstimate(bookId: string, scope: PreparationScope): PreparationEstimate | undefined {
+  const { player } = useServices();
+  return useStored(['estimate', bookId, scope], () => player.prepareAhead.estimate(bookId, scope))
+    .data;
 }
 
-export function PrepareSheet(props: PrepareSheetProps): ReactElement {
+export function PrepareSheet({ bookId, onClose }: PrepareSheetProps): ReactElement | null {
+  const { player, showFailure } = useServices();
+  const chapter = useEstimate(bookId, 'chapter');
+  const nextHours = useEstimate(bookId, 'nextHours');
+  const book = useEstimate(bookId, 'book');
+  if (!chapter || !nextHours || !book) return null;
+
+  function renderChoice(
+    title: string,
+    scope: PreparationScope,
+    estimate: PreparationEstimate,
+  ): ReactElement {
+    function start(): void {
+      onClose();
+      player.prepareAhead.start(bookId, scope).catch(showFailure);
+    }
+    return (
+      <Row
+        title={title}
+        detail={describeCost(estimate)}
+        onPress={estimate.audioMs > 0 ? start : undefined}
+      />
+    );
+  }
+
+  // In a short book or a last chapter, the next hours are the same as one of the other choices.
+  const offersHours =
+    nextHours.chapterCount > chapter.chapterCount && nextHours.chapterCount < book.chapterCount;
   return (
-    <Sheet title="Prepare ahead" onClose={props.onClose}>
-      <AppText color="inkSoft">
-        Prepared audio never stalls, at any speed. It starts at the chapter you are in, and runs
-        while Inkhum is open or playing.
-      </AppText>
-      <RowGroup>
-        {SCOPES.map((choice) => (
-          <ScopeRow key={choice.scope} {...choice} {...props} />
-        ))}
+    <Sheet title="Prepare ahead" onClose={onClose}>
+      <RowGroup footnote="Prepared audio never stalls, at any speed. It starts at the chapter you are in, and runs while Inkhum is open or playing.">
+        {renderChoice('This chapter', 'chapter', chapter)}
+        {offersHours && renderChoice('The next few hours', 'nextHours', nextHours)}
+        {renderChoice('The whole book', 'book', book)}
       </RowGroup>
     </Sheet>
   );
