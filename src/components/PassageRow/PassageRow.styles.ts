@@ -11,6 +11,7 @@ export const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.panel,
   },
   words: { flex: 1, gap: space.xs, padding: space.lg },
+  trailing: { marginLeft: -space.lg },
   match: {
     backgroundColor: colors.marker,
     color: colors.onMarker,

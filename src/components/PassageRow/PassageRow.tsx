@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
+import { leadUpTo } from './leadUpTo';
 import { useStyles } from './PassageRow.styles';
 
 interface PassageRowProps {
@@ -11,7 +12,7 @@ interface PassageRowProps {
   /** The part of the sentence to mark, if any. */
   matchStart?: number;
   matchEnd?: number;
-  trailing?: ReactNode;
+  trailing?: ReactElement;
   onPlay(): void;
 }
 
@@ -28,16 +29,16 @@ export function PassageRow(props: PassageRowProps): ReactElement {
         onPress={onPlay}
         style={styles.words}
       >
-        <AppText variant="caption" color="inkSoft">
+        <AppText variant="caption" color="inkSoft" numberOfLines={1}>
           {chapterTitle}
         </AppText>
-        <AppText style={reading}>
-          {sentence.slice(0, matchStart)}
+        <AppText numberOfLines={4} style={reading}>
+          {leadUpTo(sentence, matchStart)}
           <Text style={styles.match}>{sentence.slice(matchStart, matchEnd)}</Text>
           {sentence.slice(matchEnd)}
         </AppText>
       </Tappable>
-      {trailing}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }

@@ -81,6 +81,7 @@ export function BookmarksScreen({ navigation, route }: StackProps<'Bookmarks'>):
             icon="bookmark"
             text="Bookmark removed."
             actions={[{ label: 'Undo', onPress: () => putBack(removed).catch(showFailure) }]}
+            onDismiss={() => setRemoved(null)}
           />
         </Inset>
       )}
