@@ -4,7 +4,11 @@ import { declareTensor, FLOAT } from './protos';
 
 function capturedBy(node: onnx.INodeProto): Value[] {
   const nested = node.attribute?.flatMap((attribute) => attribute.g?.node ?? []) ?? [];
-  return nested.flatMap((inner) => [...(inner.input ?? []), ...capturedBy(inner)]);
+  return nested.flatMap((inner) => [
+    ...(inner.input ?? []),
+    ...(inner.output ?? []),
+    ...capturedBy(inner),
+  ]);
 }
 
 export function readModel(bytes: Uint8Array): Graph {
@@ -47,8 +51,10 @@ function shortNames(graph: Graph): (value: Value) => string {
   for (const { name } of graph.inputs) names.set(name, name);
   for (const name of graph.nodes().flatMap((node) => node.captured ?? [])) names.set(name, name);
   for (const [name, value] of Object.entries(graph.outputs)) names.set(value, name);
+  const taken = new Set(names.values());
+  const untaken = (name: string): string => (taken.has(name) ? untaken(`#${name}`) : name);
   return (value) => {
-    const name = names.get(value) ?? `#${names.size}`;
+    const name = names.get(value) ?? untaken(`#${names.size}`);
     names.set(value, name);
     return name;
   };

@@ -53,3 +53,9 @@ test('a layer that looks at the whole sentence still gets all of it', async () =
     await difference(model, rewritten(model, decodeInWindows), randomTensor([1, 128, 200])),
   ).toBeLessThan(1e-6);
 });
+
+test('a model with a loop of ours can be read and written again', async () => {
+  const windowed = rewritten(decoder(), decodeInWindows, upsampleByProduct, tilePiperConvolutions);
+
+  expect(await difference(windowed, rewritten(windowed), randomTensor([1, 128, 19]))).toBe(0);
+});
