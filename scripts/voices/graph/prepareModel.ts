@@ -1,7 +1,7 @@
 import type { EngineId } from '../../../src/types/voice';
 import type { Graph } from './graph';
 import { readModel, writeModel } from './modelFile';
-import { convolveInWindows } from './steps/convolveInWindows';
+import { convolveKittenInWindows, convolveKokoroInWindows } from './steps/convolveInWindows';
 import { convolveSpectrum } from './steps/convolveSpectrum';
 import { decodeInWindows } from './steps/decodeInWindows';
 import { exposeTiming } from './steps/exposeTiming';
@@ -35,7 +35,7 @@ const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
     convolveSpectrum,
     fuseNorms,
     tabulateSnake,
-    convolveInWindows,
+    convolveKokoroInWindows,
     upsampleByProduct,
     tileKokoroConvolutions,
     narrowKokoroWeights,
@@ -47,6 +47,7 @@ const STEPS: Record<EngineId, ((graph: Graph) => void)[]> = {
     fuseNorms,
     tabulateSnake,
     skipSilence,
+    convolveKittenInWindows,
     upsampleByProduct,
     tileKittenConvolutions,
   ],
