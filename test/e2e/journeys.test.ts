@@ -9,6 +9,7 @@ import { openPhone } from './support/previewPhone';
 
 jest.setTimeout(400_000);
 
+const AUDIBLE_PEAK = 0.1;
 const withVoice = process.env.TEST_WITHOUT_VOICE ? describe.skip : describe;
 
 withVoice('in Chromium, with a real voice', () => {
@@ -25,39 +26,49 @@ withVoice('in Chromium, with a real voice', () => {
     });
   });
 
-  beforeEach(async () => {
-    phone = await openPhone(browser, preview.url);
-    await phone.getFirstVoice();
-  });
-
-  afterEach(() => phone?.page.close());
-
   afterAll(async () => {
     await browser?.close();
     await preview?.stop();
     await database?.drop();
   });
 
-  test('an EPUB is heard, with each word shown as it is spoken', async () => {
-    await phone.importBook('novel.epub', shortNovel());
-    await phone.press(/^The Lantern Keeper/);
+  /** Each journey starts from a fresh install. */
+  async function installWithVoice() {
+    await phone?.page.close();
+    phone = await openPhone(browser, preview.url);
+    await phone.getFirstVoice();
+  }
 
-    await phone.press('Play');
-    await phone.press('Read along');
+  describe('an EPUB that is played with read-along', () => {
+    beforeAll(async () => {
+      await installWithVoice();
+      await phone.importBook('novel.epub', shortNovel());
+      await phone.press(/^The Lantern Keeper/);
+      await phone.press('Play');
+      await phone.press('Read along');
+    });
 
-    expect(await phone.firstClipPeak()).toBeGreaterThan(0.1);
-    await phone.page.waitForFunction(() =>
-      /^(kettle|stove|answered)/.test(
-        document.querySelector('[data-testid=focal-word]')?.textContent,
-      ),
-    );
+    test('is heard', async () => {
+      expect(await phone.firstClipPeak()).toBeGreaterThan(AUDIBLE_PEAK);
+    });
+
+    test('shows the words of its second paragraph as the voice gets there', async () => {
+      const shown = phone.page.waitForFunction(() =>
+        /^(kettle|stove|answered)/.test(
+          document.querySelector('[data-testid=focal-word]')?.textContent,
+        ),
+      );
+
+      await expect(shown).resolves.toBeTruthy();
+    });
   });
 
-  test('the book and the place are still there after a restart', async () => {
+  test('a book reopens at its chapter after a restart', async () => {
+    await installWithVoice();
     await phone.importBook('novel.epub', shortNovel());
     await phone.press(/^The Lantern Keeper/);
     await phone.press(/^The Storm/);
-    await phone.firstClipPeak();
+    await phone.waitForSound();
     await phone.press('Pause');
 
     await phone.page.reload();
@@ -66,12 +77,13 @@ withVoice('in Chromium, with a real voice', () => {
   });
 
   test('a PDF is heard with the backend out of reach', async () => {
+    await installWithVoice();
     await phone.page.route(`${preview.backend.url}/**`, (route) => route.abort());
     await phone.importBook('ferry.pdf', ligaturePdf());
     await phone.press(/Not started$/);
 
     await phone.press('Play');
 
-    expect(await phone.firstClipPeak()).toBeGreaterThan(0.1);
+    expect(await phone.firstClipPeak()).toBeGreaterThan(AUDIBLE_PEAK);
   });
 });

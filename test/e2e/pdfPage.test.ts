@@ -9,6 +9,7 @@ import { scratchFolder } from '../support/scratch';
 import { launchChromium } from './support/browser';
 
 const BUILT_PAGE = join(__dirname, '../../src/device/pdf/page.html');
+const JPEG_MARK = [0xff, 0xd8];
 const job = { report() {}, async breathe() {} };
 
 let browser;
@@ -37,11 +38,20 @@ function readInChromium(bytes) {
   return readPdf(chromiumHost, pathToFileURL(join(folder, 'book.pdf')).href, job);
 }
 
-test('the page reads the text and cover of the PDF beside it', async () => {
-  const { chapters, cover } = await readInChromium(await ligaturePdf());
+describe('from the PDF beside it, the page', () => {
+  let book;
 
-  expect(chapters[0].blocks[0].text).toBe('The final ferry left at dusk.');
-  expect([...cover.bytes.slice(0, 2)]).toEqual([0xff, 0xd8]);
+  beforeAll(async () => {
+    book = await readInChromium(await ligaturePdf());
+  });
+
+  test('reads the text', () => {
+    expect(book.chapters[0].blocks[0].text).toBe('The final ferry left at dusk.');
+  });
+
+  test('draws a cover', () => {
+    expect([...book.cover.bytes.slice(0, 2)]).toEqual(JPEG_MARK);
+  });
 });
 
 test('the page carries the CMaps that Japanese needs', async () => {

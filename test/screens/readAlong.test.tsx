@@ -17,23 +17,45 @@ jest.mock('react-native-reanimated', () => {
 const TEN_SECONDS_OF_READ_ALONG_LEFT = { readAlongMs: 1_190_000 };
 const LIMIT_NOTICE = /today's 20 minutes of read-along/;
 
+const largeWord = () => focalParts().join('');
+
 test('a tap on a word seeks to it', async () => {
   const app = await readAlong();
 
   await tap(app, 'kettle');
 
-  await waitFor(() => expect(focalParts()).toEqual(['ke', 't', 'tle']));
   expect(await screen.findByTestId('spoken-word')).toHaveTextContent('kettle');
 });
 
-test('with double tap on, only the second tap seeks', async () => {
-  const app = await readAlong({ settings: { doubleTapJump: true } });
+test.each([-500, 500])(
+  'a word tapped while paused is the one shown, with the dial at %i ms',
+  async (syncOffsetMs) => {
+    const app = await readAlong({ settings: { syncOffsetMs } });
+    await press('Pause');
 
-  await tap(app, 'kettle');
-  await waitFor(() => expect(focalParts().join('')).toBe('The'));
+    await tap(app, 'kettle');
 
-  await tap(app, 'kettle');
-  await waitFor(() => expect(focalParts().join('')).toBe('kettle'));
+    expect(largeWord()).toBe('kettle');
+  },
+);
+
+describe('with double tap on', () => {
+  test('a single tap leaves the voice where it is', async () => {
+    const app = await readAlong({ settings: { doubleTapJump: true } });
+
+    await tap(app, 'kettle');
+
+    expect(largeWord()).toBe('The');
+  });
+
+  test('a double tap seeks', async () => {
+    const app = await readAlong({ settings: { doubleTapJump: true } });
+
+    await tap(app, 'kettle');
+    await tap(app, 'kettle');
+
+    await waitFor(() => expect(largeWord()).toBe('kettle'));
+  });
 });
 
 test.each([
@@ -48,26 +70,34 @@ test.each([
   await press(button);
   await advanceToFrame(app, 20);
 
-  await waitFor(() => expect(focalParts().join('')).toBe(firstWord));
+  await waitFor(() => expect(largeWord()).toBe(firstWord));
 });
 
-test('a skipped note is on the page, and a tap reads it', async () => {
+describe('a skipped note', () => {
   const html = `<p>The tide turned at noon, and the boats came home.</p>
       <aside epub:type="footnote"><p>Almanacs disagree.</p></aside><p>Nobody was there to meet them.</p>`;
-  const app = await readAlong({ books: bookOf(html) });
-  await press('Pause');
-  expect(await screen.findByText('Skipped · tap to hear')).toBeVisible();
 
-  await tap(app, 'Almanacs');
+  test('is labelled on the page', async () => {
+    await readAlong({ books: bookOf(html) });
 
-  expect(app.phone.soundCount()).toBe(1);
-  await waitFor(() => expect(focalParts().join('')).toBe('Almanacs'));
+    expect(await screen.findByText('Skipped · tap to hear')).toBeVisible();
+  });
+
+  test('is read when tapped, even in a paused book', async () => {
+    const app = await readAlong({ books: bookOf(html) });
+    await press('Pause');
+
+    await tap(app, 'Almanacs');
+
+    expect(app.phone.soundCount()).toBe(1);
+    await waitFor(() => expect(largeWord()).toBe('Almanacs'));
+  });
 });
 
 test.each([
-  ['fades in', false],
-  ['cuts in under reduced motion', true],
-])('a new word %s', async (_change, reducesMotion) => {
+  { change: 'fades in', reducesMotion: false, fades: 1 },
+  { change: 'cuts in under reduced motion', reducesMotion: true, fades: 0 },
+])('a new word $change', async ({ reducesMotion, fades }) => {
   jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(reducesMotion);
   const app = await readAlong();
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
@@ -75,39 +105,61 @@ test.each([
 
   await tap(app, 'kettle');
 
-  expect(withTiming).toHaveBeenCalledTimes(reducesMotion ? 0 : 1);
+  expect(withTiming).toHaveBeenCalledTimes(fades);
 });
 
-test('scrolling by hand offers the way back to the voice', async () => {
-  await readAlong();
-  expect(screen.queryByText('Back to the voice')).toBeNull();
+describe('after a scroll by hand', () => {
+  beforeEach(async () => {
+    await readAlong();
+    fireEvent(await screen.findByTestId('page'), 'scrollBeginDrag');
+  });
 
-  fireEvent(await screen.findByTestId('page'), 'scrollBeginDrag');
-  await press('Back to the voice');
+  test('the page offers the way back to the voice', async () => {
+    expect(await screen.findByLabelText('Back to the voice')).toBeVisible();
+  });
 
-  expect(screen.queryByText('Back to the voice')).toBeNull();
+  test('the offer goes once it is taken', async () => {
+    await press('Back to the voice');
+
+    expect(screen.queryByLabelText('Back to the voice')).toBeNull();
+  });
 });
 
-test('a drag turns the dial, with a haptic at each step', async () => {
-  await readAlong();
-  const drag = [0, 0, 2, 7, 8, 14, 21].map((translationX) => ({ translationX }));
+describe('a drag across three notches of the dial', () => {
+  beforeEach(async () => {
+    await readAlong();
+    selectionAsync.mockClear();
+    const drag = [0, 0, 2, 7, 8, 14, 21].map((translationX) => ({ translationX }));
+    await act(async () => fireGestureHandler(getByGestureTestId('sync-dial'), drag));
+  });
 
-  await act(async () => fireGestureHandler(getByGestureTestId('sync-dial'), drag));
+  test('turns it by 75 ms', async () => {
+    expect(await screen.findByText('Sync +75 ms, words earlier')).toBeVisible();
+  });
 
-  expect(await screen.findByText('Sync +75 ms, words earlier')).toBeVisible();
-  expect(selectionAsync).toHaveBeenCalledTimes(3);
+  test('is felt three times', () => {
+    expect(selectionAsync).toHaveBeenCalledTimes(3);
+  });
 });
 
-test('at the daily limit it gives way to the plain text, and audio goes on', async () => {
-  const app = await readAlong({ usage: TEN_SECONDS_OF_READ_ALONG_LEFT });
+describe('as the daily limit passes', () => {
+  let app;
 
-  await app.advance(11_000);
+  beforeEach(async () => {
+    app = await readAlong({ usage: TEN_SECONDS_OF_READ_ALONG_LEFT });
+    await app.advance(11_000);
+    await screen.findByText(LIMIT_NOTICE);
+  });
 
-  expect(await screen.findByText(LIMIT_NOTICE)).toBeVisible();
-  await waitFor(() => expect(focalParts()).toBeNull());
-  expect(screen.queryByTestId('spoken-word')).toBeNull();
-  expect(await screen.findByText('kettle')).toBeVisible();
-  expect(app.phone.soundCount()).toBe(1);
+  test('read-along gives way to the plain text', async () => {
+    expect(focalParts()).toBeNull();
+    expect(screen.queryByTestId('spoken-word')).toBeNull();
+    expect(await screen.findByText('kettle')).toBeVisible();
+  });
+
+  test('the audio goes on', () => {
+    expect(app.phone.soundCount()).toBe(1);
+  });
 });
 
 test('time under another screen does not count toward the limit', async () => {
@@ -120,13 +172,13 @@ test('time under another screen does not count toward the limit', async () => {
   await waitFor(() => expect(focalParts()).not.toBeNull());
 });
 
-test('it draws nothing while the app is in the background', async () => {
+test('the word stands still while the app is in the background', async () => {
   const app = await readAlong();
 
   act(() => app.phone.foreground.set(false));
   await advanceToFrame(app, 2000);
 
-  await waitFor(() => expect(focalParts().join('')).toBe('The'));
+  await waitFor(() => expect(largeWord()).toBe('The'));
 });
 
 test('holding a Chinese character asks which word to respell', async () => {

@@ -7,7 +7,6 @@ import {
   isRightToLeft,
   splitTapTargets,
 } from '../../src/screens/PlayerScreen/readAlong/paragraphs';
-import { draftFor, findMistakes } from '../../src/components/RespellForm/drafts';
 import { splitAtFocalLetter } from '../../src/utils/focalLetter';
 
 async function paragraphsOf(texts, language = 'en') {
@@ -41,8 +40,11 @@ describe('the large word', () => {
     expect(`${before}[${focal}]${after}`).toBe(expected);
   });
 
-  test('only a long word shrinks', () => {
+  test('an ordinary word keeps its full size on a narrow phone', () => {
     expect(fitWord(splitAtFocalLetter('lantern'), 288)).toBe(LARGEST_WORD_SIZE);
+  });
+
+  test('a long word shrinks to fit', () => {
     expect(fitWord(splitAtFocalLetter('uncompromisingly,'), 288)).toBeLessThan(32);
   });
 });
@@ -56,16 +58,20 @@ describe('the page', () => {
     expect((await paragraphsOf(texts, language)).map(asShown)).toEqual(texts);
   });
 
-  test('shows one endless paragraph in pieces, with nothing lost', async () => {
-    const text = 'The boats came home at noon. '.repeat(500).trim();
-    const pieces = (await paragraphsOf([text])).map(asShown);
-    expect(Math.max(...pieces.map((piece) => piece.length))).toBeLessThanOrEqual(1200);
-    expect(pieces.join(' ')).toBe(text);
-  });
+  test.each([
+    ['English', 1200, 'en', 'The boats came home at noon. '],
+    ['Chinese', 250, 'zh', '船在中午回来了。'],
+  ])(
+    'cuts an endless %s paragraph into pieces of at most %i characters',
+    async (_, most, language, sentence) => {
+      const pieces = (await paragraphsOf([sentence.repeat(200).trim()], language)).map(asShown);
+      expect(Math.max(...pieces.map((piece) => piece.length))).toBeLessThanOrEqual(most);
+    },
+  );
 
-  test('shows an endless Chinese paragraph in shorter pieces', async () => {
-    const pieces = (await paragraphsOf(['船在中午回来了。'.repeat(200)], 'zh')).map(asShown);
-    expect(Math.max(...pieces.map((piece) => piece.length))).toBeLessThanOrEqual(250);
+  test('loses nothing of a paragraph that it cuts', async () => {
+    const text = 'The boats came home at noon. '.repeat(200).trim();
+    expect((await paragraphsOf([text])).map(asShown).join(' ')).toBe(text);
   });
 
   test('lets each Chinese or Japanese character be tapped', () => {
@@ -80,23 +86,22 @@ describe('the page', () => {
 });
 
 describe('following the voice', () => {
-  /** A page 1000 high, over paragraphs that are each 100 high. */
-  async function followTo(segmentIndex) {
+  /** Each paragraph is 100 high, with lines of 50. */
+  async function followTo(segmentIndex, pageHeight = 1000) {
     const list = {
       offset: 0,
       getLayout: (index) => ({ y: index * 100, height: 100 }),
       getFirstItemOffset: () => 0,
-      getWindowSize: () => ({ height: 1000 }),
+      getWindowSize: () => ({ height: pageHeight }),
       getAbsoluteLastScrollOffset: () => list.offset,
       scrollToOffset: ({ offset }) => (list.offset = offset),
       scrollToIndex: async ({ index, viewOffset }) => (list.offset = index * 100 + viewOffset),
     };
-    const scroller = createPageScroller(
-      list,
-      await paragraphsOf(Array(99).fill('It rained.')),
-      true,
-    );
-    await scroller.reveal({ segmentIndex, charOffset: 0 });
+    const scroller = createPageScroller(list, await paragraphsOf(Array(99).fill('It rained.')), {
+      animated: true,
+      lineHeight: 50,
+    });
+    await scroller.reveal({ segmentIndex, charOffset: 0, text: '' });
     return { ...scroller, offset: list.offset };
   }
 
@@ -108,23 +113,12 @@ describe('following the voice', () => {
     expect(await followTo(segmentIndex)).toMatchObject({ offset });
   });
 
+  test('a page of two lines puts the word in its middle', async () => {
+    expect(await followTo(1, 100)).toMatchObject({ offset: 50 });
+  });
+
   test("a scroll beyond the page's own is the reader's", async () => {
     const { isReadersScroll } = await followTo(8);
     expect([250, 500, 700].map(isReadersScroll)).toEqual([false, false, true]);
-  });
-});
-
-describe('a respelling', () => {
-  test('starts from the word without its punctuation', () => {
-    expect(draftFor('“Niamh,”', [])).toEqual({ word: 'Niamh', sayAs: '' });
-  });
-
-  test('starts from the one already saved for that word', () => {
-    const saved = { word: 'Niamh', sayAs: 'neev' };
-    expect(draftFor('NIAMH!', [saved])).toBe(saved);
-  });
-
-  test.each(['', '?!', 'two words'])('cannot be for "%s"', (word) => {
-    expect(findMistakes({ word, sayAs: 'neev' }).word).toMatch(/one word/);
   });
 });

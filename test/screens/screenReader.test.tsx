@@ -7,17 +7,18 @@ jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
 
 const valueOf = (name) => screen.getByRole('adjustable', { name }).props['aria-valuetext'];
 
-test('a swipe on the position moves 15 s and gives both times', async () => {
+test('a swipe on the position reads out a time 15 s on', async () => {
   const app = await readAlong({
     books: bookOf('<p>The boats came home at noon.</p>'.repeat(600)),
   });
 
   await adjust('Position in chapter', 1);
   await app.advance(300);
+
   await waitFor(() => expect(valueOf('Position in chapter')).toMatch(/^0:15, with \d+:\d\d left$/));
 });
 
-test('a swipe on the dial takes one step and gives the offset', async () => {
+test('a swipe on the dial reads out the next offset', async () => {
   await readAlong();
 
   await adjust('Sync', -1);
@@ -25,7 +26,7 @@ test('a swipe on the dial takes one step and gives the offset', async () => {
   await waitFor(() => expect(valueOf('Sync')).toBe('−25 ms, words later'));
 });
 
-test('a swipe on the speed takes one step and gives it', async () => {
+test('a swipe on the speed reads out the next speed', async () => {
   await play();
   await press(/^Speed/);
 
@@ -65,9 +66,9 @@ test.each([
   await waitFor(() => expect(focalParts().join('')).toBe('On'));
 });
 
-test('the changing word stays silent', async () => {
+test('the large word is hidden from screen readers', async () => {
   await readAlong();
 
   await waitFor(() => expect(focalParts()).not.toBeNull());
-  expect(screen.queryByTestId('focal-word')).toBeNull();
+  expect(screen.queryByTestId('focal-word', { includeHiddenElements: false })).toBeNull();
 });

@@ -19,13 +19,15 @@ export async function openPhone(browser, url) {
   await page.addInitScript(noteSoundingClips);
   await page.goto(url, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
 
-  const control = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
-  const press = (name, role) => control(name, role).click();
+  const control = (name) => page.getByRole('button', { name, exact: true }).last();
+  const press = (name) => control(name).click();
+  const waitForSound = () => page.waitForFunction(() => window.soundingClips.length > 0);
 
   return {
     page,
     control,
     press,
+    waitForSound,
 
     async getFirstVoice() {
       await press('Continue');
@@ -43,7 +45,7 @@ export async function openPhone(browser, url) {
 
     /** Waits for the first clip to sound, and gives its loudest sample, from 0 to 1. */
     async firstClipPeak() {
-      await page.waitForFunction(() => window.soundingClips.length > 0);
+      await waitForSound();
       return page.evaluate(async () => {
         const wav = await (await fetch(window.soundingClips[0])).arrayBuffer();
         const audio = await new OfflineAudioContext(1, 1, 22_050).decodeAudioData(wav);
