@@ -22,7 +22,7 @@ import { BookSummary } from './BookSummary';
 import { PrepareAhead } from './PrepareAhead';
 
 function mainAction(isPlaying: boolean, isFinished: boolean): Pick<ButtonProps, 'label' | 'icon'> {
-  if (isPlaying) return { label: 'Open the player', icon: 'voice' };
+  if (isPlaying) return { label: 'Open the player' };
   return isFinished ? { label: 'Listen again', icon: 'repeat' } : { label: 'Play', icon: 'play' };
 }
 

@@ -10,8 +10,9 @@ import { findProfile } from '../../voices/findProfile';
 import { useStyles } from './Dock.styles';
 
 const NAMES = { speed: 'Speed', sleep: 'Sleep', bolt: 'Read along' };
-/** At the usual text size. */
+// Both at the usual text size.
 const NARROWEST_WINDOW_WITH_NAMES = 320;
+const NARROWEST_WINDOW_WITH_VOICE_ICON = 360;
 
 interface ToolRowProps {
   readingAlong: boolean;
@@ -33,7 +34,8 @@ export function ToolRow(props: ToolRowProps): ReactElement {
   const sleep = usePlayer(describeSleep);
   const voice = findProfile(usePlayer((state) => state.voiceId));
   const { width, fontScale } = useWindowDimensions();
-  const names = width >= NARROWEST_WINDOW_WITH_NAMES * fontScale ? NAMES : null;
+  const room = width / fontScale;
+  const names = room >= NARROWEST_WINDOW_WITH_NAMES ? NAMES : null;
   return (
     <View style={styles.tools}>
       <ToolButton
@@ -58,7 +60,7 @@ export function ToolRow(props: ToolRowProps): ReactElement {
       />
       <Chip
         inBar
-        icon="voice"
+        icon={room >= NARROWEST_WINDOW_WITH_VOICE_ICON ? 'voice' : undefined}
         label={voice?.name ?? 'Voice'}
         spokenLabel={`Voice, ${voice?.name ?? 'none chosen'}`}
         onPress={onVoice}
