@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { DiskFullError } from '../../src/utils/errors';
+import { findProfile } from '../../src/voices/findProfile';
 import { launchApp, press } from '../support/launchApp';
 import { startScriptedBackend } from './scriptedBackend';
 
@@ -14,14 +16,14 @@ async function openPicker(options = {}) {
 }
 
 const findVoice = (name) => screen.findByRole('radio', { name });
+const offerOf = (voiceId) => ({ ...findProfile(voiceId), url: '', files: [] });
 
 test('the first voice downloaded is the one in use', async () => {
   await openPicker();
 
   await press('Download Linda');
 
-  expect(await findVoice(/^Linda.*Ready/)).toBeVisible();
-  expect(await screen.findByText('Continue with Linda')).toBeVisible();
+  expect(await findVoice(/^Linda.*In use$/)).toBeChecked();
 });
 
 test('downloading a second voice does not switch to it', async () => {
@@ -48,6 +50,27 @@ test('offline, the picker says that downloads need a connection', async () => {
   act(() => app.phone.online.set(false));
 
   expect(await screen.findByText(/^Connect to download voices/)).toBeVisible();
+});
+
+test('a download that failed can be called off', async () => {
+  const app = await openPicker();
+  jest.spyOn(app.phone.files, 'download').mockRejectedValue(new DiskFullError());
+  await press('Download Linda');
+  await screen.findByText(/needs more free space/);
+
+  await press('Cancel downloading Linda');
+
+  expect(screen.queryByText(/needs more free space/)).toBeNull();
+});
+
+test("the language filter leaves only that language's voices", async () => {
+  const offered = [offerOf('piper-ljspeech'), offerOf('kitten-priya')];
+  const backendUrl = await startScriptedBackend({ '/voices': () => offered });
+  await openPicker({ device: { backendUrl } });
+
+  await press('Hindi');
+
+  expect(await screen.findByRole('radio')).toHaveAccessibleName(/^Priya/);
 });
 
 test('a reward voice says how much listening is still to do', async () => {
@@ -114,14 +137,7 @@ test('an empty picker fills by itself once the backend has a voice', async () =>
   await openPicker({ device: { backendUrl } });
   await screen.findByText('The voices are on their way');
 
-  offered.push({
-    id: 'piper-ljspeech',
-    engine: 'piper',
-    language: 'en',
-    sizeMb: 1,
-    url: '',
-    files: [],
-  });
+  offered.push(offerOf('piper-ljspeech'));
 
   expect(await findVoice(/^Linda/)).toBeVisible();
 });

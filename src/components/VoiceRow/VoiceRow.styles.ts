@@ -1,11 +1,4 @@
-import {
-  BINDING_LETTERING,
-  corner,
-  space,
-  textStyles,
-  themedStyles,
-  TOUCH_TARGET,
-} from '../../theme';
+import { BINDING_LETTERING, corner, space, textStyles, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles((colors) => ({
   card: {
@@ -37,5 +30,4 @@ export const useStyles = themedStyles((colors) => ({
   words: { flex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
   actions: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
-  actionSlot: { width: TOUCH_TARGET },
 }));

@@ -10,10 +10,11 @@ import { ProgressBar } from '../ProgressBar';
 import { Tappable } from '../Tappable';
 import { useStyles } from './VoiceRow.styles';
 
-const NARROWEST_SUMMARY = 190;
+const NARROWEST_WORDS = 130;
+const WIDTH_OF_TILE_BUTTONS_AND_MARGINS = 220;
 
 export interface VoiceStatus {
-  icon: IconName;
+  icon?: IconName;
   text: string;
   color: ColorName;
 }
@@ -27,15 +28,19 @@ interface VoiceRowProps {
   fraction: number | null;
   failure: string | null;
   preview: 'idle' | 'playing' | 'none';
-  action: { icon: IconName; label: string; onPress(): void } | null;
+  action: { icon: IconName; label: string; onPress(): void };
   onChoose(): void;
   onTogglePreview(): void;
+  /** Calls off a download that has failed. */
+  onGiveUp(): void;
 }
 
 export function VoiceRow(props: VoiceRowProps): ReactElement {
   const { name, facts, status, inUse, fraction, failure, preview, action } = props;
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const wordsWidth = NARROWEST_WORDS * fontScale;
+  const hasRoomForTile = width >= wordsWidth + WIDTH_OF_TILE_BUTTONS_AND_MARGINS;
   return (
     <View style={[styles.card, inUse && styles.inUse]}>
       <View style={styles.row}>
@@ -44,13 +49,15 @@ export function VoiceRow(props: VoiceRowProps): ReactElement {
           aria-checked={inUse}
           aria-label={[name, ...facts, status.text].join(', ')}
           onPress={props.onChoose}
-          style={[styles.summary, { flexBasis: NARROWEST_SUMMARY * fontScale }]}
+          style={[styles.summary, { flexBasis: wordsWidth }]}
         >
-          <View style={[styles.tile, { backgroundColor: clothFor(name) }]}>
-            <Text allowFontScaling={false} style={styles.initial}>
-              {name[0]}
-            </Text>
-          </View>
+          {hasRoomForTile && (
+            <View style={[styles.tile, { backgroundColor: clothFor(name) }]}>
+              <Text allowFontScaling={false} style={styles.initial}>
+                {name[0]}
+              </Text>
+            </View>
+          )}
           <View style={styles.words}>
             <AppText variant="strong">{name}</AppText>
             {facts.map((fact) => (
@@ -59,7 +66,7 @@ export function VoiceRow(props: VoiceRowProps): ReactElement {
               </AppText>
             ))}
             <View style={styles.status}>
-              <Icon name={status.icon} size={14} color={status.color} />
+              {status.icon && <Icon name={status.icon} size={14} color={status.color} besideText />}
               <AppText variant="caption" color={status.color} style={styles.words}>
                 {status.text}
               </AppText>
@@ -76,11 +83,23 @@ export function VoiceRow(props: VoiceRowProps): ReactElement {
               onPress={props.onTogglePreview}
             />
           )}
-          <View style={styles.actionSlot}>{action && <IconButton {...action} />}</View>
+          <IconButton {...action} />
         </View>
       </View>
       {fraction !== null && <ProgressBar fraction={fraction} label={`Downloading ${name}`} />}
-      {failure !== null && <Notice icon="alert" text={failure} />}
+      {failure !== null && (
+        <Notice
+          icon="alert"
+          text={failure}
+          actions={[
+            {
+              label: 'Cancel download',
+              spokenLabel: `Cancel downloading ${name}`,
+              onPress: props.onGiveUp,
+            },
+          ]}
+        />
+      )}
     </View>
   );
 }

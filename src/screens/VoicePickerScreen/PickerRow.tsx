@@ -40,7 +40,10 @@ export function PickerRow({ voice, choice }: PickerRowProps): ReactElement {
     if (state === 'ready') {
       return { icon: 'trash', label: `Remove ${name}`, onPress: () => choice.askToRemove(voice) };
     }
-    if (lockText) return null;
+    if (lockText) {
+      const icon = voice.tier === 'reward' ? 'gift' : 'lock';
+      return { icon, label: `Unlock ${name}`, onPress: () => choice.choose(voice) };
+    }
     return { icon: 'download', label: `Download ${name}`, onPress: () => choice.download(voice) };
   }
 
@@ -62,6 +65,7 @@ export function PickerRow({ voice, choice }: PickerRowProps): ReactElement {
       action={action()}
       onChoose={() => choice.choose(voice)}
       onTogglePreview={togglePreview}
+      onGiveUp={() => choice.remove(voice)}
     />
   );
 }

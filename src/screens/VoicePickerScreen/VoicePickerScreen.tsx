@@ -2,14 +2,16 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { LanguageStrip } from '../../components/LanguageStrip';
 import { LongList } from '../../components/LongList';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
 import { useServices } from '../../hooks/useServices';
 import { useBook, useCondition, useVoices } from '../../hooks/useStores';
+import { useTheme } from '../../theme';
 import type { StackProps } from '../../types/routes';
-import { groupVoices } from './groupVoices';
+import { groupVoices, languagesOf } from './groupVoices';
 import { NoVoicesYet } from './NoVoicesYet';
 import { PickerRow } from './PickerRow';
 import { useVoiceChoice } from './useVoiceChoice';
@@ -22,12 +24,15 @@ function readPhoneLanguage(): string {
 
 export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker'>): ReactElement {
   const { voices: shelf, player, showFailure } = useServices();
+  const { hasLargeText } = useTheme();
   const voices = useVoices();
   const isOnline = useCondition('online');
   const book = useBook(route.params?.bookId);
   const choice = useVoiceChoice(book);
   const [phoneLanguage] = useState(readPhoneLanguage);
   const language = book?.language ?? phoneLanguage;
+  const languages = languagesOf(voices, language);
+  const [onlyLanguage, setOnlyLanguage] = useState<string | null>(null);
   const inUse = voices.find(({ id, state }) => id === choice.currentVoiceId && state === 'ready');
 
   useEffect(() => {
@@ -37,8 +42,7 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
 
   const introduction = isOnline ? (
     <AppText variant="supporting" color="inkSoft">
-      {book ? `Choose who reads ${book.title}.` : 'Choose who reads your new books.'} A downloaded
-      voice works offline.
+      Choose who reads {book ? 'this book' : 'your new books'}. A downloaded voice works offline.
     </AppText>
   ) : (
     <Notice
@@ -50,14 +54,20 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
   return (
     <Screen>
       <TopBar title="Voices" onLeave={navigation.goBack} />
+      {languages.length > 1 && (
+        <LanguageStrip languages={languages} selected={onlyLanguage} onSelect={setOnlyLanguage} />
+      )}
       {voices.length === 0 ? (
         <NoVoicesYet />
       ) : (
         <LongList
-          data={groupVoices(voices, language)}
+          // A new list for each language, so that it starts from the top.
+          key={onlyLanguage}
+          data={groupVoices(voices, onlyLanguage ? [onlyLanguage] : languages)}
           keyExtractor={(line) => (typeof line === 'string' ? line : line.id)}
           getItemType={(line) => typeof line}
           ListHeaderComponent={introduction}
+          ListHeaderComponentStyle={styles.introduction}
           renderItem={({ item: line }) =>
             typeof line === 'string' ? (
               <AppText role="heading" variant="sectionLabel" color="inkSoft" style={styles.heading}>
@@ -71,7 +81,11 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
       )}
       {inUse && (
         <View style={styles.footer}>
-          <Button label={`Continue with ${inUse.name}`} size="large" onPress={navigation.goBack} />
+          <Button
+            label={hasLargeText ? 'Continue' : `Continue with ${inUse.name}`}
+            size="large"
+            onPress={navigation.goBack}
+          />
         </View>
       )}
       {choice.question && (

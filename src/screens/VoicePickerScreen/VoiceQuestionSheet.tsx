@@ -75,7 +75,7 @@ export function VoiceQuestionSheet(props: VoiceQuestionSheetProps): ReactElement
       return (
         <Prompt
           title={`Remove ${voice.name}?`}
-          text="Books that use this voice will ask for another. You can download it again at any time."
+          text={`Books that use this voice will ask for another. You can download it again ${voice.tier === 'premium' ? 'with Premium' : 'at any time'}.`}
           actions={[
             { label: 'Remove voice', look: 'destructive', onPress: () => choice.remove(voice) },
             { label: 'Keep it', onPress: choice.dismiss },

@@ -14,14 +14,18 @@ function mostOpenFirst(a: ShelfVoice, b: ShelfVoice): number {
   return byTier || (a.rewardHours ?? 0) - (b.rewardHours ?? 0);
 }
 
-/** The picker's lines: a heading for each language and engine, followed by its voices. */
-export function groupVoices(voices: ShelfVoice[], firstLanguage: string): (string | ShelfVoice)[] {
-  const byName = voices
+/** After the first come English and then the rest by name. */
+export function languagesOf(voices: ShelfVoice[], firstLanguage: string): string[] {
+  const spoken = voices
     .map((voice) => voice.language)
     .sort((a, b) => (languageName(a) < languageName(b) ? -1 : 1));
+  return [...new Set([firstLanguage, 'en', ...spoken])].filter((one) => spoken.includes(one));
+}
 
+/** The picker's lines: a heading for each language and engine, followed by its voices. */
+export function groupVoices(voices: ShelfVoice[], languages: string[]): (string | ShelfVoice)[] {
   const lines: (string | ShelfVoice)[] = [];
-  for (const language of new Set([firstLanguage, 'en', ...byName])) {
+  for (const language of languages) {
     for (const [engine, engineName] of Object.entries(ENGINE_NAMES)) {
       const group = voices.filter(
         (voice) => voice.language === language && voice.engine === engine,

@@ -15,14 +15,11 @@ export function voiceStatus(
   inUse: boolean,
 ): VoiceStatus {
   if (voice.state === 'downloading') {
-    const text = `Downloading ${formatPercent(voice.fraction)}`;
-    return { icon: 'download', text, color: 'accent' };
+    return { text: `Downloading ${formatPercent(voice.fraction)}`, color: 'accent' };
   }
-  if (lockText) {
-    return { icon: voice.tier === 'reward' ? 'gift' : 'lock', text: lockText, color: 'inkSoft' };
-  }
+  if (lockText) return { text: lockText, color: 'inkSoft' };
   if (voice.state === 'ready') {
     return { icon: 'check', text: inUse ? 'Ready · In use' : 'Ready', color: 'positive' };
   }
-  return { icon: 'download', text: 'Not downloaded', color: 'inkSoft' };
+  return { text: 'Not downloaded', color: 'inkSoft' };
 }
