@@ -3,7 +3,6 @@ import { corner, space, textStyles, themedStyles } from '../../theme';
 export const useStyles = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     overflow: 'hidden',
     borderRadius: corner.card,
     borderWidth: 2,
@@ -15,6 +14,7 @@ export const useStyles = themedStyles((colors) => ({
   sample: { flex: 1, height: space.vast, alignItems: 'center', justifyContent: 'center' },
   word: { fontSize: textStyles.headline.fontSize },
   caption: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.md,

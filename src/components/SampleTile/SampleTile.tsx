@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text, useWindowDimensions, View } from 'react-native';
-import type { Colors } from '../../theme';
+import { Text, View } from 'react-native';
+import { type Colors, LARGE_TEXT_SCALE } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { useStyles } from './SampleTile.styles';
-
-const NARROWEST_TILE = 130;
 
 interface SampleTileProps {
   name: string;
@@ -22,19 +20,21 @@ interface SampleTileProps {
 export function SampleTile(props: SampleTileProps): ReactElement {
   const { name, palettes, fontFamily, chosen, locked, onPress } = props;
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   return (
     <Tappable
       role="radio"
       aria-checked={chosen}
       aria-label={locked ? `${name}, Premium` : name}
       onPress={onPress}
-      style={[styles.tile, chosen && styles.chosen, { flexBasis: NARROWEST_TILE * fontScale }]}
+      style={[styles.tile, chosen && styles.chosen]}
     >
       <View style={styles.samples}>
         {palettes.map(({ paper, ink, accent }) => (
           <View key={paper} style={[styles.sample, { backgroundColor: paper }]}>
-            <Text allowFontScaling={false} style={[styles.word, { fontFamily, color: ink }]}>
+            <Text
+              maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+              style={[styles.word, { fontFamily, color: ink }]}
+            >
               S<Text style={{ color: accent }}>t</Text>ory
             </Text>
           </View>
@@ -44,8 +44,8 @@ export function SampleTile(props: SampleTileProps): ReactElement {
         <AppText variant="control" style={styles.name}>
           {name}
         </AppText>
-        {chosen && <Icon name="check" size={18} color="accent" />}
-        {locked && <Icon name="lock" size={16} color="inkSoft" />}
+        {chosen && <Icon name="check" size={18} color="accent" besideText />}
+        {locked && <Icon name="lock" size={16} color="inkSoft" besideText />}
       </View>
     </Tappable>
   );

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { useInputColors } from '../../theme';
+import { LARGE_TEXT_SCALE, useInputColors } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useStyles } from './SearchField.styles';
@@ -33,6 +33,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={maxLength}
+        maxFontSizeMultiplier={LARGE_TEXT_SCALE}
         {...inputColors}
         style={styles.input}
       />

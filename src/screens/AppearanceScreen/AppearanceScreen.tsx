@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/RowGroup';
 import { SampleTile } from '../../components/SampleTile';
@@ -16,15 +16,25 @@ import type { StackProps } from '../../types/routes';
 import { FONT_IDS, READING_SCALE, type Settings, THEME_IDS } from '../../types/settings';
 import { styles } from './AppearanceScreen.styles';
 
+const NARROWEST_FOR_TWO_TILES = 300;
+
 const asPercent = (scale: number): string => `${Math.round(scale * 100)}%`;
 
 function TileGrid({ label, children }: { label: string; children: ReactElement[] }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsTwo = width >= NARROWEST_FOR_TWO_TILES * fontScale;
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="sectionLabel" color="inkSoft" style={styles.label}>
         {label}
       </AppText>
-      <View style={styles.grid}>{children}</View>
+      <View style={styles.grid}>
+        {children.map((tile) => (
+          <View key={tile.key} style={[styles.cell, fitsTwo && styles.halfCell]}>
+            {tile}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

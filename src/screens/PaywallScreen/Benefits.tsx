@@ -9,10 +9,11 @@ import { styles } from './PaywallScreen.styles';
 
 /** The one that the listener reached for is set in bold. */
 export function Benefits({ reason }: { reason: PaywallReason | undefined }): ReactElement {
-  const voices = useVoices();
+  const voiceCount = useVoices().length;
+  const allVoices = voiceCount > 1 ? `All ${voiceCount} voices` : 'Every voice';
   const benefits: { answers: PaywallReason; icon: IconName; text: string }[] = [
     { answers: 'books', icon: 'library', text: 'An unlimited library' },
-    { answers: 'voices', icon: 'voice', text: `All ${voices.length} voices to choose from` },
+    { answers: 'voices', icon: 'voice', text: `${allVoices} to choose from` },
     { answers: 'readAlong', icon: 'bolt', text: 'Read-along with no daily limit' },
     { answers: 'turbo', icon: 'gauge', text: 'Turbo voices with no daily limit' },
     {

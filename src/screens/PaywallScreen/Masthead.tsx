@@ -48,12 +48,15 @@ function Shelf(): ReactElement {
 }
 
 export function Masthead({ headline, text }: Pitch): ReactElement {
+  const { hasLargeText } = useTheme();
   return (
     <View style={styles.tight}>
-      <View aria-hidden style={styles.shelf}>
-        <Shelf />
-      </View>
-      <AppText role="heading" variant="display" centered maxFontSizeMultiplier={1.5}>
+      {!hasLargeText && (
+        <View aria-hidden style={styles.shelf}>
+          <Shelf />
+        </View>
+      )}
+      <AppText role="heading" variant="display" centered>
         {headline}
       </AppText>
       <AppText color="inkSoft" centered>

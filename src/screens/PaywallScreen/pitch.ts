@@ -15,11 +15,11 @@ const GENERAL_PITCH: Pitch = {
 const PITCHES: Record<PaywallReason, Pitch> = {
   books: {
     headline: 'Room for every book',
-    text: `The free plan holds ${FREE_BOOKS}. Premium holds them all.`,
+    text: `The free plan holds ${FREE_BOOKS} books. With Premium there is no limit.`,
   },
   voices: {
     headline: 'A voice for every story',
-    text: `The free plan keeps ${FREE_VOICES}. Premium has them all.`,
+    text: `The free plan keeps ${FREE_VOICES} voices. With Premium you have them all.`,
   },
   readAlong: {
     headline: 'Follow every word',
