@@ -7,6 +7,7 @@ export const privacy: LegalPage = {
       heading: 'Your books stay with you',
       paragraphs: [
         'Your books, your place in them, your bookmarks and the audio made from them are kept on your phone. The voices run there too, so no text is sent anywhere to be read aloud.',
+        'On an iPhone, your own iCloud backup includes your books, places and settings.',
         'Inkhum has no accounts and no ads.',
       ],
     },

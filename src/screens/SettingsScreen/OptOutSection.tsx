@@ -16,7 +16,7 @@ export function OptOutSection(): ReactElement {
   const [isFormOpen, setFormOpen] = useState(false);
 
   return (
-    <RowGroup label="Privacy" footnote="Your books and their audio never leave this phone.">
+    <RowGroup label="Privacy" footnote="Inkhum never sends your books or their audio anywhere.">
       <SwitchRow
         icon="chart"
         title="Share analytics"
@@ -29,7 +29,7 @@ export function OptOutSection(): ReactElement {
         title="E-mail and reminders"
         detail={email ?? 'No address given'}
         aria-expanded={isFormOpen}
-        trailing={<Icon name={isFormOpen ? 'minus' : 'down'} size={18} color="inkSoft" />}
+        trailing={<Icon name={isFormOpen ? 'up' : 'down'} size={18} color="inkSoft" />}
         onPress={() => setFormOpen(!isFormOpen)}
       />
       {isFormOpen && <EmailForm {...form.props} />}
