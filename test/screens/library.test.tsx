@@ -115,7 +115,7 @@ test('deleting a book removes its audio too', async () => {
   await press('Delete book');
 
   await screen.findByText('Import a book or browse free books');
-  expect(await app.phone.files.size(filePath)).toBeNull();
+  await waitFor(async () => expect(await app.phone.files.size(filePath)).toBeNull());
 });
 
 test('a prompt that falls due under the file picker waits for it to close', async () => {
