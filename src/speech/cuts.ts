@@ -3,7 +3,7 @@ import { countSymbols, type Beat } from './beats';
 /** About half a second: anything shorter is over before the next part can be queued. */
 const MIN_PART_SYMBOLS = 9;
 /** How much longer than it must be an opening may grow, to end somewhere quiet. */
-const OPENING_SLACK_SHARE = 0.15;
+const OPENING_SLACK_SHARE = 0.1;
 
 /**
  * The beat to cut before, with at least `leastSymbols` ahead of it and, if it can, no more than

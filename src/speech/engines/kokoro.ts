@@ -8,7 +8,7 @@ export const kokoro: Engine = {
   tokensAfterSymbol: [],
   endTokens: [BOUNDARY],
   maxSymbols: 180,
-  contextSymbols: 70,
+  contextSymbols: 50,
   wordLeadMs: 45,
   openingShare: 0.2,
   openingLiftDb: 4,
