@@ -34,7 +34,8 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
   return (
     <Screen>
       <TopBar title="Premium" leaveIcon="close" onLeave={navigation.goBack} />
-      <ScrollBody>
+      {/* The welcome starts from the top, however far down the purchase was made. */}
+      <ScrollBody key={pitch.headline}>
         <Masthead {...pitch} />
         <Benefits reason={reason} />
         {isPremium ? (

@@ -34,7 +34,7 @@ function NoPrices({ isLoading, onRetry }: { isLoading: boolean; onRetry(): void 
 export function PlanChoice(): ReactElement {
   const { billing } = useServices().device;
   const products = useProducts();
-  const { busyWith, failure, purchase, restore } = useCheckout();
+  const { busyWith, failures, purchase, restore } = useCheckout();
   const holdUp = usePlan(describeHoldUp);
   // Someone who has already paid is never asked to pay again.
   const hasPaid = usePlan((plan) => plan.entitlement.isPremium || plan.awaiting === 'verification');
@@ -45,7 +45,7 @@ export function PlanChoice(): ReactElement {
   const notices = (
     <>
       {holdUp !== null && <Notice text={holdUp} />}
-      {failure !== null && <Notice icon="alert" text={failure} />}
+      {failures.purchase !== undefined && <Notice icon="alert" text={failures.purchase} />}
     </>
   );
 
@@ -83,6 +83,7 @@ export function PlanChoice(): ReactElement {
           </AppText>
         </>
       )}
+      {failures.restore !== undefined && <Notice icon="alert" text={failures.restore} />}
       <Button
         look="plain"
         label="Restore purchases"

@@ -26,7 +26,7 @@ const FAILURES: Record<Errand, Partial<Record<Outcome, string>>> = {
 
 interface Checkout {
   busyWith: Errand | null;
-  failure: string | null;
+  failures: Partial<Record<Errand, string>>;
   purchase(planId: PlanId): void;
   restore(): void;
 }
@@ -34,19 +34,19 @@ interface Checkout {
 export function useCheckout(): Checkout {
   const { plan, showFailure } = useServices();
   const [busyWith, setBusyWith] = useState<Errand | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
+  const [failures, setFailures] = useState<Checkout['failures']>({});
 
   function follow(errand: Errand, work: Promise<Outcome>): void {
     setBusyWith(errand);
-    setFailure(null);
+    setFailures({});
     work
-      .then((outcome) => setFailure(FAILURES[errand][outcome] ?? null), showFailure)
+      .then((outcome) => setFailures({ [errand]: FAILURES[errand][outcome] }), showFailure)
       .finally(() => setBusyWith(null));
   }
 
   return {
     busyWith,
-    failure,
+    failures,
     purchase: (planId) => follow('purchase', plan.purchase(planId)),
     restore: () => follow('restore', plan.restore()),
   };
