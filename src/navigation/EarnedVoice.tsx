@@ -8,11 +8,13 @@ import { useServices } from '../hooks/useServices';
 import { useStackNavigation } from '../hooks/useStackNavigation';
 import { useCondition, usePlan, useVoices } from '../hooks/useStores';
 import { latestReward, wholeHoursListened } from '../plan/rewards';
+import { useTheme } from '../theme';
 
 /** Tells of a newly earned voice once. One earned on a locked phone waits for the next look. */
 export function EarnedVoice(): ReactElement | null {
   const { plan, player, device, showFailure } = useServices();
   const navigation = useStackNavigation();
+  const { hasLargeText } = useTheme();
   const isLooking = useCondition('foreground');
   const hoursListened = usePlan(({ usage }) => wholeHoursListened(usage));
   const celebratedHours = usePlan((state) => state.celebratedHours);
@@ -38,7 +40,7 @@ export function EarnedVoice(): ReactElement | null {
 
   return (
     <Sheet title="You earned a voice" onClose={close}>
-      <VoiceMedal name={voice.name} />
+      {!hasLargeText && <VoiceMedal name={voice.name} />}
       <AppText variant="display" centered>
         Meet {voice.name}
       </AppText>

@@ -128,7 +128,7 @@ test('of two voices chosen while they download, the later one reads', async () =
   await press(/^John/, 'radio');
   openLine();
 
-  expect(await screen.findByText('Continue with John')).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Continue with John' })).toBeVisible();
 });
 
 test('an empty picker fills by itself once the backend has a voice', async () => {

@@ -31,7 +31,8 @@ interface VoiceRowProps {
   action: { icon: IconName; label: string; onPress(): void };
   onChoose(): void;
   onTogglePreview(): void;
-  /** Calls off a download that has failed. */
+  /** The two ways on from a download that has failed. */
+  onRetry(): void;
   onGiveUp(): void;
 }
 
@@ -92,11 +93,8 @@ export function VoiceRow(props: VoiceRowProps): ReactElement {
           icon="alert"
           text={failure}
           actions={[
-            {
-              label: 'Cancel download',
-              spokenLabel: `Cancel downloading ${name}`,
-              onPress: props.onGiveUp,
-            },
+            { label: 'Cancel', spokenLabel: `Cancel downloading ${name}`, onPress: props.onGiveUp },
+            { label: 'Retry', spokenLabel: `Retry downloading ${name}`, onPress: props.onRetry },
           ]}
         />
       )}

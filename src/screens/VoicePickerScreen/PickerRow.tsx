@@ -65,6 +65,7 @@ export function PickerRow({ voice, choice }: PickerRowProps): ReactElement {
       action={action()}
       onChoose={() => choice.choose(voice)}
       onTogglePreview={togglePreview}
+      onRetry={() => choice.download(voice)}
       onGiveUp={() => choice.remove(voice)}
     />
   );

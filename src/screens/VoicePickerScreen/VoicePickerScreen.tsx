@@ -32,7 +32,9 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
   const [phoneLanguage] = useState(readPhoneLanguage);
   const language = book?.language ?? phoneLanguage;
   const languages = languagesOf(voices, language);
-  const [onlyLanguage, setOnlyLanguage] = useState<string | null>(null);
+  const [chosenLanguage, chooseLanguage] = useState<string | null>(null);
+  // The backend's list may arrive later, without the language that was chosen.
+  const onlyLanguage = languages.find((one) => one === chosenLanguage) ?? null;
   const inUse = voices.find(({ id, state }) => id === choice.currentVoiceId && state === 'ready');
 
   useEffect(() => {
@@ -55,7 +57,7 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
     <Screen>
       <TopBar title="Voices" onLeave={navigation.goBack} />
       {languages.length > 1 && (
-        <LanguageStrip languages={languages} selected={onlyLanguage} onSelect={setOnlyLanguage} />
+        <LanguageStrip languages={languages} selected={onlyLanguage} onSelect={chooseLanguage} />
       )}
       {voices.length === 0 ? (
         <NoVoicesYet />
@@ -83,6 +85,7 @@ export function VoicePickerScreen({ navigation, route }: StackProps<'VoicePicker
         <View style={styles.footer}>
           <Button
             label={hasLargeText ? 'Continue' : `Continue with ${inUse.name}`}
+            spokenLabel={`Continue with ${inUse.name}`}
             size="large"
             onPress={navigation.goBack}
           />
