@@ -45,3 +45,15 @@ describe('a voice that renders at 1.3x', () => {
     expect(state().outpaced).toBe(false);
   });
 });
+
+test('a voice that needs more head start than an opening gives gets it from one render', async () => {
+  const chapters = numberedChapters(30, 30);
+  const { player, play, listen, speaker } = await setUp({ chapters, costs: { ash: 0.66 } });
+  await play(10 * SECOND);
+
+  await player.playChapter('novel', 1);
+  await listen(10 * SECOND);
+
+  const [firstWord] = allWords(chapters.slice(1));
+  expect(speaker.renders.find(({ words }) => words[0] === firstWord).words).toHaveLength(8);
+});

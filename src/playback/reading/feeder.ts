@@ -86,6 +86,7 @@ export function createFeeder(parts: FeederParts, order: FeederOrder): Feeder {
       perform: (utterance) =>
         renderInParts(utterance, spot, {
           isWaiting: isWanted,
+          neededAudioMs: lookAhead.neededAudioMs,
           affordableAudioMs: lookAhead.affordableAudioMs,
           hear: lineUpPart,
         }),

@@ -11,6 +11,8 @@ const HEAVY_VOICE_HORIZON_MS = 30 * 60_000;
 
 const HEAD_START_AT_HALF_LOAD_MS = 1_200;
 const LONGEST_HEAD_START_MS = 3_000;
+/** A part's length is an estimate, and one that falls short costs a second render. */
+const HEAD_START_MARGIN = 1.2;
 /** A render's length and its time are both estimates. */
 const SAFETY_FACTOR = 2;
 
@@ -21,6 +23,8 @@ export interface LookAhead {
   wantsMore(): boolean;
   /** Enough has been ready to start without running dry. At 1x a first clause nearly always is. */
   hasHeadStart(): boolean;
+  /** How much audio the next render should give, so that the sound waits for no other. */
+  neededAudioMs(): number;
   /** How much audio to render in one go, without keeping the listener waiting. */
   affordableAudioMs(): number;
 }
@@ -53,6 +57,8 @@ export function createLookAhead(
     return Math.min(LONGEST_HEAD_START_MS, (HEAD_START_AT_HALF_LOAD_MS * load) / (1 - load));
   }
 
+  const lackingAudioMs = (): number => (headStartMs() - readyClockMs()) * speed();
+
   function hasHeadStart(): boolean {
     hadHeadStart ||= lineup.current() !== null && readyClockMs() >= headStartMs();
     return hadHeadStart;
@@ -66,12 +72,17 @@ export function createLookAhead(
       return segmentsAhead < SEGMENTS_AHEAD;
     },
     hasHeadStart,
+    neededAudioMs() {
+      // The longest wait is not made longer still.
+      if (hasHeadStart() || headStartMs() === LONGEST_HEAD_START_MS) return 0;
+      return lackingAudioMs() * HEAD_START_MARGIN;
+    },
     affordableAudioMs() {
       const knownCost = cost();
       if (voiceId === null || knownCost === null) return 0;
       // Where gaps are certain, they are better between sentences than inside them.
       if (paces.isOutpaced(voiceId, speed())) return Infinity;
-      if (!hasHeadStart()) return (headStartMs() - readyClockMs()) * speed();
+      if (!hasHeadStart()) return lackingAudioMs();
       return lineup.current() ? readyClockMs() / (knownCost * SAFETY_FACTOR) : 0;
     },
   };

@@ -12,6 +12,7 @@ export interface Part {
 interface Listener {
   isWaiting(): boolean;
   affordableAudioMs(): number;
+  neededAudioMs(): number;
   hear(part: Part): Promise<void>;
 }
 
@@ -29,11 +30,13 @@ export async function renderInParts(
     spotAtCharacter(spot, words[index]?.offset ?? spot.segment.text.length);
 
   function partEnd(fromWord: number): number {
-    const latestEndMs = spotAtWord(fromWord).offsetMs + listener.affordableAudioMs();
+    const lengthTo = (word: number): number =>
+      spotAtWord(word).offsetMs - spotAtWord(fromWord).offsetMs;
     let end = utterance.openingEnd(fromWord);
     while (end < words.length) {
       const further = utterance.openingEnd(end);
-      if (spotAtWord(further).offsetMs > latestEndMs) break;
+      const isLongEnough = lengthTo(end) >= listener.neededAudioMs();
+      if (isLongEnough && lengthTo(further) > listener.affordableAudioMs()) break;
       end = further;
     }
     return end;
